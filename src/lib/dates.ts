@@ -1,0 +1,78 @@
+/**
+ * Calendar rules and display formats. A date is a `YYYY-MM-DD` string and a timestamp is an
+ * ISO 8601 string. Both are interpreted in India, whatever the device's time zone.
+ */
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+const DATE_PATTERN = 'yyyy-MM-dd';
+const IN_INDIA = { in: tz('Asia/Kolkata') };
+
+export function getToday(): string {
+  return format(Date.now(), DATE_PATTERN, IN_INDIA);
+}
+
+export function shiftDate(date: string, dayCount: number): string {
+  return format(addDays(parseISO(date), dayCount), DATE_PATTERN);
+}
+
+/** Counts the days from `startDate` to `endDate`, both inclusive. */
+export function countDays(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return format(startOfISOWeek(parseISO(date)), DATE_PATTERN);
+}
+
+/** Example: "8 Jan 2027". */
+export function formatDate(date: string): string {
+  return format(parseISO(date), 'd MMM yyyy');
+}
+
+/** Examples: "Today", "Yesterday", "Tue 5 Jan", "Wed 30 Dec 2026". */
+export function formatDay(date: string): string {
+  const today = getToday();
+  if (date === today) return 'Today';
+  if (date === shiftDate(today, -1)) return 'Yesterday';
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** Example: "December 2026". */
+export function formatMonth(date: string): string {
+  return format(parseISO(date), 'MMMM yyyy');
+}
+
+/** Examples: "4–10 Jan", "28 Dec – 3 Jan". A week older than 180 days also shows its year. */
+export function formatWeek(weekStart: string): string {
+  const start = parseISO(weekStart);
+  const end = addDays(start, 6);
+  const endText = format(end, countDays(weekStart, getToday()) > 180 ? 'd MMM yyyy' : 'd MMM');
+  return start.getMonth() === end.getMonth()
+    ? `${format(start, 'd')}–${endText}`
+    : `${format(start, 'd MMM')} – ${endText}`;
+}
+
+/** Example: "2 Jan 2027, 5:12 pm". */
+export function formatTimestamp(timestamp: string): string {
+  return format(parseISO(timestamp), 'd MMM yyyy, h:mm aaa', IN_INDIA);
+}
+
+/** Examples: "just now", "5 min ago", "2 h ago", "3 d ago". After a week it is the date. */
+export function formatElapsedTime(timestamp: string): string {
+  const minuteCount = differenceInMinutes(Date.now(), parseISO(timestamp));
+  const hourCount = Math.floor(minuteCount / 60);
+  const dayCount = Math.floor(hourCount / 24);
+  if (minuteCount < 1) return 'just now';
+  if (hourCount < 1) return `${minuteCount} min ago`;
+  if (dayCount < 1) return `${hourCount} h ago`;
+  if (dayCount < 7) return `${dayCount} d ago`;
+  return format(parseISO(timestamp), 'd MMM yyyy', IN_INDIA);
+}
