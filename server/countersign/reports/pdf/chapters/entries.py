@@ -1,0 +1,92 @@
+from countersign.reports.pdf.chapter import Chapter
+from countersign.reports.pdf.formatting import (
+    DASH,
+    build_signatory_cell,
+    format_choice,
+    format_count,
+    format_date,
+    join_values,
+)
+from countersign.reports.pdf.logbook import SECTION_BY_ENTRY_TYPE, Entry, Logbook, Section
+from countersign.reports.pdf.page import Alignment
+from countersign.reports.pdf.styles import BODY, BODY_MUTED, CAPTION, CELL, CELL_STRONG
+from countersign.reports.pdf.table import Cell, Column, Row, Table, emphasize_text
+
+
+def add_academic_sessions(chapter: Chapter, logbook: Logbook) -> None:
+    add_entries(chapter, logbook, Section.ACADEMIC_SESSIONS, "Topic", "Participation")
+
+
+def add_procedures(chapter: Chapter, logbook: Logbook) -> None:
+    add_entries(chapter, logbook, Section.PROCEDURES, "Procedure or diagnostic task", "Role")
+
+
+def add_teaching(chapter: Chapter, logbook: Logbook) -> None:
+    add_entries(chapter, logbook, Section.TEACHING, "Topic", "Audience")
+
+
+def add_entries(
+    chapter: Chapter, logbook: Logbook, section: Section, title_heading: str, role_heading: str
+) -> None:
+    entries = [entry for entry in logbook.entries if SECTION_BY_ENTRY_TYPE[entry.type] is section]
+    if not entries:
+        chapter.add_paragraph("This section has no verified entries in this period.", BODY_MUTED)
+        return
+
+    entry_count = format_count(len(entries), "verified entry", "verified entries")
+    chapter.add_paragraph(f"{entry_count}. Scores are out of 5.", BODY)
+    columns = (
+        Column("No.", 30, Alignment.RIGHT),
+        Column("Date", 58),
+        Column(title_heading, 183),
+        Column(role_heading, 73),
+        Column("Verified by", 86),
+        Column("Score", 29, Alignment.CENTER),
+    )
+    table = Table(chapter, columns)
+    previous_month = None
+    for number, entry in enumerate(entries, start=1):
+        month = entry.activity_date.replace(day=1)
+        group_heading = "" if month == previous_month else f"{month:%B %Y}"
+        table.add_row(build_row(number, entry), group_heading)
+        previous_month = month
+
+
+def build_row(number: int, entry: Entry) -> Row:
+    return (
+        [(str(number), CAPTION)],
+        format_date(entry.activity_date),
+        build_details_cell(entry),
+        build_role_cell(entry),
+        build_signatory_cell(entry.verifier, entry.verified_on),
+        DASH if entry.score is None else emphasize_text(str(entry.score)),
+    )
+
+
+def build_details_cell(entry: Entry) -> Cell:
+    fields = {
+        "Diagnosis": entry.diagnosis,
+        "Patient ref.": entry.patient_ref,
+        "Citation": entry.citation,
+        "Competency": format_competency(entry),
+    }
+    return [
+        (entry.title, CELL_STRONG),
+        *((f"{label}: {value}", CAPTION) for label, value in fields.items() if value),
+        (entry.notes, CELL),
+    ]
+
+
+def format_competency(entry: Entry) -> str:
+    if entry.competency_code and entry.competency_title == entry.title:
+        return entry.competency_code
+    return join_values(entry.competency_code, entry.competency_title)
+
+
+def build_role_cell(entry: Entry) -> Cell:
+    return [
+        (format_choice(entry.role or entry.participation_type), CELL),
+        (entry.audience, CELL),
+        (format_choice(entry.supervision_level), CAPTION),
+        ("" if entry.type == "teaching" else format_choice(entry.type), CAPTION),
+    ]

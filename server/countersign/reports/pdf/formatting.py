@@ -1,0 +1,40 @@
+"""Wording of dates, counts and people."""
+
+from datetime import date, datetime, timedelta, timezone
+
+from countersign.reports.pdf.logbook import Faculty
+from countersign.reports.pdf.styles import CAPTION, CELL
+from countersign.reports.pdf.table import Cell
+
+IST = timezone(timedelta(hours=5, minutes=30), "IST")
+DASH = "\N{EN DASH}"
+
+
+def format_date(value: date) -> str:
+    return f"{value.day} {value:%b %Y}"
+
+
+def format_date_range(start_date: date, end_date: date) -> str:
+    return f"{format_date(start_date)} to {format_date(end_date)}"
+
+
+def format_timestamp(value: datetime) -> str:
+    local_time = value.astimezone(IST)
+    return f"{format_date(local_time)}, {local_time:%H:%M %Z}"
+
+
+def format_choice(value: str) -> str:
+    """Return the label of a stored choice: "journal_club" becomes "Journal club"."""
+    return value.replace("_", " ").capitalize()
+
+
+def format_count(count: int, singular: str, plural: str) -> str:
+    return f"{count:,} {singular if count == 1 else plural}"
+
+
+def join_values(*values: str, separator: str = " · ") -> str:
+    return separator.join(filter(None, values))
+
+
+def build_signatory_cell(faculty: Faculty, signed_on: date) -> Cell:
+    return [(faculty.name, CELL), (faculty.designation, CAPTION), (format_date(signed_on), CAPTION)]
