@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+const ignoredDirectories = ['server', '.output'].map(
+  (name) => new RegExp(`^${RegExp.escape(path.join(__dirname, name))}([\\\\/]|$)`),
+);
+config.resolver.blockList = ignoredDirectories.concat(config.resolver.blockList);
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, 'src/global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.ts'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

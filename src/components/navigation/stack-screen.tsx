@@ -1,0 +1,100 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+
+import { goBack } from './go-back';
+import { DetailPaneContext } from './layout-context';
+import { ListBody, type ListBodyProps } from './list-body';
+import { ScreenFrame, type ScreenControls } from './screen-frame';
+import { ScrollBody, type ScrollBodyProps } from './scroll-body';
+
+const BACK_BUTTONS = {
+  back: { icon: ArrowLeft, label: 'Back' },
+  close: { icon: X, label: 'Close' },
+};
+
+interface StackHeaderProps {
+  title: string;
+  backButton?: keyof typeof BACK_BUTTONS | 'none';
+  /** Replaces the default, `goBack`. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+type StackFrameProps = StackHeaderProps & ScreenControls;
+
+function StackHeader({
+  title,
+  backButton = 'back',
+  onBack = goBack,
+  actions,
+}: StackHeaderProps): ReactNode {
+  const isInDetailPane = use(DetailPaneContext);
+  return (
+    <View className="z-10 min-h-[62px] w-full max-w-content flex-row items-center gap-2.5 self-center px-4 pb-1.5 pt-2">
+      {backButton !== 'none' && !isInDetailPane && (
+        <IconButton {...BACK_BUTTONS[backButton]} onPress={onBack} />
+      )}
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+/** A pushed screen with a back button and a scrolling, keyboard-aware body. */
+export function StackScreen({
+  title,
+  backButton,
+  onBack,
+  actions,
+  footer,
+  floatingButton,
+  ...bodyProps
+}: StackFrameProps & ScrollBodyProps): ReactNode {
+  return (
+    <ScreenFrame
+      header={
+        <StackHeader title={title} backButton={backButton} onBack={onBack} actions={actions} />
+      }
+      footer={footer}
+      floatingButton={floatingButton}
+    >
+      <ScrollBody {...bodyProps} />
+    </ScreenFrame>
+  );
+}
+
+/** A pushed screen with a back button and a virtualised list. */
+export function StackListScreen<Item>({
+  title,
+  backButton,
+  onBack,
+  actions,
+  footer,
+  floatingButton,
+  ...listProps
+}: StackFrameProps & ListBodyProps<Item>): ReactNode {
+  return (
+    <ScreenFrame
+      header={
+        <StackHeader title={title} backButton={backButton} onBack={onBack} actions={actions} />
+      }
+      footer={footer}
+      floatingButton={floatingButton}
+    >
+      <ListBody {...listProps} />
+    </ScreenFrame>
+  );
+}

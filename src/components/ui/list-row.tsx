@@ -1,0 +1,131 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { mergeClassNames } from '@/lib/class-names';
+import type { Tone } from '@/lib/theme/tones';
+
+import { Icon, IconTile } from './icon';
+import { Text } from './text';
+
+const ROW_CLASS_NAME = 'min-h-[52px] justify-center gap-2 px-3.5 py-[11px]';
+
+/** A group clips its rows, so the focus outline is drawn inside the row. */
+export const PRESSABLE_ROW_CLASS_NAME = `${ROW_CLASS_NAME} active:bg-primary-tint web:focus-visible:rounded-card web:focus-visible:-outline-offset-2`;
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A badge or value. A button goes in ListRow's `action`. */
+  trailing?: ReactNode;
+}
+
+/** The title, subtitle and side slots that all rows share. */
+export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      {leading}
+      <View className="flex-1">
+        <Text variant="rowTitle" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+    </View>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** A separate button at the end of the row. */
+  action?: ReactNode;
+  /** Marks the row whose detail is open beside the list. */
+  selected?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  /** Full-width content below the title, such as a progress bar. */
+  children?: ReactNode;
+}
+
+/** A row of a ListGroup. With `onPress` it is a button. */
+export function ListRow({
+  onPress,
+  action,
+  selected,
+  disabled,
+  accessibilityLabel,
+  children,
+  ...contentProps
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {children}
+    </>
+  );
+  return (
+    <View className={mergeClassNames('flex-row items-center', selected && 'bg-input')}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={accessibilityLabel}
+          accessibilityState={{ selected }}
+          disabled={disabled}
+          onPress={onPress}
+          className={mergeClassNames(PRESSABLE_ROW_CLASS_NAME, 'flex-1', disabled && 'opacity-45')}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={mergeClassNames(ROW_CLASS_NAME, 'flex-1')}>{content}</View>
+      )}
+      {action ? <View className="flex-row items-center pr-3.5">{action}</View> : null}
+    </View>
+  );
+}
+
+interface SettingsRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'onPress' | 'action' | 'disabled'
+> {
+  icon: LucideIcon;
+  tone?: Tone;
+  value?: string;
+}
+
+/** A row with an icon tile, an optional value and, when it opens something, a chevron. */
+export function SettingsRow({ icon, tone, value, ...rowProps }: SettingsRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        <View className="max-w-full flex-row items-center gap-1">
+          {value ? (
+            <Text variant="secondary" numberOfLines={2} className="shrink text-right">
+              {value}
+            </Text>
+          ) : null}
+          {rowProps.onPress && <Icon icon={ChevronRight} tone="muted" size={18} />}
+        </View>
+      }
+    />
+  );
+}
+
+/** A label and its value. A value too long for the line moves below the label. */
+export function DetailRow({ label, value }: { label: string; value: string | number }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 px-3.5 py-3">
+      <Text variant="secondary" className="max-w-full">
+        {label}
+      </Text>
+      <Text variant="strong" selectable className="max-w-full">
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+body {
+  background-color: rgb(var(--background));
+  scrollbar-color: rgb(var(--muted-foreground) / 0.4) transparent;
+  -webkit-font-smoothing: antialiased;
+}
+
+body :focus-visible {
+  outline: 2px solid rgb(var(--primary));
+  outline-offset: 2px;
+}
+
+/* The border of the surrounding field shows the focus of a text input. */
+body input:focus-visible,
+body textarea:focus-visible {
+  outline: none;
+}
+
+/* The browser's autofill colour would cover only part of the field. */
+input:autofill {
+  background-clip: text;
+  -webkit-text-fill-color: rgb(var(--foreground));
+}

@@ -1,0 +1,24 @@
+import {
+  ImpactFeedbackStyle,
+  NotificationFeedbackType,
+  impactAsync,
+  notificationAsync,
+} from 'expo-haptics';
+import { toast } from 'sonner-native';
+
+const ERROR_DURATION_MS = 6000;
+
+export function showSuccessToast(message: string, description?: string): void {
+  toast.success(message, { description });
+  void impactAsync(ImpactFeedbackStyle.Light);
+}
+
+export function showErrorToast(message: string, description?: string): void {
+  toast.error(message, { description, duration: ERROR_DURATION_MS, important: true });
+  void notificationAsync(NotificationFeedbackType.Error);
+}
+
+export function showInfoToast(message: string, description?: string): void {
+  toast.info(message, { description });
+  void impactAsync(ImpactFeedbackStyle.Soft);
+}
