@@ -1,0 +1,57 @@
+"""Matches the headings in a file to the columns that an importer expects."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from countersign.core.spreadsheets.text import get_match_key, quote_text
+
+# A hint after a heading, as in "Admission date (dd/mm/yyyy)".
+HEADING_HINT = re.compile(r"\([^()]*\)\s*$")
+MAX_HEADING_LENGTH = 80
+
+
+@dataclass(frozen=True)
+class Column:
+    """`label` is the heading that templates use; `aliases` are other accepted headings."""
+
+    key: str
+    label: str
+    aliases: tuple[str, ...] = ()
+    is_required: bool = False
+
+
+class ColumnMatcher:
+    def __init__(self, columns: Sequence[Column]) -> None:
+        self.keys = [column.key for column in columns]
+        self.required_columns = [column for column in columns if column.is_required]
+        self._columns_by_match_key = {
+            get_match_key(heading): column
+            for column in columns
+            for heading in (column.key, column.label, *column.aliases)
+        }
+
+    def match_row(self, cells: Sequence[str]) -> dict[int, Column]:
+        """Return the columns that `cells` name, by cell index."""
+        matches = ((index, self._match_heading(cell)) for index, cell in enumerate(cells) if cell)
+        return {index: column for index, column in matches if column}
+
+    def get_missing_columns(self, matches: dict[int, Column]) -> list[Column]:
+        return [column for column in self.required_columns if column not in matches.values()]
+
+    def describe_missing_header(self, closest_matches: dict[int, Column]) -> str:
+        """Return the message for a sheet whose best header candidate is `closest_matches`."""
+        missing_columns = self.get_missing_columns(closest_matches)
+        headings = " and ".join(quote_text(column.label) for column in missing_columns)
+        if closest_matches:
+            noun = "columns" if len(missing_columns) > 1 else "column"
+            return f"The header row needs the {noun} {headings}."
+        return f"No header row was found. Use an .xlsx or .csv file with a row headed {headings}."
+
+    def _match_heading(self, heading: str) -> Column | None:
+        if len(heading) > MAX_HEADING_LENGTH:
+            return None
+        column = self._columns_by_match_key.get(get_match_key(heading))
+        if column is None and HEADING_HINT.search(heading):
+            return self._columns_by_match_key.get(get_match_key(HEADING_HINT.sub("", heading)))
+        return column
