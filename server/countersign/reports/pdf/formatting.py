@@ -32,6 +32,11 @@ def format_count(count: int, singular: str, plural: str) -> str:
     return f"{count:,} {singular if count == 1 else plural}"
 
 
+def collapse_whitespace(text: str) -> str:
+    """Remove line breaks from a name that prints in an area of limited height."""
+    return " ".join(text.split())
+
+
 def join_values(*values: str, separator: str = " · ") -> str:
     return separator.join(filter(None, values))
 

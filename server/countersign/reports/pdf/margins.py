@@ -1,6 +1,7 @@
 """The running header and footer."""
 
 from countersign.reports.pdf import styles
+from countersign.reports.pdf.formatting import collapse_whitespace
 from countersign.reports.pdf.logbook import Particulars
 from countersign.reports.pdf.page import RIGHT_ALIGNED_FRAME, Alignment, Frame, Page
 
@@ -10,13 +11,18 @@ REGISTRATION_FRAME = Frame(styles.CONTENT_RIGHT - 180, 180, Alignment.RIGHT)
 
 def add_header(page: Page, particulars: Particulars) -> float:
     """Add the header and return the top of the content area, which a long name moves down."""
-    registration = f"Reg. no. {particulars.registration_no}"
+    name = collapse_whitespace(particulars.full_name)
+    registration = collapse_whitespace(f"Reg. no. {particulars.registration_no}")
     bottom = max(
-        page.add_text(particulars.full_name, styles.CAPTION_STRONG, styles.HEADER_TOP, NAME_FRAME),
+        page.add_text(name, styles.CAPTION_STRONG, styles.HEADER_TOP, NAME_FRAME),
         page.add_text(registration, styles.CAPTION, styles.HEADER_TOP, REGISTRATION_FRAME),
     )
-    page.add_rule(bottom + 3, 0.35, styles.RULE_GRAY)
-    return bottom + 20
+    if bottom > styles.PAGE_HEIGHT / 2:
+        raise ValueError(
+            f"full_name ({len(name)} characters) or registration_no "
+            f"({len(particulars.registration_no)} characters) is too long for the page header"
+        )
+    return bottom + 14
 
 
 def add_footer(page: Page, caption: str, page_number: int, page_count: int) -> None:

@@ -31,6 +31,8 @@ class TextStyle:
 
 
 COVER_TITLE = TextStyle(SERIF, 52, 62, weight=600)
+CERTIFICATE_TITLE = TextStyle(SERIF, 32, 60, weight=600)
+CERTIFICATE_NAME = TextStyle(SERIF, 18, 24, weight=600)
 TITLE = TextStyle(SERIF, 22, 28, weight=600)
 HEADING = TextStyle(SERIF, 13, 18, weight=600)
 SMALL_HEADING = TextStyle(SERIF, 10, 13, weight=600)

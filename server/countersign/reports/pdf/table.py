@@ -13,6 +13,7 @@ from countersign.reports.pdf.wrapping import wrap_text
 
 PADDING = 4
 GROUP_HEADING_HEIGHT = 17.5
+LABEL_FRAME = Frame(styles.CONTENT_LEFT + PADDING, styles.CONTENT_WIDTH - 2 * PADDING)
 # A row that does not fit splits only if this much of it stays on the current page.
 MIN_SPLIT_HEIGHT = 110
 
@@ -30,31 +31,31 @@ class Column(NamedTuple):
 class Table:
     """A table at the chapter's cursor. The header precedes the first row of every page."""
 
-    def __init__(self, chapter: Chapter, columns: Sequence[Column]) -> None:
+    def __init__(
+        self, chapter: Chapter, columns: Sequence[Column], notes_column_index: int = 0
+    ) -> None:
+        """A row's notes span from the column at `notes_column_index` to the right edge."""
         self._chapter = chapter
         self._frames = build_frames(columns)
+        notes_left = self._frames[notes_column_index].left
+        self._notes_frame = Frame(notes_left, styles.CONTENT_RIGHT - PADDING - notes_left)
         self._header = self._wrap_row(
             [[(column.heading, styles.CAPTION_STRONG)] for column in columns]
         )
         self._has_header = False
 
-    def add_row(self, row: Row, group_heading: str = "") -> None:
-        """Add `row`, below a bookmarked `group_heading` on the same page if one is given."""
+    def add_row(self, row: Row, *, notes: str = "", group_heading: str = "") -> None:
+        """Add `row` with `notes` below it. A `group_heading` is bookmarked and stays with it."""
         cells = self._wrap_row(row)
-        required_height = min(measure_row(cells), MIN_SPLIT_HEIGHT)
-        if group_heading:
-            required_height += GROUP_HEADING_HEIGHT
-        self._ensure_space(required_height)
+        note_lines = wrap_cell(notes, self._notes_frame)
+        required_height = min(measure_row(cells) + measure_height(note_lines), MIN_SPLIT_HEIGHT)
+        self._ensure_space(required_height + (GROUP_HEADING_HEIGHT if group_heading else 0))
         if group_heading:
             self._add_group_heading(group_heading)
-        while measure_row(cells) > self._chapter.remaining_height:
-            max_height = self._chapter.remaining_height - 2 * PADDING
-            parts = [split_lines(lines, max_height) for lines in cells]
-            self._add_cells([head for head, _ in parts])
-            cells = [tail for _, tail in parts]
-            self._chapter.start_page()
-            self._add_header()
-        self._add_cells(cells)
+        self._chapter.add_space(PADDING)
+        self._add_cells(cells, self._frames)
+        self._add_cells([note_lines], [self._notes_frame])
+        self._chapter.add_space(PADDING)
         self._chapter.page.add_rule(self._chapter.cursor, 0.35, styles.RULE_GRAY)
 
     def _wrap_row(self, row: Row) -> list[list[Line]]:
@@ -72,24 +73,35 @@ class Table:
         self._has_header = True
         self._chapter.page.add_rule(self._chapter.cursor, 0.9)
         if any(self._header):
-            self._add_cells(self._header)
+            self._chapter.add_space(PADDING)
+            self._position_cells(self._header, self._frames)
+            self._chapter.add_space(PADDING)
             self._chapter.page.add_rule(self._chapter.cursor, 0.5)
 
     def _add_group_heading(self, title: str) -> None:
         chapter = self._chapter
         chapter.add_bookmark(title)
         chapter.page.add_rule(chapter.cursor + 0.5, GROUP_HEADING_HEIGHT - 0.5, styles.LIGHT_GRAY)
-        frame = Frame(left=styles.CONTENT_LEFT + PADDING)
-        chapter.page.add_text(title, styles.CELL_STRONG, chapter.cursor + 3, frame)
+        chapter.page.add_text(title, styles.CELL_STRONG, chapter.cursor + 3, LABEL_FRAME)
         chapter.add_space(GROUP_HEADING_HEIGHT)
 
-    def _add_cells(self, cells: list[list[Line]]) -> None:
-        page, top = self._chapter.page, self._chapter.cursor + PADDING
-        bottoms = [
-            page.add_lines(lines, top, frame)
-            for lines, frame in zip(cells, self._frames, strict=True)
-        ]
-        self._chapter.cursor = max(bottoms) + PADDING
+    def _add_cells(self, cells: list[list[Line]], frames: Sequence[Frame]) -> None:
+        chapter = self._chapter
+        while any(cells) and max(map(measure_height, cells)) > chapter.remaining_height:
+            parts = [split_lines(lines, chapter.remaining_height) for lines in cells]
+            self._position_cells([head for head, _ in parts], frames)
+            cells = [tail for _, tail in parts]
+            chapter.start_page()
+            self._add_header()
+            chapter.add_space(PADDING)
+            chapter.add_paragraph("Continued from the previous page", styles.CAPTION, LABEL_FRAME)
+        self._position_cells(cells, frames)
+
+    def _position_cells(self, cells: list[list[Line]], frames: Sequence[Frame]) -> None:
+        page, top = self._chapter.page, self._chapter.cursor
+        self._chapter.cursor = max(
+            page.add_lines(lines, top, frame) for lines, frame in zip(cells, frames, strict=True)
+        )
 
 
 def add_table(

@@ -13,7 +13,7 @@ VIRAMA_COMBINING_CLASS = 9
 MAX_CLUSTER_LENGTH = 12
 
 
-@lru_cache(maxsize=8192)
+@lru_cache(maxsize=1024)
 def wrap_text(text: str, style: TextStyle, max_width: float) -> tuple[Line, ...]:
     """Break `text` at its line breaks, at spaces, and inside a word wider than `max_width`."""
     return tuple(

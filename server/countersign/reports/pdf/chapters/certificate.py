@@ -2,12 +2,12 @@ from collections.abc import Sequence
 
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import format_date_range
+from countersign.reports.pdf.formatting import collapse_whitespace, format_date_range
 from countersign.reports.pdf.logbook import Faculty, Logbook
 from countersign.reports.pdf.page import CENTERED_FRAME, Frame, measure_height
 from countersign.reports.pdf.table import Cell, wrap_cell
 
-SIGNATURE_HEIGHT = 104  # Room for a signature beside a round seal of 35 mm.
+SIGNATURE_HEIGHT = 124  # Room for a signature beside a round seal of 40 mm.
 SIGNATURE_WIDTH = 205
 SIGNATURE_FRAMES = (
     Frame(styles.CONTENT_LEFT, SIGNATURE_WIDTH),
@@ -17,25 +17,24 @@ SIGNATURE_FRAMES = (
 
 def add_certificate(chapter: Chapter, logbook: Logbook) -> None:
     particulars = logbook.particulars
-    chapter.add_space(16)
-    chapter.add_paragraph(particulars.college, styles.HEADING, CENTERED_FRAME)
-    chapter.add_space(10)
-    chapter.add_paragraph(chapter.title, styles.TITLE, CENTERED_FRAME)
-    chapter.add_space(14)
-    chapter.add_paragraph(
-        f"This is to certify that this logbook is a bona fide record of the work done by "
-        f"{particulars.full_name}, registration number {particulars.registration_no}, "
-        f"a postgraduate resident in {particulars.course}, in the Department of "
-        f"{particulars.department} of this college, from "
-        f"{format_date_range(logbook.start_date, logbook.end_date)}.",
-        styles.PROSE,
-    )
-    chapter.add_space(4)
-    chapter.add_paragraph(
-        "Each entry listed was recorded by the resident and verified by the member of the faculty "
-        "named beside it.",
-        styles.PROSE,
-    )
+    paragraphs = [
+        (particulars.college, styles.HEADING),
+        (chapter.title, styles.CERTIFICATE_TITLE),
+        ("This is to certify that this logbook is a bona fide record of the work of", styles.PROSE),
+        (particulars.full_name, styles.CERTIFICATE_NAME),
+        (
+            f"registration number {particulars.registration_no}, a postgraduate resident in "
+            f"{particulars.course} in the Department of {particulars.department} of this college,\n"
+            f"from {format_date_range(logbook.start_date, logbook.end_date)}.",
+            styles.PROSE,
+        ),
+        ("Each entry was verified by the member of the faculty named beside it.", styles.PROSE),
+    ]
+    chapter.add_space(28)
+    for text, style in paragraphs:
+        chapter.add_paragraph(text, style, CENTERED_FRAME)
+        chapter.add_space(6)
+
     resident = Faculty(name=particulars.full_name)
     add_signatures(
         chapter,
@@ -54,10 +53,12 @@ def add_certificate(chapter: Chapter, logbook: Logbook) -> None:
 
 
 def build_caption(label: str, signatory: Faculty | None) -> Cell:
+    if signatory is None:
+        return [(label, styles.CELL_STRONG), ("Name:", styles.BODY_MUTED)]
     return [
         (label, styles.CELL_STRONG),
-        (signatory.name, styles.BODY) if signatory else ("Name:", styles.BODY_MUTED),
-        (signatory.designation if signatory else "", styles.CAPTION),
+        (collapse_whitespace(signatory.name), styles.BODY),
+        (collapse_whitespace(signatory.designation), styles.CAPTION),
     ]
 
 

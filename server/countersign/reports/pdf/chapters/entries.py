@@ -48,7 +48,7 @@ def add_entries(
     for number, entry in enumerate(entries, start=1):
         month = entry.activity_date.replace(day=1)
         group_heading = "" if month == previous_month else f"{month:%B %Y}"
-        table.add_row(build_row(number, entry), group_heading)
+        table.add_row(build_row(number, entry), notes=entry.notes, group_heading=group_heading)
         previous_month = month
 
 
@@ -64,17 +64,20 @@ def build_row(number: int, entry: Entry) -> Row:
 
 
 def build_details_cell(entry: Entry) -> Cell:
-    fields = {
-        "Diagnosis": entry.diagnosis,
-        "Patient ref.": entry.patient_ref,
-        "Citation": entry.citation,
-        "Competency": format_competency(entry),
-    }
+    references = join_values(
+        format_field("Patient", entry.patient_ref),
+        format_field("Competency", format_competency(entry)),
+    )
     return [
         (entry.title, CELL_STRONG),
-        *((f"{label}: {value}", CAPTION) for label, value in fields.items() if value),
-        (entry.notes, CELL),
+        (format_field("Diagnosis", entry.diagnosis), CAPTION),
+        (format_field("Citation", entry.citation), CAPTION),
+        (references, CAPTION),
     ]
+
+
+def format_field(label: str, value: str) -> str:
+    return f"{label}: {value}" if value else ""
 
 
 def format_competency(entry: Entry) -> str:
