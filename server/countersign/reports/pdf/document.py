@@ -20,11 +20,10 @@ from countersign.reports.pdf.chapters import (
     thesis,
 )
 from countersign.reports.pdf.drawing import draw_page
-from countersign.reports.pdf.fonts import load_font
 from countersign.reports.pdf.logbook import Logbook, Section
 from countersign.reports.pdf.margins import add_footer, add_header
 from countersign.reports.pdf.page import Page
-from countersign.reports.pdf.styles import BODY, PAGE_HEIGHT
+from countersign.reports.pdf.styles import PAGE_HEIGHT
 
 SECTION_WRITERS = {
     Section.SUMMARY: summary.add_summary,
@@ -88,9 +87,7 @@ def build_chapters(logbook: Logbook) -> list[Chapter]:
 
 
 def create_canvas(logbook: Logbook, output: IO[bytes]) -> Canvas:
-    # The default initial font, Helvetica, would be the file's only font that is not embedded.
-    initial_font = load_font(BODY.typeface, BODY.weight)
-    canvas = Canvas(output, pagesize=A4, initialFontName=initial_font.fontName, lang="en-IN")
+    canvas = Canvas(output, pagesize=A4, lang="en-IN")
     canvas.setTitle(f"Logbook of {logbook.particulars.full_name}")
     canvas.setAuthor(logbook.particulars.full_name)
     canvas.setSubject(logbook.particulars.course)

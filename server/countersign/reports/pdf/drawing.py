@@ -32,7 +32,7 @@ def draw_lines(canvas: Canvas, lines: Iterable[PositionedLine]) -> None:
         if line.style.gray != current_gray:
             current_gray = line.style.gray
             text_object.setFillGray(current_gray)
-        for font_name, font_size, glyphs, x, rise in line.runs:
+        for font_name, font_size, glyphs, _, x, rise in line.runs:
             if (font_name, font_size) != current_font:
                 current_font = (font_name, font_size)
                 text_object.setFont(font_name, font_size)

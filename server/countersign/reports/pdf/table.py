@@ -12,6 +12,7 @@ from countersign.reports.pdf.shaping import Line
 from countersign.reports.pdf.wrapping import wrap_text
 
 PADDING = 4
+NOTES_GAP = 2
 GROUP_HEADING_HEIGHT = 17.5
 LABEL_FRAME = Frame(styles.CONTENT_LEFT + PADDING, styles.CONTENT_WIDTH - 2 * PADDING)
 # A row that does not fit splits only if this much of it stays on the current page.
@@ -48,12 +49,15 @@ class Table:
         """Add `row` with `notes` below it. A `group_heading` is bookmarked and stays with it."""
         cells = self._wrap_row(row)
         note_lines = wrap_cell(notes, self._notes_frame)
-        required_height = min(measure_row(cells) + measure_height(note_lines), MIN_SPLIT_HEIGHT)
+        notes_gap = NOTES_GAP if notes else 0
+        height = measure_row(cells) + notes_gap + measure_height(note_lines)
+        required_height = min(height, MIN_SPLIT_HEIGHT)
         self._ensure_space(required_height + (GROUP_HEADING_HEIGHT if group_heading else 0))
         if group_heading:
             self._add_group_heading(group_heading)
         self._chapter.add_space(PADDING)
         self._add_cells(cells, self._frames)
+        self._chapter.add_space(notes_gap)
         self._add_cells([note_lines], [self._notes_frame])
         self._chapter.add_space(PADDING)
         self._chapter.page.add_rule(self._chapter.cursor, 0.35, styles.RULE_GRAY)

@@ -24,26 +24,27 @@ def wrap_text(text: str, style: TextStyle, max_width: float) -> tuple[Line, ...]
 
 
 @lru_cache(maxsize=32768)
-def measure_text(text: str, style: TextStyle) -> float:
-    return shape_line(text, style).width
+def measure_advance(word: str, style: TextStyle) -> float:
+    """Return the width of `word` and the space after it, which depends on the script."""
+    return shape_line(f"{word} ", style).width
 
 
 def break_paragraph(paragraph: str, style: TextStyle, max_width: float) -> Iterator[str]:
-    space_width = measure_text(" ", style)
+    max_advance = max_width + measure_advance("", style)  # A line's last space is not printed.
     words: list[str] = []
-    line_width = 0.0
+    line_advance = 0.0
     for word in paragraph.split(" "):
-        word_width = measure_text(word, style)
-        if words and line_width + word_width > max_width:
+        advance = measure_advance(word, style)
+        if words and line_advance + advance > max_advance:
             yield " ".join(words)
-            words, line_width = [], 0.0
-        if word_width > max_width:
+            words, line_advance = [], 0.0
+        if advance > max_advance:
             *full_lines, remainder = break_word(word, style, max_width)
             yield from full_lines
-            words, line_width = [remainder], measure_text(remainder, style) + space_width
+            words, line_advance = [remainder], measure_advance(remainder, style)
         else:
             words.append(word)
-            line_width += word_width + space_width
+            line_advance += advance
     yield " ".join(words)
 
 

@@ -43,7 +43,7 @@ def add_entries(
         Column("Verified by", 86),
         Column("Score", 29, Alignment.CENTER),
     )
-    table = Table(chapter, columns)
+    table = Table(chapter, columns, notes_column_index=2)
     previous_month = None
     for number, entry in enumerate(entries, start=1):
         month = entry.activity_date.replace(day=1)

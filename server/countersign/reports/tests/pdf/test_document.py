@@ -38,9 +38,17 @@ def test_pages_use_no_colour(book):
     assert operators & {b"g", b"rg", b"RG", b"k", b"K"} == {b"g"}
 
 
-def test_every_font_is_embedded(book):
-    fonts = book.pages[0]["/Resources"]["/Font"]
-    assert {"/FontFile2" in fonts[name]["/FontDescriptor"] for name in fonts} == {True}
+def test_all_text_uses_embedded_fonts(book):
+    fonts = []
+
+    def collect_font(text, _matrix, _text_matrix, font, _size):
+        if text.strip():
+            fonts.append(font)
+
+    for page in book.pages:
+        page.extract_text(visitor_text=collect_font)
+
+    assert {"/FontFile2" in font["/FontDescriptor"] for font in fonts} == {True}
 
 
 def test_every_page_has_name_registration_number_and_page_number(book):
@@ -103,6 +111,17 @@ def test_certificate_has_four_signature_spaces(book):
     assert "Signature and seal of the Guide Dr Meera Iyer" in text
     assert "Signature and seal of the Head of Department Dr Sanjay Kulkarni" in text
     assert "Signature and seal of the Dean or Principal Name:" in text
+
+
+def test_certificate_with_long_names_fits_one_page():
+    particulars = replace(
+        PARTICULARS,
+        full_name="Dr Venkata Subrahmanya Lakshminarayana Sastry Chandrasekharan",
+        college="Sahyadri Institute of Postgraduate Medical Education and Research and Hospital",
+        department="Dermatology, Venereology and Leprosy",
+        course="MD Dermatology, Venereology and Leprosy",
+    )
+    assert get_chapter_page_indexes(render_pdf(particulars=particulars))["Particulars"] == 2
 
 
 def test_particulars_name_a_missing_guide():

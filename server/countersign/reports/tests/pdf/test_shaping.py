@@ -2,12 +2,12 @@
 
 import pytest
 import uharfbuzz
+from reportlab.pdfbase.pdfmetrics import getFont
 
 from countersign.reports.pdf.fonts import build_noto_typeface
 from countersign.reports.pdf.shaping import shape_line
 from countersign.reports.pdf.styles import CELL, CELL_STRONG
 from countersign.reports.tests.pdf.examples import INDIC_TEXTS
-from reportlab.pdfbase.pdfmetrics import getFont
 
 TEXTS = [
     *INDIC_TEXTS.items(),
