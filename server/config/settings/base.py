@@ -1,0 +1,111 @@
+"""Settings that every environment shares."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+from config.settings.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIRECTORY = Path(__file__).resolve().parents[2]
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "corsheaders",
+    "drf_spectacular",
+    "rest_framework",
+    "countersign.core",
+    "countersign.colleges",
+    "countersign.curriculum",
+    "countersign.notifications",
+    "countersign.accounts",
+    "countersign.logbook",
+    "countersign.thesis",
+    "countersign.postings",
+    "countersign.appraisals",
+    "countersign.reviews",
+    "countersign.reports",
+    "countersign.reminders",
+    "countersign.administration",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "corsheaders.middleware.CorsMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "countersign.core.row_level_security.RestrictedTransactionMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+WSGI_APPLICATION = "config.wsgi.application"
+APPEND_SLASH = False
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
+
+TIME_ZONE = "Asia/Kolkata"
+USE_I18N = False
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIRECTORY / "var" / "media"))
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
+
+AUTH_USER_MODEL = "accounts.User"
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+# Refresh tokens do not rotate: with rotation, one lost response would end the session.
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=60),
+}
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "countersign.accounts.authentication.SessionTokenAuthentication"
+    ],
+    "DEFAULT_PERMISSION_CLASSES": ["countersign.core.permissions.DenyAll"],
+    "DEFAULT_PARSER_CLASSES": ["countersign.core.parsers.DepthLimitedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "countersign.core.pagination.KeysetPagination",
+    "DEFAULT_SCHEMA_CLASS": "countersign.core.schema.ErrorResponseSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.UserRateThrottle"],
+    # Limits per IP address are generous, because a hospital shares one address.
+    "DEFAULT_THROTTLE_RATES": {
+        "user": env.str("USER_RATE_LIMIT", default="1500/min"),
+        "credential_attempt": "30/hour",
+        "code_request": "8/hour",
+    },
+    "EXCEPTION_HANDLER": "countersign.core.error_handlers.handle_api_exception",
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "URL_FORMAT_OVERRIDE": None,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+EMAIL_TIMEOUT = 15
+
+CELERY_TIMEZONE = TIME_ZONE
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "send-queued-emails": {
+        "task": "countersign.notifications.tasks.send_queued_emails",
+        "schedule": timedelta(minutes=1),
+    },
+}
+
+
+def build_database_settings(database_url: str) -> dict[str, dict[str, Any]]:
+    connection = env.db_url_config(database_url)
+    return {"default": {**connection, "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}

@@ -1,0 +1,13 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("api/", include("countersign.accounts.urls")),
+    path("api/", include("countersign.colleges.urls")),
+    path("api/", include("countersign.core.urls")),
+    path("api/", include("countersign.curriculum.urls")),
+    path("api/", include("countersign.logbook.urls")),
+]
+
+handler400 = "countersign.core.error_handlers.handle_bad_request"
+handler404 = "countersign.core.error_handlers.handle_unknown_route"
+handler500 = "countersign.core.error_handlers.handle_server_error"

@@ -1,0 +1,17 @@
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+
+from countersign.accounts.models import ResidentProfile
+from countersign.core.dates import get_today
+from countersign.curriculum.models import Specialty
+
+
+def get_default_course_end_date(admission_date: date, specialty: Specialty) -> date:
+    return admission_date + relativedelta(years=specialty.course_years, days=-1)
+
+
+def get_course_year(resident: ResidentProfile) -> int:
+    """Returns the year of the course that `resident` is in, from 1 to `course_years`."""
+    elapsed_years = relativedelta(get_today(), resident.admission_date).years
+    return min(max(elapsed_years, 0) + 1, resident.specialty.course_years)

@@ -1,0 +1,61 @@
+"""Runs each request in one transaction, as a database role that row-level security restricts."""
+
+from collections.abc import Callable, Iterator
+from contextlib import AbstractContextManager, contextmanager
+from http import HTTPStatus
+from uuid import UUID
+
+from django.db import connection, transaction
+from django.http import HttpRequest, HttpResponse
+
+API_ROLE = "countersign_api"
+
+
+def set_current_user(user_id: UUID | None) -> None:
+    """Sets the identity that policies read, until the transaction ends."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT set_config('app.user_id', %s, true)", [str(user_id or "")])
+
+
+def set_role(role: str) -> str:
+    """Switches to `role` until the transaction ends, and returns the previous role."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT current_setting('role'), set_config('role', %s, true)", [role])
+        return str(cursor.fetchone()[0])
+
+
+@contextmanager
+def assume_role(role: str) -> Iterator[None]:
+    with transaction.atomic():
+        previous_role = set_role(role)
+        yield
+        # A rollback restores the previous role by itself.
+        if not transaction.get_rollback():
+            set_role(previous_role)
+
+
+@contextmanager
+def enforce_row_level_security(user_id: UUID | None = None) -> Iterator[None]:
+    with assume_role(API_ROLE):
+        set_current_user(user_id)
+        yield
+
+
+def bypass_row_level_security() -> AbstractContextManager[None]:
+    """Runs the block as the tables' owner. Querysets are lazy: evaluate them inside the block."""
+    return assume_role("none")
+
+
+class RestrictedTransactionMiddleware:
+    """A view sees no user's rows until authentication calls `set_current_user`."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        with enforce_row_level_security():
+            response = self.get_response(request)
+            # Django converts an unhandled exception to a response before middleware sees it.
+            if response.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+                transaction.set_rollback(True)
+        return response

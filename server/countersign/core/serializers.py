@@ -1,0 +1,63 @@
+"""Shared serializers, and fields with the product's limits and wording."""
+
+from datetime import date
+from typing import Any
+
+from rest_framework import serializers
+
+from countersign.core.limits import MAX_SCORE, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, MIN_SCORE
+
+Serializer = serializers.Serializer[Any]
+
+MIN_YEAR = 2000
+MAX_YEAR = 2100
+
+
+def validate_input(
+    serializer_class: type[serializers.BaseSerializer[Any]], data: Any, **options: Any
+) -> dict[str, Any]:
+    """Returns the validated `data`, or raises the error that the API answers with 422."""
+    serializer = serializer_class(data=data, **options)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+class ResidentQuerySerializer(Serializer):
+    """The query parameter with which faculty select one resident's records."""
+
+    resident_id = serializers.UUIDField(required=False)
+
+
+class TitleField(serializers.CharField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=MAX_TITLE_LENGTH, **options)
+
+
+class LongTextField(serializers.CharField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=MAX_TEXT_LENGTH, **options)
+
+
+class ScoreField(serializers.IntegerField):
+    default_error_messages = dict.fromkeys(
+        ["required", "null", "invalid", "min_value", "max_value"],
+        f"Choose a score from {MIN_SCORE} to {MAX_SCORE}.",
+    )
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(min_value=MIN_SCORE, max_value=MAX_SCORE, **options)
+
+
+class RevisionField(serializers.IntegerField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(min_value=1, max_value=2**31 - 1, **options)
+
+
+class CalendarDateField(serializers.DateField):
+    """A date whose year is bounded, so that date arithmetic on it cannot overflow."""
+
+    def to_internal_value(self, value: date | str) -> date:
+        parsed_date = super().to_internal_value(value)
+        if not MIN_YEAR <= parsed_date.year <= MAX_YEAR:
+            raise serializers.ValidationError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
+        return parsed_date

@@ -1,0 +1,10 @@
+from django.urls import path
+
+from countersign.logbook.views import entries
+
+urlpatterns = [
+    path("entries", entries.EntryListView.as_view()),
+    path("entries/<uuid:entry_id>", entries.EntryView.as_view()),
+    path("entries/<uuid:entry_id>/submit", entries.SubmitEntryView.as_view()),
+    path("entries/<uuid:entry_id>/withdraw", entries.WithdrawEntryView.as_view()),
+]

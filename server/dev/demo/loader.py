@@ -1,0 +1,19 @@
+from random import Random
+
+from django.db import transaction
+
+from countersign.curriculum.dataset import load_specialties
+from dev.demo.college import create_demo_college
+from dev.demo.entries import create_demo_entries
+
+RANDOM_SEED = 2023
+
+
+@transaction.atomic
+def load_demo_data() -> None:
+    """Creates a fictional college whose records are dated relative to today."""
+    random = Random(RANDOM_SEED)
+    load_specialties()
+    linked_residents = create_demo_college()
+    for resident in linked_residents:
+        create_demo_entries(resident, random)

@@ -1,0 +1,21 @@
+from django.http import HttpRequest, JsonResponse
+from django.urls import path
+
+from config import urls
+from dev.message_log import read_messages
+
+MAX_LISTED_EMAILS = 50
+
+
+def list_sent_emails(request: HttpRequest) -> JsonResponse:
+    emails = read_messages("emails")
+    if recipient := request.GET.get("recipient"):
+        emails = [email for email in emails if email["recipient"] == recipient]
+    return JsonResponse(emails[:MAX_LISTED_EMAILS], safe=False)
+
+
+urlpatterns = [*urls.urlpatterns, path("dev/emails", list_sent_emails)]
+
+handler400 = urls.handler400
+handler404 = urls.handler404
+handler500 = urls.handler500

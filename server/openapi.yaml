@@ -1,0 +1,1426 @@
+openapi: 3.1.0
+info:
+  title: Countersign
+  version: '1'
+  description: The API of the Countersign residency logbook.
+paths:
+  /api/auth/change-password:
+    post:
+      operationId: changePassword
+      description: Ends every session of the user, and returns a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/login:
+    post:
+      operationId: createSession
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/logout:
+    post:
+      operationId: revokeSession
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/refresh:
+    post:
+      operationId: createAccessToken
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/register:
+    post:
+      operationId: startRegistration
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/request-password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/resend-code:
+    post:
+      operationId: resendRegistrationCode
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/reset-password:
+    post:
+      operationId: resetPassword
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/auth/verify-code:
+    post:
+      operationId: completeRegistration
+      description: A view that needs no session and ignores the Authorization header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/colleges:
+    get:
+      operationId: listColleges
+      tags:
+      - colleges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/College'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/colleges/{college_id}/departments:
+    get:
+      operationId: listDepartments
+      parameters:
+      - in: path
+        name: college_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - colleges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Department'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/departments/{department_id}/specialties:
+    get:
+      operationId: listOfferedSpecialties
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Specialty'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries:
+    get:
+      operationId: listEntries
+      parameters:
+      - in: query
+        name: competency_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - newest
+          - oldest
+          type: string
+          default: newest
+          minLength: 1
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: role
+        schema:
+          enum:
+          - observed
+          - assisted
+          - performed
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - draft
+            - submitted
+            - returned
+            - verified
+            type: string
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            enum:
+            - case_presentation
+            - journal_club
+            - seminar
+            - grand_rounds
+            - teaching
+            - procedure
+            - diagnostic
+            type: string
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createEntry
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEntryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}:
+    get:
+      operationId: getEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEntryUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: mutation_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: revision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: If the record has another revision, the answer is 409.
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/submit:
+    post:
+      operationId: submitEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordMutationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/withdraw:
+    post:
+      operationId: withdrawEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordMutationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/health:
+    get:
+      operationId: getHealth
+      description: Answers 200 when the server can reach its database.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/me:
+    get:
+      operationId: getAccount
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/me/profile:
+    put:
+      operationId: saveProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    AccessToken:
+      type: object
+      properties:
+        access:
+          type: string
+      required:
+      - access
+    Account:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/UserRole'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AccountStatus'
+          readOnly: true
+        full_name:
+          type: string
+          readOnly: true
+        designation:
+          type: string
+          readOnly: true
+        college:
+          oneOf:
+          - $ref: '#/components/schemas/College'
+          - type: 'null'
+        department:
+          oneOf:
+          - $ref: '#/components/schemas/Department'
+          - type: 'null'
+        resident_profile:
+          oneOf:
+          - $ref: '#/components/schemas/ResidentProfile'
+          - type: 'null'
+        approved_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        decline_reason:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - approved_at
+      - college
+      - created_at
+      - decline_reason
+      - department
+      - designation
+      - email
+      - full_name
+      - id
+      - mobile
+      - resident_profile
+      - role
+      - status
+      - updated_at
+    AccountStatus:
+      enum:
+      - pending_link
+      - active
+      - disabled
+      type: string
+    CodeVerificationRequest:
+      type: object
+      properties:
+        registration_id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 6
+      required:
+      - code
+      - registration_id
+    College:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        state:
+          type: string
+          readOnly: true
+        privacy_contact:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+      - privacy_contact
+      - state
+    Department:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+    Entry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+        resident_name:
+          type: string
+        type:
+          allOf:
+          - $ref: '#/components/schemas/EntryType'
+          readOnly: true
+        activity_date:
+          type: string
+          format: date
+          readOnly: true
+        week_start:
+          type: string
+          format: date
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        role:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/EntryRole'
+          - $ref: '#/components/schemas/Null'
+        competency_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        competency_title:
+          type:
+          - string
+          - 'null'
+        patient_ref:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        diagnosis:
+          type: string
+          readOnly: true
+        supervision_level:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/SupervisionLevel'
+          - $ref: '#/components/schemas/Null'
+        participation_type:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/ParticipationType'
+          - $ref: '#/components/schemas/Null'
+        citation:
+          type: string
+          readOnly: true
+        audience:
+          type: string
+          readOnly: true
+        attachment_name:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        attachment_content_type:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        attachment_size:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryStatus'
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every change.
+        submitted_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        withdrawn_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        score:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        verified_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        verified_by:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
+        verifier_name:
+          type: string
+          readOnly: true
+        verifier_designation:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - activity_date
+      - attachment_content_type
+      - attachment_name
+      - attachment_size
+      - audience
+      - citation
+      - competency_id
+      - competency_title
+      - created_at
+      - diagnosis
+      - id
+      - notes
+      - participation_type
+      - patient_ref
+      - resident_id
+      - resident_name
+      - revision
+      - role
+      - score
+      - status
+      - submitted_at
+      - supervision_level
+      - title
+      - type
+      - updated_at
+      - verified_at
+      - verified_by
+      - verifier_designation
+      - verifier_name
+      - week_start
+      - withdrawn_at
+    EntryRole:
+      enum:
+      - observed
+      - assisted
+      - performed
+      type: string
+    EntryStatus:
+      enum:
+      - draft
+      - submitted
+      - returned
+      - verified
+      type: string
+    EntryType:
+      enum:
+      - case_presentation
+      - journal_club
+      - seminar
+      - grand_rounds
+      - teaching
+      - procedure
+      - diagnostic
+      type: string
+    EntryWriteStatus:
+      enum:
+      - draft
+      - submitted
+      type: string
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - fields
+      - message
+    FacultyMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        full_name:
+          type: string
+          readOnly: true
+        designation:
+          type: string
+          readOnly: true
+      required:
+      - designation
+      - full_name
+      - id
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    NewEntryRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/EntryType'
+        activity_date:
+          type: string
+          format: date
+        title:
+          type: string
+          maxLength: 200
+        role:
+          oneOf:
+          - $ref: '#/components/schemas/EntryRole'
+          - $ref: '#/components/schemas/Null'
+        competency_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        patient_ref:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 4000
+        diagnosis:
+          type: string
+          maxLength: 200
+        supervision_level:
+          oneOf:
+          - $ref: '#/components/schemas/SupervisionLevel'
+          - $ref: '#/components/schemas/Null'
+        participation_type:
+          oneOf:
+          - $ref: '#/components/schemas/ParticipationType'
+          - $ref: '#/components/schemas/Null'
+        citation:
+          type: string
+          maxLength: 4000
+        audience:
+          type: string
+          maxLength: 200
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryWriteStatus'
+          description: '`submitted` also submits the entry. `draft` leaves its status
+            unchanged.'
+        id:
+          type: string
+          format: uuid
+      required:
+      - activity_date
+      - type
+    'Null':
+      type: 'null'
+    PaginatedEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        next:
+          type:
+          - string
+          - 'null'
+    ParticipationType:
+      enum:
+      - presented
+      - attended
+      type: string
+    PasswordChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - current_password
+      - password
+    PasswordResetCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 6
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code
+      - email
+      - password
+    PatchedEntryUpdateRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the record has another revision, the answer is 409.
+        type:
+          $ref: '#/components/schemas/EntryType'
+        activity_date:
+          type: string
+          format: date
+        title:
+          type: string
+          maxLength: 200
+        role:
+          oneOf:
+          - $ref: '#/components/schemas/EntryRole'
+          - $ref: '#/components/schemas/Null'
+        competency_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        patient_ref:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 4000
+        diagnosis:
+          type: string
+          maxLength: 200
+        supervision_level:
+          oneOf:
+          - $ref: '#/components/schemas/SupervisionLevel'
+          - $ref: '#/components/schemas/Null'
+        participation_type:
+          oneOf:
+          - $ref: '#/components/schemas/ParticipationType'
+          - $ref: '#/components/schemas/Null'
+        citation:
+          type: string
+          maxLength: 4000
+        audience:
+          type: string
+          maxLength: 200
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryWriteStatus'
+          description: '`submitted` also submits the entry. `draft` leaves its status
+            unchanged.'
+    ProfileRequest:
+      type: object
+      description: The required fields depend on the user's role, and on whether the
+        account is approved.
+      properties:
+        full_name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        mobile:
+          type: string
+          minLength: 1
+        designation:
+          type: string
+          minLength: 1
+          maxLength: 200
+        college_id:
+          type: string
+          format: uuid
+        department_id:
+          type: string
+          format: uuid
+        specialty_id:
+          type: string
+          format: uuid
+        batch_year:
+          type: integer
+          maximum: 2100
+          minimum: 2023
+        admission_date:
+          type: string
+          format: date
+        registration_no:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - full_name
+    RecordMutationRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the record has another revision, the answer is 409.
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
+    Registration:
+      type: object
+      properties:
+        registration_id:
+          type: string
+          format: uuid
+      required:
+      - registration_id
+    RegistrationRequest:
+      type: object
+      properties:
+        registration_id:
+          type: string
+          format: uuid
+      required:
+      - registration_id
+    ResidentProfile:
+      type: object
+      description: One resident's course. It queries the HOD and co-guides, so it
+        does not suit a list.
+      properties:
+        specialty:
+          $ref: '#/components/schemas/Specialty'
+        batch_year:
+          type: integer
+          readOnly: true
+        admission_date:
+          type: string
+          format: date
+          readOnly: true
+        course_end_date:
+          type: string
+          format: date
+          readOnly: true
+        course_year:
+          type: integer
+          readOnly: true
+        registration_no:
+          type: string
+          readOnly: true
+        can_submit:
+          type: boolean
+          readOnly: true
+        guide:
+          oneOf:
+          - $ref: '#/components/schemas/FacultyMember'
+          - type: 'null'
+        co_guides:
+          type: array
+          items:
+            $ref: '#/components/schemas/FacultyMember'
+          readOnly: true
+        hod:
+          oneOf:
+          - $ref: '#/components/schemas/FacultyMember'
+          - type: 'null'
+          readOnly: true
+      required:
+      - admission_date
+      - batch_year
+      - can_submit
+      - co_guides
+      - course_end_date
+      - course_year
+      - guide
+      - hod
+      - registration_no
+      - specialty
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        mobile:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        role:
+          $ref: '#/components/schemas/SignUpRole'
+      required:
+      - email
+      - mobile
+      - password
+      - role
+    SignUpRole:
+      enum:
+      - resident
+      - faculty
+      type: string
+    Specialty:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        degree:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        course_years:
+          type: integer
+          readOnly: true
+      required:
+      - course_years
+      - degree
+      - display_name
+      - id
+      - name
+    SupervisionLevel:
+      enum:
+      - supervised
+      - independent
+      type: string
+    TokenPair:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+      required:
+      - access
+      - refresh
+    UserRole:
+      enum:
+      - resident
+      - guide
+      - hod
+      - admin
+      type: string
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
