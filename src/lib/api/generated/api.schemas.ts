@@ -1,0 +1,470 @@
+/**
+ * Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+ */
+export interface AccessToken {
+  access: string;
+}
+
+export type UserRole = (typeof UserRole)[keyof typeof UserRole];
+
+export const UserRole = {
+  resident: 'resident',
+  guide: 'guide',
+  hod: 'hod',
+  admin: 'admin',
+} as const;
+
+export type AccountStatus = (typeof AccountStatus)[keyof typeof AccountStatus];
+
+export const AccountStatus = {
+  pending_link: 'pending_link',
+  active: 'active',
+  disabled: 'disabled',
+} as const;
+
+export interface College {
+  readonly id: string;
+  readonly name: string;
+  readonly state: string;
+  readonly privacy_contact: string;
+}
+
+export interface Department {
+  readonly id: string;
+  readonly name: string;
+}
+
+export interface Specialty {
+  readonly id: string;
+  readonly name: string;
+  readonly degree: string;
+  readonly display_name: string;
+  readonly course_years: number;
+}
+
+export interface FacultyMember {
+  readonly id: string;
+  readonly full_name: string;
+  readonly designation: string;
+}
+
+/**
+ * One resident's course. It queries the HOD and co-guides, so it does not suit a list.
+ */
+export interface ResidentProfile {
+  specialty: Specialty;
+  readonly batch_year: number;
+  readonly admission_date: string;
+  readonly course_end_date: string;
+  readonly course_year: number;
+  readonly registration_no: string;
+  readonly can_submit: boolean;
+  guide: FacultyMember | null;
+  readonly co_guides: readonly FacultyMember[];
+  readonly hod: FacultyMember | null;
+}
+
+export interface Account {
+  readonly id: string;
+  readonly email: string;
+  readonly mobile: string;
+  readonly role: UserRole;
+  readonly status: AccountStatus;
+  readonly full_name: string;
+  readonly designation: string;
+  college: College | null;
+  department: Department | null;
+  resident_profile: ResidentProfile | null;
+  /** @nullable */
+  readonly approved_at: string | null;
+  readonly decline_reason: string;
+  readonly created_at: string;
+  readonly updated_at: string;
+}
+
+export interface CodeVerificationRequest {
+  registration_id: string;
+  /**
+   * @minLength 1
+   * @maxLength 6
+   */
+  code: string;
+}
+
+export type EntryType = (typeof EntryType)[keyof typeof EntryType];
+
+export const EntryType = {
+  case_presentation: 'case_presentation',
+  journal_club: 'journal_club',
+  seminar: 'seminar',
+  grand_rounds: 'grand_rounds',
+  teaching: 'teaching',
+  procedure: 'procedure',
+  diagnostic: 'diagnostic',
+} as const;
+
+export type EntryRole = (typeof EntryRole)[keyof typeof EntryRole];
+
+export const EntryRole = {
+  observed: 'observed',
+  assisted: 'assisted',
+  performed: 'performed',
+} as const;
+
+/**
+ * @nullable
+ */
+export type Null = null;
+
+export type SupervisionLevel = (typeof SupervisionLevel)[keyof typeof SupervisionLevel];
+
+export const SupervisionLevel = {
+  supervised: 'supervised',
+  independent: 'independent',
+} as const;
+
+export type ParticipationType = (typeof ParticipationType)[keyof typeof ParticipationType];
+
+export const ParticipationType = {
+  presented: 'presented',
+  attended: 'attended',
+} as const;
+
+export type EntryStatus = (typeof EntryStatus)[keyof typeof EntryStatus];
+
+export const EntryStatus = {
+  draft: 'draft',
+  submitted: 'submitted',
+  returned: 'returned',
+  verified: 'verified',
+} as const;
+
+export interface Entry {
+  readonly id: string;
+  resident_id: string;
+  resident_name: string;
+  readonly type: EntryType;
+  readonly activity_date: string;
+  readonly week_start: string;
+  readonly title: string;
+  readonly role: EntryRole | Null;
+  /** @nullable */
+  competency_id: string | null;
+  /** @nullable */
+  competency_title: string | null;
+  readonly patient_ref: string;
+  readonly notes: string;
+  readonly diagnosis: string;
+  readonly supervision_level: SupervisionLevel | Null;
+  readonly participation_type: ParticipationType | Null;
+  readonly citation: string;
+  readonly audience: string;
+  /** @nullable */
+  readonly attachment_name: string | null;
+  /** @nullable */
+  readonly attachment_content_type: string | null;
+  /** @nullable */
+  readonly attachment_size: number | null;
+  readonly status: EntryStatus;
+  /** Increases with every change. */
+  readonly revision: number;
+  /** @nullable */
+  readonly submitted_at: string | null;
+  /** @nullable */
+  readonly withdrawn_at: string | null;
+  /** @nullable */
+  readonly score: number | null;
+  /** @nullable */
+  readonly verified_at: string | null;
+  /** @nullable */
+  readonly verified_by: string | null;
+  readonly verifier_name: string;
+  readonly verifier_designation: string;
+  readonly created_at: string;
+  readonly updated_at: string;
+}
+
+export type EntryWriteStatus = (typeof EntryWriteStatus)[keyof typeof EntryWriteStatus];
+
+export const EntryWriteStatus = {
+  draft: 'draft',
+  submitted: 'submitted',
+} as const;
+
+export type ErrorBodyFields = { [key: string]: string };
+
+export interface ErrorBody {
+  code: string;
+  message: string;
+  fields: ErrorBodyFields;
+}
+
+export interface Health {
+  status: string;
+}
+
+export interface NewEntryRequest {
+  mutation_id?: string;
+  type: EntryType;
+  activity_date: string;
+  /** @maxLength 200 */
+  title?: string;
+  role?: EntryRole | Null;
+  /** @nullable */
+  competency_id?: string | null;
+  /** @maxLength 200 */
+  patient_ref?: string;
+  /** @maxLength 4000 */
+  notes?: string;
+  /** @maxLength 200 */
+  diagnosis?: string;
+  supervision_level?: SupervisionLevel | Null;
+  participation_type?: ParticipationType | Null;
+  /** @maxLength 4000 */
+  citation?: string;
+  /** @maxLength 200 */
+  audience?: string;
+  /** `submitted` also submits the entry. `draft` leaves its status unchanged. */
+  status?: EntryWriteStatus;
+  id?: string;
+}
+
+export interface PaginatedEntryList {
+  results: Entry[];
+  /** @nullable */
+  next: string | null;
+}
+
+export interface PasswordChangeRequest {
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  current_password: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  password: string;
+}
+
+export interface PasswordResetCodeRequest {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+}
+
+export interface PasswordResetRequest {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+  /**
+   * @minLength 1
+   * @maxLength 6
+   */
+  code: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  password: string;
+}
+
+export interface PatchedEntryUpdateRequest {
+  mutation_id?: string;
+  /**
+   * If the record has another revision, the answer is 409.
+   * @minimum 1
+   * @maximum 2147483647
+   */
+  revision?: number;
+  type?: EntryType;
+  activity_date?: string;
+  /** @maxLength 200 */
+  title?: string;
+  role?: EntryRole | Null;
+  /** @nullable */
+  competency_id?: string | null;
+  /** @maxLength 200 */
+  patient_ref?: string;
+  /** @maxLength 4000 */
+  notes?: string;
+  /** @maxLength 200 */
+  diagnosis?: string;
+  supervision_level?: SupervisionLevel | Null;
+  participation_type?: ParticipationType | Null;
+  /** @maxLength 4000 */
+  citation?: string;
+  /** @maxLength 200 */
+  audience?: string;
+  /** `submitted` also submits the entry. `draft` leaves its status unchanged. */
+  status?: EntryWriteStatus;
+}
+
+/**
+ * The required fields depend on the user's role, and on whether the account is approved.
+ */
+export interface ProfileRequest {
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  full_name: string;
+  /** @minLength 1 */
+  mobile?: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  designation?: string;
+  college_id?: string;
+  department_id?: string;
+  specialty_id?: string;
+  /**
+   * @minimum 2023
+   * @maximum 2100
+   */
+  batch_year?: number;
+  admission_date?: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  registration_no?: string;
+}
+
+export interface RecordMutationRequest {
+  mutation_id?: string;
+  /**
+   * If the record has another revision, the answer is 409.
+   * @minimum 1
+   * @maximum 2147483647
+   */
+  revision?: number;
+}
+
+export interface RefreshTokenRequest {
+  /** @minLength 1 */
+  refresh: string;
+}
+
+export interface Registration {
+  registration_id: string;
+}
+
+export interface RegistrationRequest {
+  registration_id: string;
+}
+
+export interface SignInRequest {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  password: string;
+}
+
+export type SignUpRole = (typeof SignUpRole)[keyof typeof SignUpRole];
+
+export const SignUpRole = {
+  resident: 'resident',
+  faculty: 'faculty',
+} as const;
+
+export interface SignUpRequest {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+  /** @minLength 1 */
+  mobile: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  password: string;
+  role: SignUpRole;
+}
+
+export interface TokenPair {
+  access: string;
+  refresh: string;
+}
+
+export type ListEntriesParams = {
+  competency_id?: string;
+  cursor?: string;
+  end_date?: string;
+  /** @minLength 1 */
+  ordering?: ListEntriesOrdering;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  page_size?: number;
+  resident_id?: string;
+  /** @minLength 1 */
+  role?: ListEntriesRole;
+  /** @maxLength 200 */
+  search?: string;
+  start_date?: string;
+  status?: ListEntriesStatusItem[];
+  type?: ListEntriesTypeItem[];
+};
+
+export type ListEntriesOrdering = (typeof ListEntriesOrdering)[keyof typeof ListEntriesOrdering];
+
+export const ListEntriesOrdering = {
+  newest: 'newest',
+  oldest: 'oldest',
+} as const;
+
+export type ListEntriesRole = (typeof ListEntriesRole)[keyof typeof ListEntriesRole];
+
+export const ListEntriesRole = {
+  observed: 'observed',
+  assisted: 'assisted',
+  performed: 'performed',
+} as const;
+
+export type ListEntriesStatusItem =
+  (typeof ListEntriesStatusItem)[keyof typeof ListEntriesStatusItem];
+
+export const ListEntriesStatusItem = {
+  draft: 'draft',
+  submitted: 'submitted',
+  returned: 'returned',
+  verified: 'verified',
+} as const;
+
+export type ListEntriesTypeItem = (typeof ListEntriesTypeItem)[keyof typeof ListEntriesTypeItem];
+
+export const ListEntriesTypeItem = {
+  case_presentation: 'case_presentation',
+  journal_club: 'journal_club',
+  seminar: 'seminar',
+  grand_rounds: 'grand_rounds',
+  teaching: 'teaching',
+  procedure: 'procedure',
+  diagnostic: 'diagnostic',
+} as const;
+
+export type DeleteEntryParams = {
+  mutation_id?: string;
+  /**
+   * If the record has another revision, the answer is 409.
+   * @minimum 1
+   * @maximum 2147483647
+   */
+  revision?: number;
+};

@@ -1,0 +1,21 @@
+/**
+ * Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+ */
+import type { Specialty } from './api.schemas';
+
+import { sendRequest } from '../client';
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+export const listOfferedSpecialties = (
+  departmentId: string,
+  options?: SecondParameter<typeof sendRequest<Specialty[]>>,
+) => {
+  return sendRequest<Specialty[]>(
+    { url: `/api/departments/${departmentId}/specialties`, method: 'GET' },
+    options,
+  );
+};
+export type ListOfferedSpecialtiesResult = NonNullable<
+  Awaited<ReturnType<typeof listOfferedSpecialties>>
+>;

@@ -1,0 +1,99 @@
+/**
+ * Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+ */
+import type {
+  DeleteEntryParams,
+  Entry,
+  ListEntriesParams,
+  NewEntryRequest,
+  PaginatedEntryList,
+  PatchedEntryUpdateRequest,
+  RecordMutationRequest,
+} from './api.schemas';
+
+import { sendRequest } from '../client';
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+export const listEntries = (
+  params?: ListEntriesParams,
+  options?: SecondParameter<typeof sendRequest<PaginatedEntryList>>,
+) => {
+  return sendRequest<PaginatedEntryList>({ url: `/api/entries`, method: 'GET', params }, options);
+};
+export const createEntry = (
+  newEntryRequest: NewEntryRequest,
+  options?: SecondParameter<typeof sendRequest<Entry>>,
+) => {
+  return sendRequest<Entry>(
+    {
+      url: `/api/entries`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: newEntryRequest,
+    },
+    options,
+  );
+};
+export const getEntry = (entryId: string, options?: SecondParameter<typeof sendRequest<Entry>>) => {
+  return sendRequest<Entry>({ url: `/api/entries/${entryId}`, method: 'GET' }, options);
+};
+export const updateEntry = (
+  entryId: string,
+  patchedEntryUpdateRequest?: PatchedEntryUpdateRequest,
+  options?: SecondParameter<typeof sendRequest<Entry>>,
+) => {
+  return sendRequest<Entry>(
+    {
+      url: `/api/entries/${entryId}`,
+      method: 'PATCH',
+      headers: { 'Content-Type': 'application/json' },
+      data: patchedEntryUpdateRequest,
+    },
+    options,
+  );
+};
+export const deleteEntry = (
+  entryId: string,
+  params?: DeleteEntryParams,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>({ url: `/api/entries/${entryId}`, method: 'DELETE', params }, options);
+};
+export const submitEntry = (
+  entryId: string,
+  recordMutationRequest?: RecordMutationRequest,
+  options?: SecondParameter<typeof sendRequest<Entry>>,
+) => {
+  return sendRequest<Entry>(
+    {
+      url: `/api/entries/${entryId}/submit`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: recordMutationRequest,
+    },
+    options,
+  );
+};
+export const withdrawEntry = (
+  entryId: string,
+  recordMutationRequest?: RecordMutationRequest,
+  options?: SecondParameter<typeof sendRequest<Entry>>,
+) => {
+  return sendRequest<Entry>(
+    {
+      url: `/api/entries/${entryId}/withdraw`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: recordMutationRequest,
+    },
+    options,
+  );
+};
+export type ListEntriesResult = NonNullable<Awaited<ReturnType<typeof listEntries>>>;
+export type CreateEntryResult = NonNullable<Awaited<ReturnType<typeof createEntry>>>;
+export type GetEntryResult = NonNullable<Awaited<ReturnType<typeof getEntry>>>;
+export type UpdateEntryResult = NonNullable<Awaited<ReturnType<typeof updateEntry>>>;
+export type DeleteEntryResult = NonNullable<Awaited<ReturnType<typeof deleteEntry>>>;
+export type SubmitEntryResult = NonNullable<Awaited<ReturnType<typeof submitEntry>>>;
+export type WithdrawEntryResult = NonNullable<Awaited<ReturnType<typeof withdrawEntry>>>;
