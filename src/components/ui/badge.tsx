@@ -35,6 +35,10 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
   );
 }
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 /** A count on the corner of an icon. Draws nothing for zero. */
 export function CountBadge({ count, className }: { count: number; className?: string }): ReactNode {
   if (count <= 0) return null;
@@ -51,7 +55,7 @@ export function CountBadge({ count, className }: { count: number; className?: st
         allowFontScaling={false}
         className="font-bold text-[11px] leading-[14px]"
       >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

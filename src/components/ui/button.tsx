@@ -51,6 +51,7 @@ export interface Action {
 
 interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
+  onPress?: () => void;
   variant?: ButtonVariant;
   size?: ButtonVariants['size'];
   /** Overrides the variant's label and icon colour. */
@@ -62,6 +63,7 @@ interface ButtonProps extends Omit<PressableProps, 'children'> {
 /** A labelled button. While `loading` it shows a spinner and ignores presses. */
 export function Button({
   label,
+  onPress,
   variant = 'primary',
   size = 'regular',
   tone = CONTENT_TONES[variant],
@@ -77,6 +79,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={props.accessibilityLabel ?? label}
+      onPress={() => onPress?.()}
       aria-busy={loading}
       disabled={disabled || loading}
       className={mergeClassNames(

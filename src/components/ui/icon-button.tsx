@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useThemeShadows } from '@/hooks/use-theme';
 import { mergeClassNames } from '@/lib/class-names';
@@ -33,20 +33,22 @@ export function IconButton({
   const shadows = useThemeShadows();
   const isRaised = variant === 'raised';
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      className={mergeClassNames(
-        'h-11 w-11 items-center justify-center rounded-field active:opacity-60',
-        isRaised && 'border border-border bg-card',
-        disabled && 'opacity-45',
-      )}
-      style={isRaised ? { boxShadow: shadows.card } : undefined}
-    >
-      <Icon icon={icon} tone={tone} />
-      <CountBadge count={count} className="absolute -right-1 -top-1" />
-    </Pressable>
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        disabled={disabled}
+        onPress={onPress}
+        className={mergeClassNames(
+          'h-11 w-11 items-center justify-center rounded-field active:opacity-60',
+          isRaised && 'border border-border bg-card',
+          disabled && 'opacity-45',
+        )}
+        style={isRaised ? { boxShadow: shadows.card } : undefined}
+      >
+        <Icon icon={icon} tone={tone} />
+      </Pressable>
+      <CountBadge count={count} className="pointer-events-none absolute -right-1 -top-1" />
+    </View>
   );
 }

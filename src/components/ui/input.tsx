@@ -14,6 +14,9 @@ export interface InputProps extends TextInputProps {
   trailing?: ReactNode;
   invalid?: boolean;
   inputClassName?: string;
+  /** Makes the return key "Next", which calls this and keeps the keyboard open. */
+  onNext?: () => void;
+  onSubmitEditing?: () => void;
 }
 
 /** The recessed text box of TextField and SearchField, without a visible label. */
@@ -23,6 +26,7 @@ export function Input({
   invalid,
   className,
   inputClassName,
+  onNext,
   onFocus,
   onBlur,
   ...props
@@ -64,6 +68,7 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
+        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...props}
       />
       {trailing}

@@ -67,7 +67,8 @@ export function ListRow({
     </>
   );
   return (
-    <View className={mergeClassNames('flex-row items-center', selected && 'bg-input')}>
+    <View className={mergeClassNames('flex-row items-center', selected && 'bg-primary-tint/50')}>
+      {selected && <View className="absolute bottom-2 top-2 w-1 rounded-r-full bg-primary" />}
       {onPress ? (
         <Pressable
           role="button"
@@ -82,7 +83,7 @@ export function ListRow({
       ) : (
         <View className={mergeClassNames(ROW_CLASS_NAME, 'flex-1')}>{content}</View>
       )}
-      {action ? <View className="flex-row items-center pr-3.5">{action}</View> : null}
+      {action ? <View className="flex-row items-center py-2 pr-3.5">{action}</View> : null}
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { useAppliedTheme } from '@/hooks/use-applied-theme';
 import { ThemeNameContext } from '@/hooks/use-theme';
 import { COLORS, FONT_FAMILIES, type ThemeName } from '@/lib/theme/tokens';
 
-import { ToastHost } from './toast-host';
+import { RootToastHost } from './toast-host';
 
 const FONTS = {
   [FONT_FAMILIES.medium]: PlusJakartaSans_500Medium,
@@ -58,7 +58,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
           <ThemeNameContext value={themeName}>
             <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
             <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-            <ToastHost />
+            <RootToastHost />
           </ThemeNameContext>
         </KeyboardProvider>
       </SafeAreaProvider>

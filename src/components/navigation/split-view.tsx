@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
+import { useWideLayout } from '@/hooks/use-wide-layout';
+
+import { DetailPaneContext } from './layout-context';
+
+interface SplitViewProps {
+  list: ReactNode;
+  /** The selected item's StackScreen, or null when nothing is selected. */
+  detail: ReactNode;
+  placeholder: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>;
+}
+
+/** Shows `list` beside `detail` on a wide screen, and `list` alone on a phone. */
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactNode {
+  const isWide = useWideLayout();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 flex-row bg-background">
+      <View
+        className={isWide ? 'w-2/5 min-w-[330px] max-w-[460px] border-r border-border' : 'flex-1'}
+      >
+        <SafeAreaInsetsContext value={isWide ? { ...insets, right: 0 } : insets}>
+          {list}
+        </SafeAreaInsetsContext>
+      </View>
+      {isWide && (
+        <View className="flex-1 justify-center">
+          <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
+            <DetailPaneContext value>
+              {detail || <EmptyState {...placeholder} variant="plain" />}
+            </DetailPaneContext>
+          </SafeAreaInsetsContext>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View, type PressableProps, type ViewProps } from 'react-native';
+
+import { useWideLayout } from '@/hooks/use-wide-layout';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface ChipProps extends Omit<PressableProps, 'children' | 'className'> {
+  label: string;
+  icon?: LucideIcon;
+  selected?: boolean;
+}
+
+/** A compact button, or a radio when `selected` is set. Pass `role="checkbox"` for a toggle. */
+export function Chip({ label, icon, selected, ...props }: ChipProps): ReactNode {
+  const tone = selected ? 'inverse' : 'default';
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      className={mergeClassNames(
+        'max-w-full rounded-field py-[3px] active:opacity-70 web:focus-visible:outline-offset-0',
+        props.disabled && 'opacity-45',
+      )}
+      {...props}
+    >
+      <View
+        className={mergeClassNames(
+          'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl border px-[13px] py-1.5',
+          selected ? 'border-primary bg-primary' : 'border-border bg-card',
+        )}
+      >
+        {icon && <Icon icon={icon} tone={tone} size={16} />}
+        <Text variant="label" tone={tone} numberOfLines={1} className="shrink font-semibold">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+interface ChipRowProps extends Omit<ViewProps, 'className'> {
+  /** Scrolls sideways to the screen's edges on a phone, instead of wrapping. */
+  scrollable?: boolean;
+}
+
+/** Lays out chips in rows that wrap. */
+export function ChipRow({ scrollable, ...props }: ChipRowProps): ReactNode {
+  const isWide = useWideLayout();
+  // A mouse cannot drag a row sideways.
+  if (!scrollable || isWide)
+    return <View className="flex-row flex-wrap gap-x-2 gap-y-0.5" {...props} />;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+    >
+      <View className="flex-row gap-2 px-4 py-0.5" {...props} />
+    </ScrollView>
+  );
+}
+
+interface FilterChipsProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A scrolling row of exclusive filters, each with an optional count. */
+export function FilterChips<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterChipsProps<Value>): ReactNode {
+  return (
+    <ChipRow scrollable role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,106 @@
+import * as Progress from '@rn-primitives/progress';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { useThemeColors } from '@/hooks/use-theme';
+import { mergeClassNames } from '@/lib/class-names';
+import { CONTENT_COLOR_NAMES, FILL_CLASS_NAMES, type Tone } from '@/lib/theme/tones';
+
+import { Text } from './text';
+
+const RING_STROKE_WIDTH = 8;
+
+interface ProgressProps {
+  /** The accessible name. */
+  label: string;
+  value: number;
+  max: number;
+  tone?: Tone;
+}
+
+/** Rounds down, so that only a `value` that has reached `max` gives 100. */
+function getPercentage(value: number, max: number): number {
+  return max > 0 ? Math.max(0, Math.min(100, Math.floor((value * 100) / max))) : 0;
+}
+
+interface ProgressBarProps extends ProgressProps {
+  /** An amount after `value` that is drawn in a lighter shade. */
+  pending?: number;
+  className?: string;
+}
+
+/** A horizontal bar that shows `value` out of `max`. */
+export function ProgressBar({
+  label,
+  value,
+  max,
+  pending = 0,
+  tone = 'primary',
+  className,
+}: ProgressBarProps): ReactNode {
+  const percentage = getPercentage(value, max);
+  const fillClassName = mergeClassNames('absolute h-full rounded-full', FILL_CLASS_NAMES[tone]);
+  return (
+    <Progress.Root
+      accessible
+      aria-label={label}
+      value={percentage}
+      className={mergeClassNames('h-[7px] overflow-hidden rounded-full bg-border/70', className)}
+    >
+      {pending > 0 && (
+        <View
+          className={fillClassName}
+          style={{ width: `${getPercentage(value + pending, max)}%`, opacity: 0.35 }}
+        />
+      )}
+      <View className={fillClassName} style={{ width: `${percentage}%` }} />
+    </Progress.Root>
+  );
+}
+
+/** A ring that shows `value` out of `max`, with the percentage in its centre. */
+export function ProgressRing({
+  label,
+  value,
+  max,
+  tone = 'primary',
+  size = 76,
+}: ProgressProps & { size?: number }): ReactNode {
+  const colors = useThemeColors();
+  const percentage = getPercentage(value, max);
+  const radius = (size - RING_STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = {
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
+    strokeWidth: RING_STROKE_WIDTH,
+    fill: 'none',
+  };
+  return (
+    <Progress.Root
+      accessible
+      aria-label={label}
+      value={percentage}
+      className="items-center justify-center"
+    >
+      <View style={{ transform: [{ rotate: '-90deg' }] }}>
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={colors.border} strokeOpacity={0.7} />
+          {percentage > 0 && (
+            <Circle
+              {...circleProps}
+              stroke={colors[CONTENT_COLOR_NAMES[tone]]}
+              strokeLinecap="round"
+              strokeDasharray={[(circumference * percentage) / 100, circumference]}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant="section" allowFontScaling={false} className="absolute font-extrabold">
+        {percentage}%
+      </Text>
+    </Progress.Root>
+  );
+}

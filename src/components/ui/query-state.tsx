@@ -1,0 +1,72 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { ApiError } from '@/lib/api/errors';
+
+import { EmptyState } from './empty-state';
+import { ListSkeleton } from './skeleton';
+
+/** The part of a query's or an infinite query's result that decides the state. */
+export interface QueryResult<Data> {
+  data: Data | undefined;
+  error: unknown;
+  fetchStatus: FetchStatus;
+  refetch: () => unknown;
+}
+
+interface QueryStateProps<Data> {
+  query: QueryResult<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or its loading, offline, error or no-access state. */
+export function QueryState<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryStateProps<Data>): ReactNode {
+  const { data, error, fetchStatus } = query;
+  const apiError = error instanceof ApiError ? error : null;
+  const retryAction = { label: 'Retry', onPress: () => query.refetch() };
+
+  // A 403 is the only error that hides cached data: the user's access has ended.
+  if (apiError?.status === 403) {
+    return (
+      <EmptyState
+        icon={LockKeyhole}
+        tone="muted"
+        title="You don’t have access to this"
+        message="It may have been removed, or it belongs to someone you aren’t linked to. Ask your college admin if you need it."
+      />
+    );
+  }
+  if (data !== undefined) return children(data);
+  if (fetchStatus === 'fetching') return skeleton;
+  if (fetchStatus === 'paused' || apiError?.isConnectionError) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="muted"
+        title="You’re offline"
+        message="This needs a connection. Check your signal and try again."
+        action={retryAction}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        tone="destructive"
+        title="Couldn’t load this"
+        message={apiError?.message ?? 'Something went wrong. Please try again.'}
+        action={retryAction}
+      />
+    );
+  }
+  return skeleton;
+}

@@ -1,0 +1,75 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+
+import { mergeClassNames } from '@/lib/class-names';
+
+import { Card } from './card';
+import { ListGroup } from './list-group';
+
+const PULSE_ANIMATION = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
+
+/** A placeholder block, sized by `className`. It pulses unless the user prefers reduced motion. */
+export function Skeleton({ className }: { className?: string }): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View aria-hidden className={mergeClassNames('h-3.5 overflow-hidden rounded-lg', className)}>
+      <Animated.View style={{ flex: 1, ...(isMotionReduced ? {} : PULSE_ANIMATION) }}>
+        <View className="flex-1 bg-border" />
+      </Animated.View>
+    </View>
+  );
+}
+
+function LoadingRegion({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" aria-busy className="gap-3">
+      {children}
+    </View>
+  );
+}
+
+function RowSkeleton({ className }: { className?: string }): ReactNode {
+  return (
+    <View className={mergeClassNames('flex-row items-center gap-2.5', className)}>
+      <Skeleton className="h-[38px] w-[38px] rounded-xl" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="w-3/5" />
+        <Skeleton className="h-3 w-2/5" />
+      </View>
+    </View>
+  );
+}
+
+/** The loading shape of a ListGroup. */
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+  return (
+    <LoadingRegion>
+      <ListGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <RowSkeleton key={index} className="px-3.5 py-[11px]" />
+        ))}
+      </ListGroup>
+    </LoadingRegion>
+  );
+}
+
+/** The loading shape of a column of cards. */
+export function CardSkeleton({ cardCount = 1 }: { cardCount?: number }): ReactNode {
+  return (
+    <LoadingRegion>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index}>
+          <RowSkeleton />
+          <Skeleton />
+          <Skeleton className="w-4/5" />
+        </Card>
+      ))}
+    </LoadingRegion>
+  );
+}

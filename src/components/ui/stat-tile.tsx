@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/lib/theme/tones';
+
+import { Card } from './card';
+import { IconTile } from './icon';
+import { Text } from './text';
+
+interface StatTileProps {
+  icon: LucideIcon;
+  label: string;
+  value: string | number;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** A figure with its icon and label. Tiles in one `flex-row gap-3` view share its width. */
+export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): ReactNode {
+  return (
+    <Card
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      className="flex-1 justify-between gap-1.5 p-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <IconTile icon={icon} tone={tone} size="small" solid />
+        <Text variant="secondary" maxFontSizeMultiplier={1.4} className="flex-1">
+          {label}
+        </Text>
+      </View>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
+    </Card>
+  );
+}
