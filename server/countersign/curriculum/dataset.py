@@ -1,33 +1,64 @@
-"""Loads the bundled curriculum dataset into the database."""
+"""Reads the bundled curriculum dataset and loads it into the database."""
 
 import csv
+from functools import cache
 from pathlib import Path
 from uuid import UUID
 
-from countersign.curriculum.models import CompetencyItem, Specialty
+from countersign.curriculum.models import (
+    COUNT_FIELDS,
+    CompetencyItem,
+    DeletedCompetencyCode,
+    ItemOrigin,
+    Specialty,
+)
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
-def read_rows(file_name: str) -> list[dict[str, str]]:
+@cache
+def read_rows(file_name: str) -> tuple[dict[str, str], ...]:
     with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
-        return list(csv.DictReader(file))
+        return tuple(csv.DictReader(file))
 
 
-def load_specialties() -> None:
-    specialties = [Specialty(**row) for row in read_rows("specialties.csv")]
-    Specialty.objects.bulk_create(specialties, ignore_conflicts=True)
+def load_specialties(model: type[Specialty] = Specialty) -> None:
+    """Adds the missing courses. A migration passes its historical `model`."""
+    specialties = [model(**row) for row in read_rows("specialties.csv")]
+    model.objects.bulk_create(specialties, ignore_conflicts=True)
 
 
-def import_curriculum_module(college_id: UUID, specialty: Specialty) -> None:
-    """Adds the dataset's items for `specialty` that the college's module lacks."""
+def build_dataset_items(college_id: UUID, specialty: Specialty) -> list[CompetencyItem]:
+    """Returns the dataset's module for `specialty` as unsaved items."""
     specialty_rows = [
         row
         for row in read_rows("competencies.csv")
-        if (row.pop("specialty"), row.pop("degree")) == (specialty.name, specialty.degree)
+        if (row["specialty"], row["degree"]) == (specialty.name, specialty.degree)
     ]
-    items = [
-        CompetencyItem(college_id=college_id, specialty=specialty, **row)
-        for row in specialty_rows + read_rows("common_competencies.csv")
+    return [
+        CompetencyItem(
+            college_id=college_id,
+            specialty=specialty,
+            origin=ItemOrigin.DATASET,
+            code=row["code"],
+            title=row["title"],
+            category=row["category"],
+            count_source=row["count_source"],
+            **{name: int(row[name]) for name in COUNT_FIELDS},
+        )
+        for row in (*specialty_rows, *read_rows("common_competencies.csv"))
     ]
-    CompetencyItem.objects.bulk_create(items, ignore_conflicts=True)
+
+
+def get_deleted_codes(college_id: UUID, specialty: Specialty) -> set[str]:
+    deleted_codes = DeletedCompetencyCode.objects.filter(college_id=college_id, specialty=specialty)
+    return set(deleted_codes.values_list("code", flat=True))
+
+
+def import_curriculum_module(college_id: UUID, specialty: Specialty) -> None:
+    """Adds the dataset's items for `specialty` that the college neither has nor has deleted."""
+    deleted_codes = get_deleted_codes(college_id, specialty)
+    items = build_dataset_items(college_id, specialty)
+    CompetencyItem.objects.bulk_create(
+        (item for item in items if item.code not in deleted_codes), ignore_conflicts=True
+    )

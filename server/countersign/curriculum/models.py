@@ -5,6 +5,10 @@ from countersign.colleges.models import College, Department
 from countersign.core.limits import MAX_TITLE_LENGTH
 from countersign.core.models import BaseModel
 
+STANDARD_COURSE_YEARS = 3
+MAX_CODE_LENGTH = 40
+COUNT_FIELDS = ("required_observed", "required_assisted", "required_performed", "required_sessions")
+
 
 class Specialty(BaseModel):
     name = models.CharField(max_length=MAX_TITLE_LENGTH)
@@ -20,7 +24,11 @@ class Specialty(BaseModel):
 
     @property
     def display_name(self) -> str:
-        return f"{self.degree} {self.name}"
+        # Two subjects have both a standard course and a longer one.
+        suffix = (
+            f" ({self.course_years} years)" if self.course_years > STANDARD_COURSE_YEARS else ""
+        )
+        return f"{self.degree} {self.name}{suffix}"
 
 
 class DepartmentSpecialty(BaseModel):
@@ -49,12 +57,20 @@ class CountSource(models.TextChoices):
     COLLEGE = "college"
 
 
+class ItemOrigin(models.TextChoices):
+    """What last wrote an item. It decides which imports may overwrite the item."""
+
+    DATASET = "dataset"
+    FILE = "file"
+    FORM = "form"
+
+
 class CompetencyItem(BaseModel):
     """An item of a module. A module is the set of items with one `college` and `specialty`."""
 
     college = models.ForeignKey(College, models.PROTECT, related_name="+", db_index=False)
     specialty = models.ForeignKey(Specialty, models.PROTECT, related_name="competency_items")
-    code = models.CharField(max_length=40)
+    code = models.CharField(max_length=MAX_CODE_LENGTH)
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
     category = models.CharField(max_length=20, choices=CompetencyCategory)
     required_observed = models.PositiveSmallIntegerField(default=0)
@@ -63,6 +79,7 @@ class CompetencyItem(BaseModel):
     required_sessions = models.PositiveSmallIntegerField(default=0)
     count_source = models.CharField(max_length=20, choices=CountSource)
     is_active = models.BooleanField(default=True)
+    origin = models.CharField(max_length=20, choices=ItemOrigin, default=ItemOrigin.FORM)
 
     class Meta:
         constraints = [
@@ -78,4 +95,19 @@ class CompetencyItem(BaseModel):
                 ),
                 name="competency_has_required_count",
             ),
+        ]
+
+
+class DeletedCompetencyCode(BaseModel):
+    """The code of an item that a college deleted, so that a dataset import does not restore it."""
+
+    college = models.ForeignKey(College, models.PROTECT, related_name="+", db_index=False)
+    specialty = models.ForeignKey(Specialty, models.PROTECT, related_name="+")
+    code = models.CharField(max_length=MAX_CODE_LENGTH)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["college", "specialty", "code"], name="deleted_code_is_unique"
+            )
         ]

@@ -72,6 +72,17 @@ def save_application(user: User, values: dict[str, Any]) -> None:
         check_fields_are_present(("designation",), values)
 
 
+def check_course_dates(batch_year: int, admission_date: date) -> None:
+    today = get_today()
+    if batch_year > today.year:
+        raise RuleError("The batch year can’t be in the future.", field="batch_year")
+    if admission_date > today:
+        raise RuleError("The admission date can’t be in the future.", field="admission_date")
+    if admission_date.year < batch_year:
+        message = "The admission date can’t be before the batch year."
+        raise RuleError(message, field="admission_date")
+
+
 def save_course(
     user: User,
     department: Department,
@@ -81,14 +92,7 @@ def save_course(
     admission_date: date,
     registration_no: str,
 ) -> None:
-    today = get_today()
-    if batch_year > today.year:
-        raise RuleError("The batch year can’t be in the future.", field="batch_year")
-    if admission_date > today:
-        raise RuleError("The admission date can’t be in the future.", field="admission_date")
-    if admission_date.year < batch_year:
-        message = "The admission date can’t be before the batch year."
-        raise RuleError(message, field="admission_date")
+    check_course_dates(batch_year, admission_date)
     specialty = get_offered_specialty(department, specialty_id)
     user.resident_profile, _ = ResidentProfile.objects.update_or_create(
         user=user,

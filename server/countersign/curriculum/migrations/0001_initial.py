@@ -124,6 +124,14 @@ class Migration(migrations.Migration):
                 ),
                 ("is_active", models.BooleanField(default=True)),
                 (
+                    "origin",
+                    models.CharField(
+                        choices=[("dataset", "Dataset"), ("file", "File"), ("form", "Form")],
+                        default="form",
+                        max_length=20,
+                    ),
+                ),
+                (
                     "college",
                     models.ForeignKey(
                         db_index=False,
@@ -157,6 +165,47 @@ class Migration(migrations.Migration):
                         name="competency_has_required_count",
                     ),
                 ],
+            },
+        ),
+        migrations.CreateModel(
+            name="DeletedCompetencyCode",
+            fields=[
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("updated_at", models.DateTimeField(auto_now=True)),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("code", models.CharField(max_length=40)),
+                (
+                    "college",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="colleges.college",
+                    ),
+                ),
+                (
+                    "specialty",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="curriculum.specialty",
+                    ),
+                ),
+            ],
+            options={
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("college", "specialty", "code"), name="deleted_code_is_unique"
+                    )
+                ]
             },
         ),
     ]

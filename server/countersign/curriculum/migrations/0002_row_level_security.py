@@ -27,4 +27,7 @@ class Migration(migrations.Migration):
             update=IS_ADMINISTERED,
             delete=IS_ADMINISTERED,
         ),
+        create_policies(
+            "curriculum_deletedcompetencycode", select=IS_ADMINISTERED, insert=IS_ADMINISTERED
+        ),
     ]
