@@ -95,8 +95,8 @@ class Count:
 class CompetencyProgress:
     code: str
     title: str
-    # Only "curriculum" prints as a national requirement. "default" prints as a starter count,
-    # and any other value as set by the college.
+    # Only "curriculum" prints as a national requirement. "default" and "starter" print as a
+    # suggestion, and any other value as set by the college.
     count_source: str
     observed: Count = Count()
     assisted: Count = Count()

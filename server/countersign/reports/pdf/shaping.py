@@ -56,7 +56,7 @@ class Line(NamedTuple):
 
 
 def shape_line(text: str, style: TextStyle) -> Line:
-    if get_simple_characters(style.typeface).issuperset(text):
+    if not style.typeface.is_shaped and get_simple_characters(style.typeface).issuperset(text):
         return shape_segment(text, style.typeface, style)
     words = [shape_word(word, style) for word in WORD_WITH_SPACE.findall(text)]
     return join_parts(words, text, style)
@@ -132,9 +132,7 @@ def is_invisible(character: str) -> bool:
 
 @cache
 def get_simple_characters(typeface: Typeface) -> frozenset[str]:
-    """Return the characters that `typeface` prints without shaping or substitution."""
-    if typeface.is_shaped:
-        return frozenset()
+    """Return the characters of `typeface` that print independently of their neighbours."""
     return frozenset(
         character
         for character in get_characters(typeface)

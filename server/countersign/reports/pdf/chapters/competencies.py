@@ -15,7 +15,11 @@ COLUMNS = (
     Column("Sessions", 48, Alignment.CENTER),
     Column("Status", 54),
 )
-SOURCE_LABELS = {"curriculum": "Target from the national curriculum", "default": "Starter target"}
+STARTER_SOURCES = ("default", "starter")
+SOURCE_LABELS = {
+    "curriculum": "Target from the national curriculum",
+    **dict.fromkeys(STARTER_SOURCES, "Starter target"),
+}
 COLLEGE_SOURCE_LABEL = "Target set by the college"
 
 
@@ -26,7 +30,7 @@ def add_competencies(chapter: Chapter, competencies: Sequence[CompetencyProgress
             f"{sum(map(is_complete, competencies)):,} of {len(competencies):,} complete. "
             "Each figure shows verified entries against the target."
         )
-        if any(competency.count_source == "default" for competency in competencies):
+        if any(competency.count_source in STARTER_SOURCES for competency in competencies):
             introduction += "\nA starter target is a suggestion, not a national requirement."
         chapter.add_paragraph(introduction, BODY)
     rows = [build_row(competency) for competency in competencies]

@@ -69,8 +69,13 @@ def test_long_indic_word_breaks_between_syllables():
     assert {line.text.replace("क्षि", "") for line in lines} == {""}
 
 
+@pytest.mark.parametrize("style", [styles.CELL, styles.PROSE], ids=["sans", "serif"])
+def test_blank_line_and_indentation_are_kept(style):
+    assert [line.text for line in wrap_text("a\n\n  b", style, 60)] == ["a", "", "  b"]
+
+
 @settings(deadline=None, derandomize=True)
-@given(ARBITRARY_TEXT)
-def test_wrapping_keeps_every_non_whitespace_character(text):
-    wrapped_text = "".join(line.text for line in wrap_text(text, styles.CELL, 60))
+@given(ARBITRARY_TEXT, st.sampled_from([styles.CELL, styles.PROSE]))
+def test_wrapping_keeps_every_non_whitespace_character(text, style):
+    wrapped_text = "".join(line.text for line in wrap_text(text, style, 60))
     assert "".join(wrapped_text.split()) == "".join(text.split())

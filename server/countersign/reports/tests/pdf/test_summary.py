@@ -65,8 +65,9 @@ def test_curriculum_count_names_its_source():
     assert "GS-001 · Target from the national curriculum" in read_summary(competencies=[COMPETENCY])
 
 
-def test_default_count_is_not_presented_as_a_national_requirement():
-    text = read_summary(competencies=[replace(COMPETENCY, count_source="default")])
+@pytest.mark.parametrize("count_source", ["default", "starter"])
+def test_suggested_count_is_not_presented_as_a_national_requirement(count_source):
+    text = read_summary(competencies=[replace(COMPETENCY, count_source=count_source)])
     assert "GS-001 · Starter target" in text
     assert "not a national requirement" in text
     assert "national curriculum" not in text
