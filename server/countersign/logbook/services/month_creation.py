@@ -1,0 +1,86 @@
+"""Creates the monthly verification of each finished month of a course."""
+
+from collections.abc import Iterable
+from typing import Any
+
+from django.conf import settings
+from django.db import connection
+from django.db.models import F, Q
+from django.db.models.functions import TruncMonth
+from django.utils import timezone
+
+from countersign.accounts.models import ResidentProfile
+from countersign.core.dates import get_month_start, get_today
+from countersign.core.row_level_security import bypass_row_level_security
+from countersign.logbook.models import MonthlyVerification
+
+# One statement, because 10,000 residents have up to 360,000 months to check. ORDER BY makes
+# concurrent runs wait for each other's rows in the same order, which prevents a deadlock.
+INSERT_MISSING_MONTHS = """
+INSERT INTO logbook_monthlyverification
+    (id, resident_id, month, status, pending_since, hod_name, guide_name, created_at, updated_at)
+SELECT gen_random_uuid(), profile.user_id, course.month, 'pending', {pending_since}, '', '',
+       %(now)s, %(now)s
+FROM accounts_residentprofile profile
+JOIN accounts_user account ON account.id = profile.user_id
+CROSS JOIN LATERAL (
+    SELECT generate_series(
+        date_trunc('month', {first_day}::timestamp),
+        least(profile.course_end_date, %(current_month)s::date - 1),
+        '1 month'
+    )::date AS month
+) course
+WHERE {condition} AND NOT EXISTS (
+    SELECT FROM logbook_monthlyverification existing
+    WHERE existing.resident_id = profile.user_id AND existing.month = course.month
+)
+ORDER BY profile.user_id, course.month
+ON CONFLICT DO NOTHING
+"""
+INSERT_COURSE_MONTHS = INSERT_MISSING_MONTHS.format(
+    first_day="profile.admission_date",
+    pending_since="NULL",
+    condition="profile.user_id = ANY(%(resident_ids)s::uuid[])",
+)
+INSERT_DUE_MONTHS = INSERT_MISSING_MONTHS.format(
+    first_day="""greatest(
+        profile.admission_date,
+        least((account.approved_at AT TIME ZONE %(time_zone)s)::date, %(current_month)s::date - 1)
+    )""",
+    pending_since="course.month + interval '1 month'",
+    condition="account.status = 'active'",
+)
+
+
+def create_course_months(residents: Iterable[ResidentProfile]) -> None:
+    """
+    Creates the finished months of `residents`, after an approval or a change of course dates.
+
+    The new months have no `pending_since`. Months outside the course are deleted, unless they
+    have a history.
+    """
+    resident_ids = [resident.pk for resident in residents]
+    with bypass_row_level_security():
+        insert_months(INSERT_COURSE_MONTHS, resident_ids=resident_ids)
+        MonthlyVerification.objects.filter(
+            Q(month__lt=TruncMonth("resident__admission_date"))
+            | Q(month__gt=F("resident__course_end_date")),
+            resident_id__in=resident_ids,
+            events=None,
+        ).delete()
+
+
+def create_due_months() -> int:
+    """
+    Creates last month for every active resident, and any month missed since their approval.
+
+    Each is pending since the 1st of the month after it. Returns the number of created months.
+    """
+    return insert_months(INSERT_DUE_MONTHS, time_zone=settings.TIME_ZONE)
+
+
+def insert_months(statement: str, **parameters: Any) -> int:
+    clock = {"now": timezone.now(), "current_month": get_month_start(get_today())}
+    with connection.cursor() as cursor:
+        cursor.execute(statement, {**clock, **parameters})
+        return int(cursor.rowcount)
