@@ -286,6 +286,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/competencies:
+    get:
+      operationId: listCompetencies
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - competencies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModuleProgress'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/dashboard:
+    get:
+      operationId: getDashboard
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/departments/{department_id}/specialties:
     get:
       operationId: listOfferedSpecialties
@@ -749,6 +795,24 @@ components:
       - active
       - disabled
       type: string
+    CategoryProgress:
+      type: object
+      properties:
+        required:
+          type: integer
+        achieved:
+          type: integer
+          description: Verified entries.
+        pending:
+          type: integer
+          description: Submitted entries.
+        category:
+          $ref: '#/components/schemas/CompetencyCategory'
+      required:
+      - achieved
+      - category
+      - pending
+      - required
     CodeVerificationRequest:
       type: object
       properties:
@@ -783,6 +847,100 @@ components:
       - name
       - privacy_contact
       - state
+    Competency:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        title:
+          type: string
+        category:
+          $ref: '#/components/schemas/CompetencyCategory'
+        count_source:
+          $ref: '#/components/schemas/CountSource'
+        is_active:
+          type: boolean
+        counts:
+          $ref: '#/components/schemas/CompetencyCounts'
+        is_complete:
+          type: boolean
+        use_count:
+          type: integer
+          description: Linked entries that the user may list.
+        last_used_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - category
+      - code
+      - count_source
+      - counts
+      - id
+      - is_active
+      - is_complete
+      - last_used_at
+      - title
+      - use_count
+    CompetencyCategory:
+      enum:
+      - knowledge
+      - skill
+      - procedure
+      - diagnostic
+      type: string
+    CompetencyCounts:
+      type: object
+      properties:
+        observed:
+          $ref: '#/components/schemas/ProgressCount'
+        assisted:
+          $ref: '#/components/schemas/ProgressCount'
+        performed:
+          $ref: '#/components/schemas/ProgressCount'
+        sessions:
+          $ref: '#/components/schemas/ProgressCount'
+      required:
+      - assisted
+      - observed
+      - performed
+      - sessions
+    CountSource:
+      enum:
+      - curriculum
+      - default
+      - starter
+      - college
+      type: string
+    CourseWeek:
+      type: object
+      properties:
+        week_start:
+          type: string
+          format: date
+        entry_count:
+          type: integer
+          description: Entries beyond draft.
+        status:
+          $ref: '#/components/schemas/WeekStatus'
+      required:
+      - entry_count
+      - status
+      - week_start
+    Dashboard:
+      type: object
+      description: Only the key of the user's role has a value.
+      properties:
+        resident:
+          oneOf:
+          - $ref: '#/components/schemas/ResidentDashboard'
+          - type: 'null'
+      required:
+      - resident
     Department:
       type: object
       properties:
@@ -973,6 +1131,22 @@ components:
       - returned
       - verified
       type: string
+    EntryStatusCounts:
+      type: object
+      properties:
+        draft:
+          type: integer
+        submitted:
+          type: integer
+        returned:
+          type: integer
+        verified:
+          type: integer
+      required:
+      - draft
+      - returned
+      - submitted
+      - verified
     EntryType:
       enum:
       - case_presentation
@@ -1027,6 +1201,18 @@ components:
           type: string
       required:
       - status
+    ModuleProgress:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/ProgressSummary'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Competency'
+      required:
+      - results
+      - summary
     NewEntryRequest:
       type: object
       properties:
@@ -1243,6 +1429,52 @@ components:
           maxLength: 200
       required:
       - full_name
+    ProgressCount:
+      type: object
+      properties:
+        required:
+          type: integer
+        achieved:
+          type: integer
+          description: Verified entries.
+        pending:
+          type: integer
+          description: Submitted entries.
+      required:
+      - achieved
+      - pending
+      - required
+    ProgressSummary:
+      type: object
+      description: Totals of a module's active items. Each count is capped at its
+        requirement.
+      properties:
+        required:
+          type: integer
+        achieved:
+          type: integer
+          description: Verified entries.
+        pending:
+          type: integer
+          description: Submitted entries.
+        percent:
+          type: integer
+        item_count:
+          type: integer
+        complete_item_count:
+          type: integer
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryProgress'
+      required:
+      - achieved
+      - categories
+      - complete_item_count
+      - item_count
+      - pending
+      - percent
+      - required
     RecordMutationRequest:
       type: object
       properties:
@@ -1278,6 +1510,34 @@ components:
           format: uuid
       required:
       - registration_id
+    ResidentDashboard:
+      type: object
+      properties:
+        status_counts:
+          $ref: '#/components/schemas/EntryStatusCounts'
+        day_counts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: The current week's entries by `activity_date`, drafts included.
+        next_verification_date:
+          type:
+          - string
+          - 'null'
+          format: date
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseWeek'
+          description: Oldest first.
+        progress:
+          $ref: '#/components/schemas/ProgressSummary'
+      required:
+      - day_counts
+      - next_verification_date
+      - progress
+      - status_counts
+      - weeks
     ResidentProfile:
       type: object
       description: One resident's course. It queries the HOD and co-guides, so it
@@ -1418,6 +1678,13 @@ components:
       - guide
       - hod
       - admin
+      type: string
+    WeekStatus:
+      enum:
+      - logged
+      - missing
+      - on_leave
+      - open
       type: string
   securitySchemes:
     jwtAuth:

@@ -11,6 +11,7 @@ SPECTACULAR_SETTINGS = {
         "AccountStatus": "countersign.accounts.models.AccountStatus",
         "AppraisalStatus": "countersign.appraisals.models.AppraisalStatus",
         "CompetencyCategory": "countersign.curriculum.models.CompetencyCategory",
+        "CountSource": "countersign.curriculum.models.CountSource",
         "EntryAction": "countersign.logbook.models.EntryAction",
         "EntryRole": "countersign.logbook.models.EntryRole",
         "EntryStatus": "countersign.logbook.models.EntryStatus",
@@ -24,5 +25,6 @@ SPECTACULAR_SETTINGS = {
         "ThesisCategory": "countersign.thesis.models.ThesisCategory",
         "ThesisStatus": "countersign.thesis.models.ThesisStatus",
         "UserRole": "countersign.accounts.models.UserRole",
+        "WeekStatus": "countersign.reports.selectors.weeks.WeekStatus",
     },
 }

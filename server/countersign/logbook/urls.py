@@ -1,8 +1,9 @@
 from django.urls import path
 
-from countersign.logbook.views import entries
+from countersign.logbook.views import competencies, entries
 
 urlpatterns = [
+    path("competencies", competencies.CompetencyListView.as_view()),
     path("entries", entries.EntryListView.as_view()),
     path("entries/<uuid:entry_id>", entries.EntryView.as_view()),
     path("entries/<uuid:entry_id>/submit", entries.SubmitEntryView.as_view()),

@@ -306,6 +306,12 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="logentry",
             index=models.Index(
+                fields=["resident", "competency", "role", "status"], name="entry_by_competency"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="logentry",
+            index=models.Index(
                 fields=["resident", "activity_date", "created_at", "id"], name="entry_by_date"
             ),
         ),

@@ -68,6 +68,9 @@ class LogEntry(BaseModel):
                 include=["activity_date", "withdrawn_at"],
                 name="entry_by_week",
             ),
+            models.Index(
+                fields=["resident", "competency", "role", "status"], name="entry_by_competency"
+            ),
         ]
         constraints = [
             models.CheckConstraint(

@@ -1,0 +1,94 @@
+"""The weekly rule: a finished week of the course needs an entry beyond draft."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterator
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from django.db.models import Count, TextChoices
+
+from countersign.accounts.models import ResidentProfile
+from countersign.core.dates import get_today, get_week_start
+from countersign.logbook.models import EntryStatus, LogEntry
+from countersign.postings.models import Rotation, RotationKind
+
+WEEK = timedelta(weeks=1)
+
+
+class WeekStatus(TextChoices):
+    LOGGED = "logged"
+    MISSING = "missing"
+    ON_LEAVE = "on_leave", "On leave"
+    OPEN = "open"
+
+
+@dataclass(slots=True)
+class CourseWeek:
+    """`entry_count` omits drafts. The current week is open until it has an entry."""
+
+    week_start: date
+    entry_count: int
+    status: WeekStatus
+
+
+def get_course_weeks(residents: Collection[ResidentProfile]) -> dict[UUID, list[CourseWeek]]:
+    """Returns the weeks of each resident's course that have begun, oldest first, in two queries."""
+    resident_ids = [resident.pk for resident in residents]
+    entry_counts = count_entries_by_week(resident_ids)
+    leaves = defaultdict(list)
+    for leave in Rotation.objects.filter(resident_id__in=resident_ids, kind=RotationKind.LEAVE):
+        leaves[leave.resident_id].append(leave)
+    return {
+        resident.pk: list(iterate_weeks(resident, entry_counts[resident.pk], leaves[resident.pk]))
+        for resident in residents
+    }
+
+
+def get_missing_weeks(weeks: list[CourseWeek]) -> list[CourseWeek]:
+    """Returns the flagged `weeks`, most recent first. A week of leave stays flagged."""
+    flagged_statuses = (WeekStatus.MISSING, WeekStatus.ON_LEAVE)
+    return [week for week in reversed(weeks) if week.status in flagged_statuses]
+
+
+def count_entries_by_week(resident_ids: list[UUID]) -> defaultdict[UUID, dict[date, int]]:
+    rows = (
+        LogEntry.objects.filter(resident_id__in=resident_ids, withdrawn_at=None)
+        .exclude(status=EntryStatus.DRAFT)
+        .values_list("resident_id", "week_start")
+        .annotate(entry_count=Count("*"))
+    )
+    counts: defaultdict[UUID, dict[date, int]] = defaultdict(dict)
+    for resident_id, week_start, entry_count in rows:
+        counts[resident_id][week_start] = entry_count
+    return counts
+
+
+def iterate_weeks(
+    resident: ResidentProfile, entry_counts: dict[date, int], leaves: list[Rotation]
+) -> Iterator[CourseWeek]:
+    today = get_today()
+    last_day = min(today, resident.course_end_date)
+    week_start = get_week_start(resident.admission_date)
+    while max(week_start, resident.admission_date) <= last_day:
+        entry_count = entry_counts.get(week_start, 0)
+        if entry_count:
+            status = WeekStatus.LOGGED
+        elif week_start + WEEK > today:
+            status = WeekStatus.OPEN
+        elif is_week_of_leave(resident, week_start, leaves):
+            status = WeekStatus.ON_LEAVE
+        else:
+            status = WeekStatus.MISSING
+        yield CourseWeek(week_start, entry_count, status)
+        week_start += WEEK
+
+
+def is_week_of_leave(resident: ResidentProfile, week_start: date, leaves: list[Rotation]) -> bool:
+    """Returns whether `leaves` together cover every day that the week shares with the course."""
+    days = (week_start + timedelta(days=offset) for offset in range(WEEK.days))
+    return all(
+        any(leave.start_date <= day <= leave.end_date for leave in leaves)
+        for day in days
+        if resident.admission_date <= day <= resident.course_end_date
+    )
