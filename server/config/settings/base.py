@@ -8,6 +8,7 @@ import django_stubs_ext
 import environ
 
 from config.settings.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
+from config.settings.storage import build_storage_settings
 
 django_stubs_ext.monkeypatch()
 
@@ -43,6 +44,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "countersign.core.uploads.storage.FileRollbackMiddleware",
     "countersign.core.row_level_security.RestrictedTransactionMiddleware",
 ]
 
@@ -55,6 +57,7 @@ CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
 TIME_ZONE = "Asia/Kolkata"
 USE_I18N = False
 
+STORAGES = build_storage_settings(env)
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIRECTORY / "var" / "media"))
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
 

@@ -1,6 +1,6 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { createConnectionError, toApiError } from '@/lib/api/errors';
+import { createConnectionError, decodeBinaryErrorBody, toApiError } from '@/lib/api/errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -10,6 +10,12 @@ export const httpClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
+/** A Wi-Fi login page answers 200 with HTML. The API answers with JSON or with a named file. */
+function isApiResponse({ config, data, headers, status }: AxiosResponse): boolean {
+  if (config.responseType === 'blob') return headers['content-disposition'] !== undefined;
+  return typeof data !== 'string' || status === 204;
+}
+
 /** Sends the request of a generated API function. It rejects only with an ApiError. */
 export async function sendRequest<Body>(
   config: AxiosRequestConfig,
@@ -17,10 +23,10 @@ export async function sendRequest<Body>(
 ): Promise<Body> {
   try {
     const response = await httpClient.request<Body>({ ...config, ...options });
-    // The API never answers with text, but a Wi-Fi login page answers 200 with HTML.
-    if (typeof response.data === 'string' && response.status !== 204) throw createConnectionError();
+    if (!isApiResponse(response)) throw createConnectionError();
     return response.data;
   } catch (error) {
+    await decodeBinaryErrorBody(error);
     throw toApiError(error);
   }
 }

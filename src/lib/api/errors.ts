@@ -1,6 +1,8 @@
 import { isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { readBlobAsText } from '@/lib/api/blobs';
+
 const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
@@ -46,4 +48,15 @@ export function toApiError(error: unknown): ApiError {
   return response && body.success
     ? new ApiError(response.status, body.data)
     : createConnectionError();
+}
+
+/** A refused download receives its JSON error body as a Blob. This parses that body in place. */
+export async function decodeBinaryErrorBody(error: unknown): Promise<void> {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (!response || !(response.data instanceof Blob)) return;
+  try {
+    response.data = JSON.parse(await readBlobAsText(response.data));
+  } catch {
+    throw createConnectionError();
+  }
 }

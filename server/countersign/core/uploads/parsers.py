@@ -1,0 +1,49 @@
+"""Receives a multipart body into temporary files, up to a size limit."""
+
+from collections.abc import Mapping
+from typing import IO, Any
+from urllib.parse import unquote
+
+from django.core.files.uploadhandler import TemporaryFileUploadHandler
+from rest_framework.parsers import MultiPartParser
+
+from countersign.core.uploads.errors import FileTooLargeError
+from countersign.core.uploads.limits import MAX_UPLOAD_MEGABYTES, MEGABYTE
+from countersign.core.uploads.names import clean_file_name
+
+# Room for the part headers and the text fields that accompany the file.
+MAX_OVERHEAD_BYTES = 64 * 1024
+
+
+class NameDecodingUploadHandler(TemporaryFileUploadHandler):
+    """
+    Decodes the file name, which React Native percent-encodes.
+
+    Decoding any later is too late: Django cuts a name at 255 characters, or 28 encoded Indic ones.
+    """
+
+    def new_file(self, field_name: str, file_name: str, *args: Any, **kwargs: Any) -> None:
+        super().new_file(field_name, "upload", *args, **kwargs)
+        self.file.name = clean_file_name(unquote(file_name))
+
+
+class UploadParser(MultiPartParser):
+    max_megabytes = MAX_UPLOAD_MEGABYTES
+
+    def parse(
+        self,
+        stream: IO[Any],
+        media_type: str | None = None,
+        parser_context: Mapping[str, Any] | None = None,
+    ) -> Any:
+        request = (parser_context or {})["request"]
+        max_bytes = self.max_megabytes * MEGABYTE
+        # Django reads no more than Content-Length, so this check bounds the body before it is read.
+        if int(request.META["CONTENT_LENGTH"]) > max_bytes + MAX_OVERHEAD_BYTES:
+            raise FileTooLargeError(self.max_megabytes)
+
+        request.upload_handlers = [NameDecodingUploadHandler()]
+        body = super().parse(stream, media_type, parser_context)
+        if any(file.size > max_bytes for _, files in body.files.lists() for file in files):
+            raise FileTooLargeError(self.max_megabytes)
+        return body

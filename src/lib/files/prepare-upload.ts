@@ -1,0 +1,33 @@
+import { compressImage } from '@/lib/files/compress-image';
+import { FileError, MEGABYTE, isImageType, type LocalFile } from '@/lib/files/local-file';
+
+export const MAX_UPLOAD_MEGABYTES = 20;
+export const PDF_TYPE = 'application/pdf';
+
+/** Some file providers and browsers report no MIME type, most often for HEIC. */
+const IMAGE_NAME_PATTERN = /\.(jpe?g|png|hei[cf])$/i;
+const PDF_NAME_PATTERN = /\.pdf$/i;
+
+async function prepareImage(file: LocalFile): Promise<LocalFile> {
+  try {
+    return await compressImage(file);
+  } catch (cause) {
+    throw new FileError('This file is damaged or isn’t really an image. Choose another.', {
+      cause,
+    });
+  }
+}
+
+/** Compresses an image, and refuses what the server would refuse before any byte is sent. */
+export async function prepareUpload(file: LocalFile): Promise<LocalFile> {
+  if (file.size === 0) throw new FileError('This file is empty.');
+  const isImage = isImageType(file.type) || IMAGE_NAME_PATTERN.test(file.name);
+  const isPdf = file.type === PDF_TYPE || PDF_NAME_PATTERN.test(file.name);
+  if (!isImage && !isPdf) throw new FileError('Choose a PDF, JPG or PNG file.');
+
+  const upload = isImage ? await prepareImage(file) : { ...file, type: PDF_TYPE };
+  if (upload.size > MAX_UPLOAD_MEGABYTES * MEGABYTE) {
+    throw new FileError(`File exceeds ${MAX_UPLOAD_MEGABYTES} MB.`);
+  }
+  return upload;
+}
