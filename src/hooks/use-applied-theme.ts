@@ -1,5 +1,4 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { colorScheme } from 'nativewind';
 import { useLayoutEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 
@@ -14,8 +13,8 @@ export function useAppliedTheme(): ThemeName {
 
   useLayoutEffect(() => {
     if (Platform.OS === 'web') {
-      // In a browser NativeWind sets the `dark` class only for an explicit scheme.
-      colorScheme.set(themeName);
+      // NativeWind's `colorScheme.set` has no effect until it has found its stylesheet.
+      document.documentElement.classList.toggle('dark', themeName === 'dark');
     } else {
       Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
     }

@@ -11,6 +11,19 @@ const REVEAL_MARGIN = 16;
 /** Scrolls `field` into view. Of the fields passed within one frame, the topmost is shown. */
 export const RevealFieldContext = createContext<((field: ViewInstance) => void) | null>(null);
 
+interface FieldPosition {
+  top: number;
+  bottom: number;
+}
+
+function measureField(field: ViewInstance, content: ViewInstance): Promise<FieldPosition> {
+  return new Promise((resolve) => {
+    field.measureLayout(content, (_left, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    );
+  });
+}
+
 interface FormScrollViewProps extends KeyboardAwareScrollViewProps {
   contentClassName: string;
 }
@@ -24,12 +37,12 @@ export function FormScrollView({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
-  const pendingFieldsRef = useRef<{ top: number; bottom: number }[]>([]);
+  const pendingFieldsRef = useRef<Promise<FieldPosition>[]>([]);
 
   const revealField = useCallback((field: ViewInstance) => {
-    function scrollToTopmostField(): void {
-      const [topmost] = pendingFieldsRef.current.sort((first, second) => first.top - second.top);
-      pendingFieldsRef.current = [];
+    async function scrollToTopmostField(): Promise<void> {
+      const positions = await Promise.all(pendingFieldsRef.current.splice(0));
+      const [topmost] = positions.sort((first, second) => first.top - second.top);
       const { top, height } = viewportRef.current;
       const bottom = top + height - (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
       if (topmost && (topmost.top < top || topmost.bottom > bottom)) {
@@ -38,10 +51,8 @@ export function FormScrollView({
     }
 
     if (!contentRef.current) return;
-    field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      pendingFieldsRef.current.push({ top, bottom: top + height });
-      requestAnimationFrame(scrollToTopmostField);
-    });
+    pendingFieldsRef.current.push(measureField(field, contentRef.current));
+    requestAnimationFrame(scrollToTopmostField);
   }, []);
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
@@ -48,7 +48,8 @@ export function ModalSurface({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={!isTopmost}
+      // Only a browser leaves a covered modal in the accessibility tree.
+      aria-hidden={Platform.OS === 'web' && !isTopmost}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
