@@ -54,7 +54,8 @@ class Migration(migrations.Migration):
             update=f"({IS_OWN} AND status IN ('draft', 'returned') AND withdrawn_at IS NULL)"
             f" OR (status = 'submitted' AND {IS_REVIEWABLE})"
             f" OR (status = 'verified' AND {IS_HEADED})",
-            update_check=f"({IS_OWN} AND status <> 'verified') OR {IS_REVIEWABLE}",
+            update_check=f"({IS_OWN} AND status <> 'verified') OR ({IS_REVIEWABLE}"
+            f" AND (status <> 'verified' OR verified_by_id = {CURRENT_USER_ID}))",
             delete=f"{IS_OWN} AND status = 'draft'",
         ),
         migrations.RunSQL(

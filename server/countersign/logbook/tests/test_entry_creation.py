@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.models import LogEntry
 
 PROCEDURE = {
@@ -105,3 +106,65 @@ def test_repeated_mutation_id_returns_the_first_response(create_entry):
 
 def test_repeated_id_is_a_conflict(create_entry):
     assert create_entry(id=create_entry().data["id"]).status_code == 409
+
+
+def test_entry_needs_a_title_or_a_competency(create_entry):
+    assert list(create_entry(title="  ").data["fields"]) == ["title"]
+
+
+def test_deactivated_competency_is_accepted_from_an_offline_device(create_entry, college):
+    CompetencyItem.objects.update(is_active=False)
+
+    assert create_entry(competency_id=college.competency.id).status_code == 201
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        {"type": "procedure", "supervision_level": "independent", "diagnosis": "Empyema"},
+        {"type": "diagnostic", "role": "observed", "diagnosis": "Blunt trauma"},
+        {"type": "case_presentation", "role": None, "diagnosis": "Goitre"},
+        {"type": "journal_club", "role": None, "citation": "Lancet 2026;407:11"},
+        {"type": "seminar", "role": None, "participation_type": "presented"},
+        {"type": "grand_rounds", "role": None, "participation_type": "attended"},
+        {"type": "teaching", "role": None, "audience": "Interns"},
+    ],
+    ids=lambda content: content["type"],
+)
+def test_type_specific_fields_are_saved(create_entry, content):
+    entry = create_entry(**content).data
+
+    assert {name: entry[name] for name in content} == content
+
+
+@pytest.mark.parametrize(
+    ("content", "field"),
+    [
+        ({"audience": "Interns"}, "audience"),
+        ({"citation": "Lancet"}, "citation"),
+        ({"participation_type": "attended"}, "participation_type"),
+        ({"role": "assisted", "supervision_level": "supervised"}, "supervision_level"),
+        ({"type": "teaching", "role": None, "diagnosis": "Goitre"}, "diagnosis"),
+    ],
+)
+def test_field_of_another_type_is_rejected(create_entry, content, field):
+    assert list(create_entry(**content).data["fields"]) == [field]
+
+
+@pytest.mark.parametrize(("field", "max_length"), [("title", 200), ("notes", 4000)])
+def test_text_is_accepted_up_to_its_limit(create_entry, field, max_length):
+    responses = [create_entry(**{field: "x" * length}) for length in (max_length, max_length + 1)]
+
+    assert [response.status_code for response in responses] == [201, 422]
+
+
+def test_resident_without_a_guide_saves_a_draft(create_client, college):
+    client = create_client(college.unlinked_resident)
+
+    assert client.post("/api/entries", PROCEDURE | {"status": "draft"}).status_code == 201
+
+
+def test_submitted_entry_starts_its_history(create_entry):
+    create_entry()
+
+    assert [event.action for event in LogEntry.objects.get().events.all()] == ["submitted"]

@@ -1,3 +1,8 @@
+from datetime import date
+from uuid import uuid4
+
+import pytest
+
 from countersign.logbook.models import LogEntry
 from countersign.logbook.tests.factories import EntryFactory
 
@@ -30,3 +35,59 @@ def test_query_count_does_not_grow_with_entries(college, create_client, count_qu
     EntryFactory.create_batch(3, user=college.unlinked_resident, competency=college.competency)
 
     assert count_queries(client, "/api/entries") == initial_query_count
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_titles"),
+    [
+        ("", ["Chest drain", "Thyroid storm", "Appendicectomy"]),
+        ("ordering=oldest", ["Appendicectomy", "Thyroid storm", "Chest drain"]),
+        ("status=draft&status=verified", ["Chest drain", "Appendicectomy"]),
+        ("type=seminar", ["Thyroid storm"]),
+        ("role=assisted", ["Chest drain"]),
+        ("competency_id={competency_id}", ["Appendicectomy"]),
+        ("start_date=2027-01-05&end_date=2027-01-05", ["Thyroid storm"]),
+        ("search=EMPYEMA+chest", ["Chest drain"]),
+        ("search=214", ["Appendicectomy"]),
+        ("search=%25", []),
+    ],
+)
+def test_list_is_filtered_by_its_query(college, create_client, query, expected_titles):
+    EntryFactory(
+        user=college.resident,
+        title="Appendicectomy",
+        activity_date=date(2027, 1, 4),
+        status="verified",
+        competency=college.competency,
+        patient_ref="Case 214",
+    )
+    EntryFactory(
+        user=college.resident, title="Thyroid storm", activity_date=date(2027, 1, 5), type="seminar"
+    )
+    EntryFactory(
+        user=college.resident, title="Chest drain", status="draft", role="assisted", notes="Empyema"
+    )
+    path = f"/api/entries?{query.format(competency_id=college.competency.id)}"
+
+    assert get_titles(create_client(college.resident).get(path)) == expected_titles
+
+
+@pytest.mark.parametrize("user_name", ["resident", "guide", "co_guide", "hod"])
+def test_resident_and_linked_faculty_open_an_entry(college, create_client, user_name):
+    entry = EntryFactory(user=college.resident)
+
+    response = create_client(getattr(college, user_name)).get(f"/api/entries/{entry.id}")
+
+    assert response.data["resident_name"] == "Dr. Meera Nair"
+
+
+@pytest.mark.parametrize(
+    "user_name", ["unlinked_resident", "unlinked_guide", "other_department_hod", "admin"]
+)
+def test_hidden_entry_is_indistinguishable_from_a_missing_one(college, create_client, user_name):
+    entry = EntryFactory(user=college.resident)
+    client = create_client(getattr(college, user_name))
+
+    hidden, missing = (client.get(f"/api/entries/{entry_id}") for entry_id in (entry.id, uuid4()))
+
+    assert (hidden.status_code, hidden.data) == (403, missing.data)

@@ -1,13 +1,14 @@
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
 from django.db.models import Count, QuerySet
 
-from countersign.accounts.models import ResidentProfile, User
+from countersign.accounts.models import User
 from countersign.accounts.selectors import get_visible_resident
-from countersign.core.dates import get_month_end, get_month_start, get_today, get_week_start
+from countersign.core.dates import get_today, get_week_start
 from countersign.logbook.models import EntryStatus, LogEntry
 from countersign.logbook.selectors.entries import get_listed_entries
+from countersign.logbook.selectors.months import get_next_verification_date
 from countersign.logbook.selectors.progress import (
     ProgressSummary,
     get_competency_progress,
@@ -42,11 +43,3 @@ def get_resident_dashboard(user: User) -> ResidentDashboard:
 def count_entries_by_status(entries: QuerySet[LogEntry]) -> dict[str, int]:
     rows = entries.values_list("status").annotate(entry_count=Count("*"))
     return dict.fromkeys(EntryStatus.values, 0) | dict(rows)
-
-
-def get_next_verification_date(resident: ResidentProfile) -> date | None:
-    """Returns the day on which the current month falls due, or None after the course."""
-    today = get_today()
-    if get_month_start(today) > resident.course_end_date:
-        return None
-    return get_month_end(today) + timedelta(days=1)
