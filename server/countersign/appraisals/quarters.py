@@ -1,0 +1,45 @@
+"""Calendar quarters."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+
+MONTHS_PER_QUARTER = 3
+
+
+@dataclass(frozen=True, order=True)
+class Quarter:
+    year: int
+    number: int
+
+    @property
+    def start_date(self) -> date:
+        return date(self.year, (self.number - 1) * MONTHS_PER_QUARTER + 1, 1)
+
+    @property
+    def end_date(self) -> date:
+        return self.start_date + relativedelta(months=MONTHS_PER_QUARTER, days=-1)
+
+    @property
+    def label(self) -> str:
+        """The name that users see, with the first and last month."""
+        return f"Q{self.number} {self.year} · {self.start_date:%b}–{self.end_date:%b}"
+
+
+def get_quarter(day: date) -> Quarter:
+    return Quarter(day.year, (day.month - 1) // MONTHS_PER_QUARTER + 1)
+
+
+def shift_quarter(quarter: Quarter, quarter_count: int) -> Quarter:
+    year_count, index = divmod(quarter.number - 1 + quarter_count, 4)
+    return Quarter(quarter.year + year_count, index + 1)
+
+
+def iterate_quarters(first: Quarter, last: Quarter) -> Iterator[Quarter]:
+    """Yields the quarters from `first` to `last`, both inclusive."""
+    quarter = first
+    while quarter <= last:
+        yield quarter
+        quarter = shift_quarter(quarter, 1)
