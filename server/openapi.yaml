@@ -361,6 +361,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/device-token:
+    put:
+      operationId: saveDeviceToken
+      description: Registers this session's device for push messages, until the session
+        ends.
+      tags:
+      - device-token
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDeviceToken
+      tags:
+      - device-token
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/entries:
     get:
       operationId: listEntries
@@ -708,6 +747,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+          default: false
+        description: Lists only unread notifications.
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/notifications/{notification_id}:
+    patch:
+      operationId: updateNotification
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/notifications/mark-all-read:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkAllReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/push-messages:
+    get:
+      operationId: listPushMessages
+      description: Lists up to 20 messages of this session's device. Each repeats
+        until acknowledged.
+      tags:
+      - push-messages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/push-messages/acknowledge:
+    post:
+      operationId: acknowledgePushMessages
+      tags:
+      - push-messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushAcknowledgementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     AccessToken:
@@ -954,6 +1149,24 @@ components:
       required:
       - id
       - name
+    DevicePlatform:
+      enum:
+      - android
+      - ios
+      - web
+      type: string
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 500
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - platform
+      - token
     Entry:
       type: object
       properties:
@@ -1201,6 +1414,13 @@ components:
           type: string
       required:
       - status
+    MarkAllReadRequest:
+      type: object
+      properties:
+        created_until:
+          type: string
+          format: date-time
+          description: Notifications that were created later stay unread.
     ModuleProgress:
       type: object
       properties:
@@ -1270,6 +1490,61 @@ components:
       required:
       - activity_date
       - type
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/NotificationKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        path:
+          type: string
+          readOnly: true
+          description: The app route to open.
+        read:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - created_at
+      - id
+      - kind
+      - path
+      - read
+      - title
+      - updated_at
+    NotificationKind:
+      enum:
+      - account
+      - entry_verified
+      - entry_returned
+      - feedback
+      - thesis
+      - month_verified
+      - appraisal_submitted
+      - month_overdue
+      - appraisal_due
+      - faculty_summary
+      - weekly_reminder
+      type: string
     'Null':
       type: 'null'
     PaginatedEntryList:
@@ -1282,6 +1557,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Entry'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type:
           - string
@@ -1391,6 +1680,11 @@ components:
           - $ref: '#/components/schemas/EntryWriteStatus'
           description: '`submitted` also submits the entry. `draft` leaves its status
             unchanged.'
+    PatchedNotificationUpdateRequest:
+      type: object
+      properties:
+        read:
+          type: boolean
     ProfileRequest:
       type: object
       description: The required fields depend on the user's role, and on whether the
@@ -1475,6 +1769,17 @@ components:
       - pending
       - percent
       - required
+    PushAcknowledgementRequest:
+      type: object
+      properties:
+        notification_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - notification_ids
     RecordMutationRequest:
       type: object
       properties:
@@ -1672,6 +1977,13 @@ components:
       required:
       - access
       - refresh
+    UnreadCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     UserRole:
       enum:
       - resident

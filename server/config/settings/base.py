@@ -98,6 +98,7 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 
 EMAIL_TIMEOUT = 15
+PUSH_SENDER = env.str("PUSH_SENDER", default="countersign.notifications.push.StoredPushSender")
 
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True

@@ -12,6 +12,7 @@ SPECTACULAR_SETTINGS = {
         "AppraisalStatus": "countersign.appraisals.models.AppraisalStatus",
         "CompetencyCategory": "countersign.curriculum.models.CompetencyCategory",
         "CountSource": "countersign.curriculum.models.CountSource",
+        "DevicePlatform": "countersign.notifications.models.DevicePlatform",
         "EntryAction": "countersign.logbook.models.EntryAction",
         "EntryRole": "countersign.logbook.models.EntryRole",
         "EntryStatus": "countersign.logbook.models.EntryStatus",
