@@ -9,8 +9,12 @@ from countersign.notifications.models import OutgoingEmail
 from countersign.notifications.services import queue_emails
 
 
+def build_invitation_link(email: str) -> str:
+    return f"{settings.APP_URL}/set-password?{urlencode({'email': email})}"
+
+
 def build_invitation(college: College, user: User) -> OutgoingEmail:
-    link = f"{settings.APP_URL}/set-password?{urlencode({'email': user.email})}"
+    link = build_invitation_link(user.email)
     return OutgoingEmail(
         recipient=user.email,
         subject=f"{college.name} has added you to Countersign",

@@ -1,0 +1,69 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Count, Prefetch, Q, QuerySet
+from django.db.models.functions import Lower
+
+from countersign.accounts.models import AccountStatus, UserRole
+from countersign.administration.models import AdminLogEntry
+from countersign.administration.people.selectors import (
+    ACTIVE_RESIDENT_COUNT,
+    PeopleGroup,
+    count_groups,
+    filter_people,
+    load_details,
+    sort_people,
+)
+from countersign.colleges.models import College, Department
+from countersign.curriculum.models import DepartmentSpecialty
+
+OVERVIEW_ROW_COUNT = 3
+
+
+def get_departments(college_id: UUID) -> QuerySet[Department]:
+    """Returns the departments with everything that DepartmentDetailSerializer reads."""
+    faculty = sort_people(filter_people(college_id, PeopleGroup.FACULTY))
+    offerings = DepartmentSpecialty.objects.select_related("specialty")
+    is_active_resident = Q(users__role=UserRole.RESIDENT, users__status=AccountStatus.ACTIVE)
+    return (
+        Department.objects.filter(college_id=college_id)
+        .annotate(
+            person_count=Count("users"), resident_count=Count("users", filter=is_active_resident)
+        )
+        .prefetch_related(
+            Prefetch("users", faculty.annotate(resident_count=ACTIVE_RESIDENT_COUNT), "faculty"),
+            Prefetch("offerings", offerings.order_by("specialty__name", "specialty__degree")),
+        )
+        .order_by(Lower("name"))
+    )
+
+
+def search_admin_log(college_id: UUID, search: str = "") -> QuerySet[AdminLogEntry]:
+    entries = AdminLogEntry.objects.filter(college_id=college_id)
+    for term in search.split():
+        entries = entries.filter(Q(description__icontains=term) | Q(actor_name__icontains=term))
+    return entries.order_by("-created_at", "-id")
+
+
+def build_overview(college_id: UUID) -> dict[str, Any]:
+    counts = count_groups(filter_people(college_id))
+    departments = Department.objects.filter(college_id=college_id).order_by(Lower("name"))
+    department_count = departments.count()
+    departments_without_hod = list(departments.exclude(users__role=UserRole.HOD))
+    waiting_people = load_details(filter_people(college_id, PeopleGroup.WAITING))
+    unlinked_residents = load_details(filter_people(college_id, PeopleGroup.WITHOUT_GUIDE))
+    return {
+        "setup": {
+            "has_specialty": departments.filter(offerings__isnull=False).exists(),
+            "has_people": counts[PeopleGroup.FACULTY] > 0 and counts[PeopleGroup.RESIDENTS] > 0,
+            "has_hod": len(departments_without_hod) < department_count,
+            "has_guide_link": counts[PeopleGroup.WITHOUT_GUIDE] < counts[PeopleGroup.RESIDENTS],
+            "has_privacy_contact": College.objects.get(id=college_id).privacy_contact != "",
+        },
+        "people_counts": counts,
+        "department_count": department_count,
+        "waiting_people": waiting_people[:OVERVIEW_ROW_COUNT],
+        "residents_without_guide": unlinked_residents[:OVERVIEW_ROW_COUNT],
+        "departments_without_hod": departments_without_hod,
+        "recent_actions": search_admin_log(college_id)[:OVERVIEW_ROW_COUNT],
+    }

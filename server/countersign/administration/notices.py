@@ -1,0 +1,37 @@
+"""Tells people about a change to their account or links, in the inbox and by email."""
+
+from collections.abc import Iterable, Sequence
+
+from django.conf import settings
+
+from countersign.accounts.models import AccountStatus, User
+from countersign.notifications.models import Notification, NotificationKind, OutgoingEmail
+from countersign.notifications.services import queue_emails, send_alerts
+
+
+def send_notice(users: Iterable[User], title: str, body: str, path: str = "/") -> None:
+    recipients = [user for user in users if user.status != AccountStatus.DISABLED]
+    send_alerts(
+        [
+            Notification(
+                user_id=user.id, kind=NotificationKind.ACCOUNT, title=title, body=body, path=path
+            )
+            for user in recipients
+        ]
+    )
+    queue_emails(
+        [
+            OutgoingEmail(
+                recipient=user.email,
+                subject=title,
+                body=f"Dear {user.full_name},\n\n{body}\n\n{settings.APP_URL}{path}",
+            )
+            for user in recipients
+        ]
+    )
+
+
+def join_names(users: Sequence[User]) -> str:
+    """Lists at least one of `users` in alphabetical order, as in "A, B and C"."""
+    *leading_names, last_name = sorted(user.full_name for user in users)
+    return f"{', '.join(leading_names)} and {last_name}" if leading_names else last_name

@@ -1,0 +1,107 @@
+from uuid import UUID
+
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
+from django.db import models
+from django.db.models import Count, Func, Prefetch, Q, QuerySet, Value
+from django.db.models.functions import Lower
+
+from countersign.accounts.models import FACULTY_ROLES, AccountStatus, CoGuideLink, User, UserRole
+from countersign.colleges.models import Department
+from countersign.core.errors import RuleError
+
+
+class PeopleGroup(models.TextChoices):
+    WAITING = "waiting"
+    RESIDENTS = "residents"
+    FACULTY = "faculty"
+    WITHOUT_GUIDE = "without_guide"
+    INVITED = "invited"
+    ADMINS = "admins"
+    DECLINED = "declined"
+    DISABLED = "disabled"
+
+
+IS_ACTIVE = Q(status=AccountStatus.ACTIVE)
+IS_PENDING = Q(status=AccountStatus.PENDING_LINK)
+GROUP_FILTERS: dict[str, Q] = {
+    PeopleGroup.WAITING: IS_PENDING & Q(decline_reason=""),
+    PeopleGroup.RESIDENTS: IS_ACTIVE & Q(role=UserRole.RESIDENT),
+    PeopleGroup.FACULTY: IS_ACTIVE & Q(role__in=FACULTY_ROLES),
+    PeopleGroup.WITHOUT_GUIDE: IS_ACTIVE & Q(role=UserRole.RESIDENT, resident_profile__guide=None),
+    PeopleGroup.INVITED: IS_ACTIVE & Q(password__startswith=UNUSABLE_PASSWORD_PREFIX),
+    PeopleGroup.ADMINS: IS_ACTIVE & Q(role=UserRole.ADMIN),
+    PeopleGroup.DECLINED: IS_PENDING & ~Q(decline_reason=""),
+    PeopleGroup.DISABLED: Q(status=AccountStatus.DISABLED),
+}
+SEARCHED_FIELDS = ("full_name", "email", "mobile", "resident_profile__registration_no")
+
+NAME_WITHOUT_TITLE = Func(
+    Lower("full_name"),
+    Value(r"^((dr|prof)[. ]+)+"),
+    Value(""),
+    function="regexp_replace",
+    output_field=models.TextField(),
+)
+ACTIVE_RESIDENT_COUNT = Count(
+    "guided_residents", filter=Q(guided_residents__user__status=AccountStatus.ACTIVE)
+)
+
+
+def filter_people(
+    college_id: UUID,
+    group: str | None = None,
+    *,
+    search: str = "",
+    department_id: UUID | None = None,
+    guide_id: UUID | None = None,
+) -> QuerySet[User]:
+    people = User.objects.filter(college_id=college_id)
+    if group:
+        people = people.filter(GROUP_FILTERS[group])
+    if department_id:
+        people = people.filter(department_id=department_id)
+    if guide_id:
+        people = people.filter(resident_profile__guide_id=guide_id)
+    for term in search.split():
+        matches = [(f"{field}__icontains", term) for field in SEARCHED_FIELDS]
+        people = people.filter(Q(*matches, _connector=Q.OR))
+    return people
+
+
+def count_groups(people: QuerySet[User]) -> dict[str, int]:
+    group_counts = {group: Count("id", filter=match) for group, match in GROUP_FILTERS.items()}
+    return people.aggregate(total=Count("id"), **group_counts)
+
+
+def sort_people(people: QuerySet[User]) -> QuerySet[User]:
+    return people.annotate(sort_name=NAME_WITHOUT_TITLE).order_by("sort_name", "id")
+
+
+def load_details(people: QuerySet[User]) -> QuerySet[User]:
+    """Sorts `people` by name, and adds everything that PersonSerializer reads."""
+    co_guide_links = CoGuideLink.objects.select_related("faculty").order_by("faculty__full_name")
+    return (
+        sort_people(people)
+        .annotate(resident_count=ACTIVE_RESIDENT_COUNT)
+        .select_related("department", "resident_profile__specialty", "resident_profile__guide")
+        .prefetch_related(Prefetch("resident_profile__co_guide_links", co_guide_links))
+    )
+
+
+def get_person(college_id: UUID, person_id: UUID) -> User:
+    return load_details(filter_people(college_id)).get(id=person_id)
+
+
+def get_person_department(person: User) -> Department:
+    if person.department is None:
+        raise RuleError(f"{person.full_name} is not in a department.")
+    return person.department
+
+
+def get_department_faculty(department: Department, faculty_id: UUID, *, field: str) -> User:
+    """Returns an active faculty member of `department`, or raises a RuleError for `field`."""
+    faculty = filter_people(department.college_id, PeopleGroup.FACULTY, department_id=department.id)
+    member = faculty.filter(id=faculty_id).first()
+    if member is None:
+        raise RuleError(f"Choose an approved faculty member of {department.name}.", field=field)
+    return member
