@@ -4,6 +4,42 @@ info:
   version: '1'
   description: The API of the Countersign residency logbook.
 paths:
+  /api/admin-log:
+    get:
+      operationId: listAdminLog
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - admin-log
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAdminLogEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/auth/change-password:
     post:
       operationId: changePassword
@@ -235,6 +271,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/college/overview:
+    get:
+      operationId: getCollegeOverview
+      tags:
+      - college
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollegeOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/college/privacy-contact:
+    put:
+      operationId: setPrivacyContact
+      tags:
+      - college
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrivacyContactRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/College'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/colleges:
     get:
       operationId: listColleges
@@ -332,6 +414,167 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/departments:
+    get:
+      operationId: listDepartmentDetails
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createDepartment
+      tags:
+      - departments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDepartmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/departments/{department_id}:
+    get:
+      operationId: getDepartment
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: renameDepartment
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartmentNameRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDepartment
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/departments/{department_id}/hod:
+    put:
+      operationId: appointHod
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HodAppointmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/departments/{department_id}/specialties:
     get:
       operationId: listOfferedSpecialties
@@ -355,6 +598,67 @@ paths:
                 items:
                   $ref: '#/components/schemas/Specialty'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/departments/{department_id}/specialties/{specialty_id}:
+    put:
+      operationId: offerSpecialty
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: withdrawSpecialty
+      parameters:
+      - in: path
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - departments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -857,6 +1161,427 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/people:
+    get:
+      operationId: listPeople
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: group
+        schema:
+          enum:
+          - waiting
+          - residents
+          - faculty
+          - without_guide
+          - invited
+          - admins
+          - declined
+          - disabled
+          type: string
+          minLength: 1
+      - in: query
+        name: guide_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - people
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPersonList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}:
+    get:
+      operationId: getPerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: correctPerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPersonCorrectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/approve:
+    post:
+      operationId: approvePerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/decline:
+    post:
+      operationId: declinePerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclineRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/disable:
+    post:
+      operationId: disablePerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisableRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/enable:
+    post:
+      operationId: enablePerson
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/move-residents:
+    post:
+      operationId: moveResidents
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResidentMoveRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/{person_id}/resend-invitation:
+    post:
+      operationId: resendInvitation
+      parameters:
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/counts:
+    get:
+      operationId: countPeople
+      parameters:
+      - in: query
+        name: department_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - people
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PeopleCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/invite-admin:
+    post:
+      operationId: inviteAdmin
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminInvitationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/link-co-guide:
+    post:
+      operationId: linkCoGuide
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FacultyLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/link-guide:
+    post:
+      operationId: linkGuide
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FacultyLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/people/unlink-co-guide:
+    post:
+      operationId: unlinkCoGuide
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FacultyLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/push-messages:
     get:
       operationId: listPushMessages
@@ -897,6 +1622,28 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/specialties:
+    get:
+      operationId: listSpecialties
+      tags:
+      - specialties
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Specialty'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -990,6 +1737,57 @@ components:
       - active
       - disabled
       type: string
+    AdminInvitationRequest:
+      type: object
+      properties:
+        full_name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - full_name
+    AdminLogEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        actor_name:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actor_name
+      - created_at
+      - description
+      - id
+    ApprovalRequest:
+      type: object
+      properties:
+        guide_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        as_hod:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
+          description: If the person has another `updated_at`, the answer is 409.
     CategoryProgress:
       type: object
       properties:
@@ -1042,6 +1840,60 @@ components:
       - name
       - privacy_contact
       - state
+    CollegeOverview:
+      type: object
+      properties:
+        setup:
+          $ref: '#/components/schemas/CollegeSetup'
+        people_counts:
+          $ref: '#/components/schemas/PeopleCounts'
+        department_count:
+          type: integer
+        waiting_people:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
+          description: The first few.
+        residents_without_guide:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
+          description: The first few.
+        departments_without_hod:
+          type: array
+          items:
+            $ref: '#/components/schemas/Department'
+        recent_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminLogEntry'
+      required:
+      - department_count
+      - departments_without_hod
+      - people_counts
+      - recent_actions
+      - residents_without_guide
+      - setup
+      - waiting_people
+    CollegeSetup:
+      type: object
+      properties:
+        has_specialty:
+          type: boolean
+        has_people:
+          type: boolean
+        has_hod:
+          type: boolean
+        has_guide_link:
+          type: boolean
+        has_privacy_contact:
+          type: boolean
+      required:
+      - has_guide_link
+      - has_hod
+      - has_people
+      - has_privacy_contact
+      - has_specialty
     Competency:
       type: object
       properties:
@@ -1136,6 +1988,15 @@ components:
           - type: 'null'
       required:
       - resident
+    DeclineRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - reason
     Department:
       type: object
       properties:
@@ -1148,6 +2009,85 @@ components:
           readOnly: true
       required:
       - id
+      - name
+    DepartmentDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        specialties:
+          type: array
+          items:
+            $ref: '#/components/schemas/Specialty'
+          readOnly: true
+        hod:
+          oneOf:
+          - $ref: '#/components/schemas/DepartmentFaculty'
+          - type: 'null'
+          readOnly: true
+        faculty:
+          type: array
+          items:
+            $ref: '#/components/schemas/DepartmentFaculty'
+          description: Active faculty, with the HOD.
+        resident_count:
+          type: integer
+          description: Active residents.
+        person_count:
+          type: integer
+          description: Accounts of any role and status.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - faculty
+      - hod
+      - id
+      - name
+      - person_count
+      - resident_count
+      - specialties
+      - updated_at
+    DepartmentFaculty:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        full_name:
+          type: string
+          readOnly: true
+        designation:
+          type: string
+          readOnly: true
+        resident_count:
+          type: integer
+          description: The active residents whom they guide.
+      required:
+      - designation
+      - full_name
+      - id
+      - resident_count
+    DepartmentNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
       - name
     DevicePlatform:
       enum:
@@ -1167,6 +2107,15 @@ components:
       required:
       - platform
       - token
+    DisableRequest:
+      type: object
+      properties:
+        successor_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: The new guide of the person's residents.
     Entry:
       type: object
       properties:
@@ -1390,6 +2339,22 @@ components:
       - code
       - fields
       - message
+    FacultyLinkRequest:
+      type: object
+      properties:
+        resident_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        faculty_id:
+          type: string
+          format: uuid
+      required:
+      - faculty_id
+      - resident_ids
     FacultyMember:
       type: object
       properties:
@@ -1414,6 +2379,14 @@ components:
           type: string
       required:
       - status
+    HodAppointmentRequest:
+      type: object
+      properties:
+        faculty_id:
+          type: string
+          format: uuid
+      required:
+      - faculty_id
     MarkAllReadRequest:
       type: object
       properties:
@@ -1433,6 +2406,21 @@ components:
       required:
       - results
       - summary
+    NewDepartmentRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        specialty_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - name
     NewEntryRequest:
       type: object
       properties:
@@ -1547,6 +2535,20 @@ components:
       type: string
     'Null':
       type: 'null'
+    PaginatedAdminLogEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminLogEntry'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedEntryList:
       type: object
       required:
@@ -1571,6 +2573,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedPersonList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
         next:
           type:
           - string
@@ -1685,6 +2701,194 @@ components:
       properties:
         read:
           type: boolean
+    PatchedPersonCorrectionRequest:
+      type: object
+      properties:
+        full_name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          description: Can change only until the person sets a password.
+          maxLength: 254
+        mobile:
+          type: string
+        designation:
+          type: string
+          maxLength: 200
+        department_id:
+          type: string
+          format: uuid
+        specialty_id:
+          type: string
+          format: uuid
+        batch_year:
+          type: integer
+          maximum: 2100
+          minimum: 2023
+        admission_date:
+          type: string
+          format: date
+        course_end_date:
+          type: string
+          format: date
+        registration_no:
+          type: string
+          minLength: 1
+          maxLength: 200
+    PeopleCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        waiting:
+          type: integer
+        residents:
+          type: integer
+        faculty:
+          type: integer
+        without_guide:
+          type: integer
+        invited:
+          type: integer
+        admins:
+          type: integer
+        declined:
+          type: integer
+        disabled:
+          type: integer
+      required:
+      - admins
+      - declined
+      - disabled
+      - faculty
+      - invited
+      - residents
+      - total
+      - waiting
+      - without_guide
+    Person:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        full_name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/UserRole'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AccountStatus'
+          readOnly: true
+        designation:
+          type: string
+          readOnly: true
+        department:
+          oneOf:
+          - $ref: '#/components/schemas/Department'
+          - type: 'null'
+        course:
+          oneOf:
+          - $ref: '#/components/schemas/PersonCourse'
+          - type: 'null'
+        resident_count:
+          type: integer
+          description: The active residents whom they guide.
+        has_password:
+          type: boolean
+        decline_reason:
+          type: string
+          readOnly: true
+        approved_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - approved_at
+      - course
+      - created_at
+      - decline_reason
+      - department
+      - designation
+      - email
+      - full_name
+      - has_password
+      - id
+      - mobile
+      - resident_count
+      - role
+      - status
+      - updated_at
+    PersonCourse:
+      type: object
+      properties:
+        specialty:
+          $ref: '#/components/schemas/Specialty'
+        batch_year:
+          type: integer
+          readOnly: true
+        admission_date:
+          type: string
+          format: date
+          readOnly: true
+        course_end_date:
+          type: string
+          format: date
+          readOnly: true
+        registration_no:
+          type: string
+          readOnly: true
+        guide:
+          oneOf:
+          - $ref: '#/components/schemas/FacultyMember'
+          - type: 'null'
+        co_guides:
+          type: array
+          items:
+            $ref: '#/components/schemas/FacultyMember'
+          readOnly: true
+      required:
+      - admission_date
+      - batch_year
+      - co_guides
+      - course_end_date
+      - guide
+      - registration_no
+      - specialty
+    PrivacyContactRequest:
+      type: object
+      properties:
+        privacy_contact:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - privacy_contact
     ProfileRequest:
       type: object
       description: The required fields depend on the user's role, and on whether the
@@ -1843,6 +3047,14 @@ components:
       - progress
       - status_counts
       - weeks
+    ResidentMoveRequest:
+      type: object
+      properties:
+        successor_id:
+          type: string
+          format: uuid
+      required:
+      - successor_id
     ResidentProfile:
       type: object
       description: One resident's course. It queries the HOD and co-guides, so it

@@ -19,7 +19,7 @@ from countersign.colleges.models import College
 from countersign.core.errors import ConflictError, RuleError
 from countersign.core.locks import acquire_locks
 from countersign.core.row_level_security import bypass_row_level_security
-from countersign.logbook.services.elapsed_months import create_elapsed_months
+from countersign.logbook.services.month_creation import create_course_months
 
 
 def reserve_email(email: str) -> None:
@@ -102,6 +102,6 @@ def enable_person(admin: User, person_id: UUID) -> None:
     person.status = AccountStatus.ACTIVE if person.approved_at else AccountStatus.PENDING_LINK
     person.save(update_fields=["status", "updated_at"])
     if person.approved_at and person.role == UserRole.RESIDENT:
-        create_elapsed_months([person.resident_profile])
+        create_course_months([person.resident_profile])
     send_notice([person], "Your account is enabled", "You can sign in to Countersign again.")
     record_admin_action(admin, f"Enabled {person.full_name}")

@@ -14,7 +14,7 @@ from countersign.administration.people.selectors import (
     get_person_department,
 )
 from countersign.core.errors import ConflictError, RuleError
-from countersign.logbook.services.elapsed_months import create_elapsed_months
+from countersign.logbook.services.month_creation import create_course_months
 
 APPROVAL_TITLE = "Your account is approved"
 
@@ -61,7 +61,7 @@ def enrol_resident(admin: User, resident: User, guide_id: UUID | None) -> None:
         assign_guide([resident], guide)
         description += f", with {guide.full_name} as guide"
         body = f"{guide.full_name} is your guide. You can now submit entries."
-    create_elapsed_months([resident.resident_profile])
+    create_course_months([resident.resident_profile])
     send_notice([resident], APPROVAL_TITLE, body)
     record_admin_action(admin, description)
 

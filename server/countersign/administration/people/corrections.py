@@ -3,8 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models.functions import TruncMonth
-
 from countersign.accounts.course import get_default_course_end_date
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.services import profiles
@@ -14,11 +12,9 @@ from countersign.administration.notices import send_notice
 from countersign.administration.people.access import resend_invitation, reserve_email
 from countersign.administration.people.duties import release_duties
 from countersign.administration.people.selectors import get_person_department
-from countersign.core.dates import format_date, get_month_start
+from countersign.core.dates import format_date
 from countersign.core.errors import RuleError
-from countersign.core.row_level_security import bypass_row_level_security
-from countersign.logbook.models import EntryStatus, MonthStatus
-from countersign.logbook.services.elapsed_months import create_elapsed_months
+from countersign.logbook.services.month_creation import create_course_months
 
 PLAIN_COURSE_FIELDS = ("batch_year", "admission_date", "course_end_date", "registration_no")
 
@@ -120,18 +116,4 @@ def correct_course(person: User, values: dict[str, Any], is_moved: bool) -> None
         raise RuleError("The course must end after the admission date.", field="course_end_date")
     resident.save()
     if person.approved_at:
-        create_elapsed_months([resident])
-        delete_unused_months(resident)
-
-
-def delete_unused_months(resident: ResidentProfile) -> None:
-    """Deletes the months outside the course that have no sign-off, history or submitted work."""
-    course_range = (get_month_start(resident.admission_date), resident.course_end_date)
-    entries = resident.entries.exclude(status=EntryStatus.DRAFT)
-    unused_months = (
-        resident.months.filter(status=MonthStatus.PENDING, guide_signed_off_at=None, events=None)
-        .exclude(month__range=course_range)
-        .exclude(month__in=entries.values_list(TruncMonth("activity_date")))
-    )
-    with bypass_row_level_security():
-        unused_months.delete()
+        create_course_months([resident])

@@ -1,0 +1,130 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+import pytest
+from django.db import connection
+from rest_framework.test import APIClient
+
+from countersign.accounts.models import User
+from countersign.accounts.services.sessions import start_session
+from countersign.administration.tests.helpers import (
+    create_second_admin,
+    get_guide,
+    get_log,
+    get_names,
+    get_supervisors,
+    remove_password,
+    revoke_approval,
+)
+
+
+def disable(client, person, **body):
+    return client.post(f"/api/people/{person.id}/disable", body)
+
+
+def enable(client, person):
+    return client.post(f"/api/people/{person.id}/enable")
+
+
+def test_enabling_does_not_restore_an_ended_session(college, admin_api, create_client):
+    resident_api = create_client(college.resident)
+
+    disable(admin_api, college.resident)
+    enable(admin_api, college.resident)
+
+    assert resident_api.get("/api/me").status_code == 401
+
+
+def test_enabled_resident_keeps_their_guide(college, admin_api):
+    disable(admin_api, college.resident)
+
+    person = enable(admin_api, college.resident).data
+
+    assert (person["status"], person["course"]["guide"]["full_name"]) == ("active", "Dr. Anil Rao")
+
+
+def test_enabling_does_not_approve_an_applicant(college, admin_api):
+    applicant = revoke_approval(college.unlinked_guide)
+    disable(admin_api, applicant)
+
+    assert enable(admin_api, applicant).data["status"] == "pending_link"
+
+
+def test_disabled_guides_residents_appear_in_the_overview(college, admin_api):
+    disable(admin_api, college.guide)
+
+    overview = admin_api.get("/api/college/overview").data
+    assert "Dr. Meera Nair" in get_names(overview["residents_without_guide"])
+    assert get_log() == ["Disabled Dr. Anil Rao. Dr. Meera Nair now has no guide"]
+
+
+def test_disabled_guides_residents_are_notified(college, admin_api):
+    disable(admin_api, college.guide)
+
+    assert college.resident.notifications.get().title == "You are waiting for a new guide"
+
+
+def test_successor_takes_a_disabled_guides_residents(college, admin_api):
+    disable(admin_api, college.guide, successor_id=college.unlinked_guide.id)
+
+    assert get_guide(college.resident) == college.unlinked_guide
+
+
+def test_disabled_hod_leaves_a_vacancy(college, admin_api):
+    disable(admin_api, college.hod)
+
+    [department] = admin_api.get("/api/college/overview").data["departments_without_hod"]
+    assert department["name"] == "General Surgery"
+
+
+@pytest.mark.parametrize("role", ["hod", "guide", "co_guide"])
+def test_enabled_faculty_regain_no_access(college, admin_api, role):
+    faculty = getattr(college, role)
+
+    disable(admin_api, faculty)
+    enable(admin_api, faculty)
+
+    assert faculty not in get_supervisors(college.resident)
+
+
+@pytest.mark.usefixtures("other_college")
+def test_last_admin_cannot_be_disabled(college, admin_api):
+    assert disable(admin_api, college.admin).data["code"] == "last_admin"
+
+
+def test_invited_admin_does_not_replace_the_last_admin(college, admin_api):
+    remove_password(create_second_admin(college))
+
+    assert disable(admin_api, college.admin).data["code"] == "last_admin"
+
+
+def test_admin_with_a_colleague_can_be_disabled(college, admin_api):
+    create_second_admin(college)
+
+    assert disable(admin_api, college.admin).data["status"] == "disabled"
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("get_targets", [list, reversed], ids=["themselves", "each_other"])
+def test_one_admin_remains_when_two_disable_concurrently(college, get_targets):
+    admins = [college.admin, create_second_admin(college)]
+    barrier = Barrier(len(admins), timeout=30)
+
+    def wait_before_college_lock(execute, sql, parameters, many, context):
+        if "pg_advisory_xact_lock" in sql and str(college.admin.college_id) in parameters[0]:
+            barrier.wait()
+        return execute(sql, parameters, many, context)
+
+    def send_request(admin, target):
+        client = APIClient(headers={"Authorization": f"Bearer {start_session(admin).access}"})
+        try:
+            with connection.execute_wrapper(wait_before_college_lock):
+                return disable(client, target).status_code
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor() as executor:
+        status_codes = list(executor.map(send_request, admins, get_targets(admins)))
+
+    assert status_codes.count(200) == 1
+    assert User.objects.filter(role="admin", status="active").count() == 1
