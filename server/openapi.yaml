@@ -1051,6 +1051,247 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/modules:
+    get:
+      operationId: listModules
+      tags:
+      - modules
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ModuleSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}:
+    get:
+      operationId: getModule
+      parameters:
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Module'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}/dataset-import:
+    post:
+      operationId: importModuleDataset
+      parameters:
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}/export:
+    get:
+      operationId: exportModule
+      parameters:
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}/file-import:
+    post:
+      operationId: importModuleFile
+      parameters:
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ModuleFileImportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}/items:
+    post:
+      operationId: createModuleItem
+      parameters:
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewModuleItemRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModuleItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/modules/{specialty_id}/items/{item_id}:
+    patch:
+      operationId: updateModuleItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedModuleItemUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModuleItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteModuleItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: specialty_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - modules
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/notifications:
     get:
       operationId: listNotifications
@@ -1622,6 +1863,53 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/roster/import:
+    post:
+      operationId: importRoster
+      tags:
+      - roster
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileImportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/roster/template:
+    get:
+      operationId: getRosterTemplate
+      tags:
+      - roster
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -2372,6 +2660,19 @@ components:
       - designation
       - full_name
       - id
+    FileImportRequest:
+      type: object
+      properties:
+        is_confirmed:
+          type: boolean
+          default: false
+          description: If false, the response is a preview and nothing is saved.
+        file:
+          type: string
+          format: binary
+          description: A CSV or XLSX file.
+      required:
+      - file
     Health:
       type: object
       properties:
@@ -2387,6 +2688,73 @@ components:
           format: uuid
       required:
       - faculty_id
+    ImportOutcome:
+      enum:
+      - added
+      - updated
+      - unchanged
+      - kept
+      - error
+      type: string
+    ImportReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        notices:
+          type: array
+          items:
+            type: string
+      required:
+      - notices
+      - rows
+    ImportRequest:
+      type: object
+      properties:
+        is_confirmed:
+          type: boolean
+          default: false
+          description: If false, the response is a preview and nothing is saved.
+    ImportRow:
+      type: object
+      properties:
+        location:
+          type: string
+          description: Empty for a row of the bundled dataset.
+        title:
+          type: string
+        detail:
+          type: string
+        outcome:
+          $ref: '#/components/schemas/ImportOutcome'
+        messages:
+          type: array
+          items:
+            type: string
+      required:
+      - detail
+      - location
+      - messages
+      - outcome
+      - title
+    ItemCountsBySource:
+      type: object
+      properties:
+        curriculum:
+          type: integer
+        default:
+          type: integer
+        starter:
+          type: integer
+        college:
+          type: integer
+      required:
+      - college
+      - curriculum
+      - default
+      - starter
     MarkAllReadRequest:
       type: object
       properties:
@@ -2394,6 +2762,97 @@ components:
           type: string
           format: date-time
           description: Notifications that were created later stay unread.
+    Module:
+      type: object
+      properties:
+        specialty:
+          $ref: '#/components/schemas/Specialty'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModuleItem'
+      required:
+      - items
+      - specialty
+    ModuleFileImportRequest:
+      type: object
+      properties:
+        is_confirmed:
+          type: boolean
+          default: false
+          description: If false, the response is a preview and nothing is saved.
+        file:
+          type: string
+          format: binary
+          description: A CSV or XLSX file.
+        replaces_edits:
+          type: boolean
+          default: false
+          description: Whether rows overwrite items that were edited in the app.
+      required:
+      - file
+    ModuleItem:
+      type: object
+      description: Needs `linked_item_ids` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/CompetencyCategory'
+          readOnly: true
+        required_observed:
+          type: integer
+          readOnly: true
+        required_assisted:
+          type: integer
+          readOnly: true
+        required_performed:
+          type: integer
+          readOnly: true
+        required_sessions:
+          type: integer
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+        count_source:
+          allOf:
+          - $ref: '#/components/schemas/CountSource'
+          readOnly: true
+        has_entries:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - category
+      - code
+      - count_source
+      - created_at
+      - has_entries
+      - id
+      - is_active
+      - required_assisted
+      - required_observed
+      - required_performed
+      - required_sessions
+      - title
+      - updated_at
     ModuleProgress:
       type: object
       properties:
@@ -2406,6 +2865,16 @@ components:
       required:
       - results
       - summary
+    ModuleSummary:
+      type: object
+      properties:
+        specialty:
+          $ref: '#/components/schemas/Specialty'
+        active_item_counts:
+          $ref: '#/components/schemas/ItemCountsBySource'
+      required:
+      - active_item_counts
+      - specialty
     NewDepartmentRequest:
       type: object
       properties:
@@ -2478,6 +2947,40 @@ components:
       required:
       - activity_date
       - type
+    NewModuleItemRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        category:
+          $ref: '#/components/schemas/CompetencyCategory'
+        required_observed:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_assisted:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_performed:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_sessions:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        is_active:
+          type: boolean
+        code:
+          type: string
+          description: Generated if empty.
+          maxLength: 40
+      required:
+      - category
+      - title
     Notification:
       type: object
       properties:
@@ -2696,6 +3199,33 @@ components:
           - $ref: '#/components/schemas/EntryWriteStatus'
           description: '`submitted` also submits the entry. `draft` leaves its status
             unchanged.'
+    PatchedModuleItemUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        category:
+          $ref: '#/components/schemas/CompetencyCategory'
+        required_observed:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_assisted:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_performed:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        required_sessions:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        is_active:
+          type: boolean
     PatchedNotificationUpdateRequest:
       type: object
       properties:

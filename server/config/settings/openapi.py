@@ -18,6 +18,7 @@ SPECTACULAR_SETTINGS = {
         "EntryStatus": "countersign.logbook.models.EntryStatus",
         "EntryType": "countersign.logbook.models.EntryType",
         "EntryWriteStatus": ["draft", "submitted"],
+        "ImportOutcome": "countersign.administration.imports.reports.ImportOutcome",
         "MonthAction": "countersign.logbook.models.MonthAction",
         "MonthStatus": "countersign.logbook.models.MonthStatus",
         "NotificationKind": "countersign.notifications.models.NotificationKind",

@@ -23,7 +23,6 @@ class Column:
 
 class ColumnMatcher:
     def __init__(self, columns: Sequence[Column]) -> None:
-        self.keys = [column.key for column in columns]
         self.required_columns = [column for column in columns if column.is_required]
         self._columns_by_match_key = {
             get_match_key(heading): column

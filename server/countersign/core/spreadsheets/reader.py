@@ -8,7 +8,7 @@ from typing import IO
 from countersign.core.spreadsheets import limits
 from countersign.core.spreadsheets.columns import Column, ColumnMatcher
 from countersign.core.spreadsheets.csv_rows import read_csv_rows
-from countersign.core.spreadsheets.errors import SpreadsheetError
+from countersign.core.spreadsheets.errors import FILE_TOO_LARGE_MESSAGE, SpreadsheetError
 from countersign.core.spreadsheets.source_rows import SourceRow
 from countersign.core.spreadsheets.text import get_match_key, quote_text
 from countersign.core.spreadsheets.xlsx_rows import read_xlsx_rows
@@ -24,7 +24,7 @@ TOO_MANY_ROWS_MESSAGE = (
 
 @dataclass(frozen=True)
 class Row:
-    """A data row. `values` has every column's key; a missing column reads as an empty string."""
+    """A data row. `values` has the key of each column that the row's header names."""
 
     sheet_name: str
     number: int
@@ -54,8 +54,13 @@ class Header:
     columns: dict[int, Column]
 
 
-def read_table(file: IO[bytes], columns: Sequence[Column]) -> Table:
-    """Read every visible sheet that has the required `columns`, or raise SpreadsheetError."""
+def read_table(
+    file: IO[bytes], columns: Sequence[Column], *, help_sheet_names: Sequence[str] = ()
+) -> Table:
+    """Read every visible sheet that has the required `columns`, or raise SpreadsheetError.
+
+    Each other sheet gets a notice, except for the `help_sheet_names` of a template.
+    """
     matcher = ColumnMatcher(columns)
     table = Table()
     headers = []
@@ -68,11 +73,11 @@ def read_table(file: IO[bytes], columns: Sequence[Column]) -> Table:
             continue
         header = _find_header(source_rows, matcher)
         headers.append(header)
-        if matcher.get_missing_columns(header.columns):
+        if not matcher.get_missing_columns(header.columns):
+            _read_data_rows(source_rows, header, matcher, table)
+        elif sheet_name not in help_sheet_names:
             reason = matcher.describe_missing_header(header.columns) if header.columns else ""
             table.add_notice(f"The sheet {quote_text(sheet_name)} was not read. {reason}".strip())
-        else:
-            _read_data_rows(source_rows, header, matcher, table)
     if not table.rows:
         raise SpreadsheetError(_describe_empty_table(headers, matcher))
     return table
@@ -81,10 +86,7 @@ def read_table(file: IO[bytes], columns: Sequence[Column]) -> Table:
 def _read_source_rows(file: IO[bytes], matcher: ColumnMatcher) -> Iterator[SourceRow]:
     content = file.read(limits.MAX_FILE_BYTES + 1)
     if len(content) > limits.MAX_FILE_BYTES:
-        raise SpreadsheetError(
-            f"File exceeds {limits.MAX_FILE_MEGABYTES} MB. Remove pictures and unused sheets, "
-            "or split it."
-        )
+        raise SpreadsheetError(FILE_TOO_LARGE_MESSAGE)
     if content.startswith(OLE_SIGNATURE):
         raise SpreadsheetError(
             "This is an old .xls file or has a password. Open it in Excel and save it as "
@@ -127,9 +129,10 @@ def _read_data_rows(
                 f"Row {source.number} has more cells than the header row. Put quotation marks "
                 "around any value that contains a comma, or save the file as .xlsx."
             )
-        values = dict.fromkeys(matcher.keys, "")
-        for index, column in header.columns.items():
-            values[column.key] = source.cells[index] if index < len(source.cells) else ""
+        values = {
+            column.key: source.cells[index] if index < len(source.cells) else ""
+            for index, column in header.columns.items()
+        }
         has_only_serial_number = not any(values.values()) and "".join(source.cells).isdigit()
         if not has_only_serial_number:
             table.add_row(Row(source.sheet_name, source.number, values))

@@ -36,7 +36,7 @@ def normalize_number(text: str) -> str:
     if match := EXPONENT_NUMBER.fullmatch(ascii_text):
         if len(match["fraction"] or "") < int(match["exponent"]):
             raise CellError(
-                f"the spreadsheet shortened the number to {quote_text(text)}. "
+                f"The spreadsheet shortened the number to {quote_text(text)}. "
                 "Format the column as Text and type it again."
             )
         return f"{Decimal(ascii_text).normalize():f}"

@@ -29,7 +29,8 @@ def read_content(content):
 
 
 def read_values(content):
-    return [list(row.values.values()) for row in read_content(content).rows]
+    rows = read_content(content).rows
+    return [[row.values.get(column.key, "") for column in COLUMNS] for row in rows]
 
 
 @pytest.mark.parametrize(

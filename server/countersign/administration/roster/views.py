@@ -1,0 +1,58 @@
+from django.http import FileResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from countersign.accounts.authentication import get_user
+from countersign.accounts.permissions import IsAdmin
+from countersign.accounts.selectors import get_college_id
+from countersign.administration.imports.serializers import (
+    FileImportSerializer,
+    ImportReportSerializer,
+)
+from countersign.administration.roster.columns import ROSTER_COLUMNS
+from countersign.administration.roster.file_import import plan_roster_import
+from countersign.administration.roster.template import (
+    COURSES_SHEET,
+    HELP_SHEET,
+    build_roster_template,
+)
+from countersign.colleges.models import College
+from countersign.core.locks import acquire_locks
+from countersign.core.serializers import validate_input
+from countersign.core.spreadsheets.http import (
+    XLSX_RESPONSES,
+    SpreadsheetUploadParser,
+    build_xlsx_response,
+)
+from countersign.core.spreadsheets.reader import read_table
+
+
+class RosterTemplateView(APIView):
+    permission_classes = [IsAdmin]
+
+    @extend_schema(operation_id="getRosterTemplate", responses=XLSX_RESPONSES)
+    def get(self, request: Request) -> FileResponse:
+        return build_xlsx_response(build_roster_template(), "Countersign roster.xlsx")
+
+
+class RosterImportView(APIView):
+    permission_classes = [IsAdmin]
+    parser_classes = [SpreadsheetUploadParser]
+
+    @extend_schema(
+        operation_id="importRoster", request=FileImportSerializer, responses=ImportReportSerializer
+    )
+    def post(self, request: Request) -> Response:
+        admin = get_user(request)
+        values = validate_input(FileImportSerializer, request.data)
+        table = read_table(
+            values["file"], ROSTER_COLUMNS, help_sheet_names=(HELP_SHEET, COURSES_SHEET)
+        )
+        college = College.objects.get(id=get_college_id(admin))
+        acquire_locks([college.id])
+        plan = plan_roster_import(college, table)
+        if values["is_confirmed"]:
+            plan.save(admin)
+        return Response(ImportReportSerializer(plan.report).data)
