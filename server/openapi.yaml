@@ -1938,6 +1938,254 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items:
+    get:
+      operationId: listThesisItems
+      parameters:
+      - in: query
+        name: awaiting_review
+        schema:
+          type: boolean
+          default: false
+        description: Only items without a decision, longest waiting first.
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThesisItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createThesisItem
+      tags:
+      - thesis-items
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewThesisItemRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}:
+    get:
+      operationId: getThesisItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItemDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateThesisItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedThesisItemContentRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteThesisItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}/archive:
+    post:
+      operationId: archiveThesisItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}/versions:
+    post:
+      operationId: createThesisVersion
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewThesisVersionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}/versions/{number}/file:
+    get:
+      operationId: downloadThesisVersion
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: number
+        schema:
+          type: integer
+        required: true
+      tags:
+      - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     AccessToken:
@@ -2981,6 +3229,38 @@ components:
       required:
       - category
       - title
+    NewThesisItemRequest:
+      type: object
+      description: An item comes with its first file, so that an interrupted upload
+        leaves nothing.
+      properties:
+        category:
+          $ref: '#/components/schemas/ThesisCategory'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        mutation_id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - category
+      - file
+      - title
+    NewThesisVersionRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Notification:
       type: object
       properties:
@@ -3090,6 +3370,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Person'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedThesisItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThesisItem'
         next:
           type:
           - string
@@ -3266,6 +3560,15 @@ components:
           type: string
           format: date
         registration_no:
+          type: string
+          minLength: 1
+          maxLength: 200
+    PatchedThesisItemContentRequest:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/ThesisCategory'
+        title:
           type: string
           minLength: 1
           maxLength: 200
@@ -3709,6 +4012,236 @@ components:
       - supervised
       - independent
       type: string
+    ThesisCategory:
+      enum:
+      - synopsis
+      - review
+      - ethics_clearance
+      - paper_presentation
+      - poster_presentation
+      - publication
+      - final_thesis
+      - research_methodology_certificate
+      - ethics_course_certificate
+      - bcls_certificate
+      - acls_certificate
+      - drp_certificate
+      type: string
+    ThesisItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_name:
+          type: string
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/ThesisCategory'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: The latest version's number.
+        versions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThesisVersion'
+          readOnly: true
+          description: Newest first.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ThesisStatus'
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every edit, version and decision.
+        decided_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+          description: When the latest version was accepted or sent back.
+        decided_by_name:
+          type: string
+          readOnly: true
+        decision_comment:
+          type: string
+          readOnly: true
+        uploaded_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - archived
+      - category
+      - created_at
+      - decided_at
+      - decided_by_name
+      - decision_comment
+      - id
+      - resident_id
+      - resident_name
+      - revision
+      - status
+      - title
+      - updated_at
+      - uploaded_at
+      - version
+      - versions
+    ThesisItemDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_name:
+          type: string
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/ThesisCategory'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: The latest version's number.
+        versions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThesisVersion'
+          readOnly: true
+          description: Newest first.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ThesisStatus'
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every edit, version and decision.
+        decided_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+          description: When the latest version was accepted or sent back.
+        decided_by_name:
+          type: string
+          readOnly: true
+        decision_comment:
+          type: string
+          readOnly: true
+        uploaded_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        can_decide:
+          type: boolean
+          readOnly: true
+      required:
+      - archived
+      - can_decide
+      - category
+      - created_at
+      - decided_at
+      - decided_by_name
+      - decision_comment
+      - id
+      - resident_id
+      - resident_name
+      - revision
+      - status
+      - title
+      - updated_at
+      - uploaded_at
+      - version
+      - versions
+    ThesisStatus:
+      enum:
+      - uploaded
+      - under_review
+      - accepted
+      - revise
+      type: string
+    ThesisVersion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+        content_type:
+          type: string
+          readOnly: true
+        size:
+          type: integer
+          readOnly: true
+          description: In bytes.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - content_type
+      - created_at
+      - file_name
+      - id
+      - number
+      - size
+      - updated_at
     TokenPair:
       type: object
       properties:

@@ -10,6 +10,7 @@ urlpatterns = [
     path("api/", include("countersign.curriculum.urls")),
     path("api/", include("countersign.logbook.urls")),
     path("api/", include("countersign.notifications.urls")),
+    path("api/", include("countersign.thesis.urls")),
     path("api/", include("countersign.reports.urls")),
 ]
 

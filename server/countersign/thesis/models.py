@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
@@ -24,11 +25,23 @@ class ThesisCategory(models.TextChoices):
     DRP_CERTIFICATE = "drp_certificate", "DRP completion certificate"
 
 
+CERTIFICATE_CATEGORIES = (
+    ThesisCategory.RESEARCH_METHODOLOGY_CERTIFICATE,
+    ThesisCategory.ETHICS_COURSE_CERTIFICATE,
+    ThesisCategory.BCLS_CERTIFICATE,
+    ThesisCategory.ACLS_CERTIFICATE,
+    ThesisCategory.DRP_CERTIFICATE,
+)
+
+
 class ThesisStatus(models.TextChoices):
     UPLOADED = "uploaded"
     UNDER_REVIEW = "under_review", "Under review"
     ACCEPTED = "accepted"
     REVISE = "revise"
+
+
+AWAITING_REVIEW_STATUSES = (ThesisStatus.UPLOADED, ThesisStatus.UNDER_REVIEW)
 
 
 class ThesisItem(BaseModel):
@@ -39,3 +52,41 @@ class ThesisItem(BaseModel):
     status = models.CharField(max_length=20, choices=ThesisStatus, default=ThesisStatus.UPLOADED)
     archived = models.BooleanField(default=False)
     uploaded_at = models.DateTimeField(default=timezone.now)
+    revision = models.PositiveIntegerField(
+        default=1, help_text="Increases with every edit, version and decision."
+    )
+
+    decided_at = models.DateTimeField(
+        null=True, help_text="When the latest version was accepted or sent back."
+    )
+    decided_by_name = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+    decision_comment = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(archived=False) | Q(status="accepted"),
+                name="archived_thesis_item_is_accepted",
+            )
+        ]
+
+    @property
+    def app_path(self) -> str:
+        return f"/thesis-items/{self.id}"
+
+
+class ThesisVersion(BaseModel):
+    """An uploaded file of an item. It never changes."""
+
+    item = models.ForeignKey(ThesisItem, models.CASCADE, related_name="versions", db_index=False)
+    number = models.PositiveIntegerField()
+    file_path = models.CharField(max_length=MAX_TITLE_LENGTH)
+    file_name = models.CharField(max_length=MAX_TITLE_LENGTH)
+    content_type = models.CharField(max_length=40)
+    size = models.PositiveIntegerField(help_text="In bytes.")
+
+    class Meta:
+        ordering = ["-number"]
+        constraints = [
+            models.UniqueConstraint(fields=["item", "number"], name="thesis_version_is_unique")
+        ]

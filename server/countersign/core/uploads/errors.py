@@ -1,4 +1,14 @@
-from countersign.core.errors import RuleError
+from http import HTTPStatus
+
+from countersign.core.errors import ApiError, RuleError
+
+
+class UploadInterruptedError(ApiError):
+    status = HTTPStatus.BAD_REQUEST
+    default_code = "upload_interrupted"
+
+    def __init__(self) -> None:
+        super().__init__("The upload was interrupted. Try again.")
 
 
 class InvalidFileError(RuleError):
