@@ -1025,6 +1025,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/me/close:
+    post:
+      operationId: closeAccount
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountClosureRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountClosure'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/me/profile:
     put:
       operationId: saveProfile
@@ -2267,6 +2293,24 @@ components:
       - role
       - status
       - updated_at
+    AccountClosure:
+      type: object
+      properties:
+        is_erased:
+          type: boolean
+          readOnly: true
+      required:
+      - is_erased
+    AccountClosureRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 200
+      required:
+      - password
     AccountStatus:
       enum:
       - pending_link

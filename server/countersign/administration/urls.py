@@ -1,6 +1,9 @@
 from django.urls import include, path
 
+from countersign.administration.closure.views import CloseAccountView
+
 urlpatterns = [
+    path("me/close", CloseAccountView.as_view()),
     path("", include("countersign.administration.college.urls")),
     path("", include("countersign.administration.people.urls")),
 ]

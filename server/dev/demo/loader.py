@@ -3,6 +3,7 @@ from random import Random
 from django.db import transaction
 
 from countersign.curriculum.dataset import load_specialties
+from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
 
@@ -15,5 +16,6 @@ def load_demo_data() -> None:
     random = Random(RANDOM_SEED)
     load_specialties()
     linked_residents = create_demo_college()
+    create_demo_admin_log()
     for resident in linked_residents:
         create_demo_entries(resident, random)
