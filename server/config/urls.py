@@ -11,6 +11,7 @@ urlpatterns = [
     path("api/", include("countersign.logbook.urls")),
     path("api/", include("countersign.notifications.urls")),
     path("api/", include("countersign.thesis.urls")),
+    path("api/", include("countersign.reviews.urls")),
     path("api/", include("countersign.reports.urls")),
 ]
 

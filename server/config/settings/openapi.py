@@ -19,6 +19,7 @@ SPECTACULAR_SETTINGS = {
         "EntryType": "countersign.logbook.models.EntryType",
         "EntryWriteStatus": ["draft", "submitted"],
         "ImportOutcome": "countersign.administration.imports.reports.ImportOutcome",
+        "FeedbackTarget": "countersign.reviews.models.FeedbackTarget",
         "MonthAction": "countersign.logbook.models.MonthAction",
         "MonthStatus": "countersign.logbook.models.MonthStatus",
         "NotificationKind": "countersign.notifications.models.NotificationKind",

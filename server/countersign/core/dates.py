@@ -26,3 +26,8 @@ def get_month_end(day: date) -> date:
 def format_date(day: date) -> str:
     """Formats `day` for users, as in "8 Jan 2027"."""
     return f"{day.day} {day:%b %Y}"
+
+
+def format_month(day: date) -> str:
+    """Formats the month of `day` for users, as in "January 2027"."""
+    return f"{day:%B %Y}"

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 
@@ -6,6 +8,11 @@ from countersign.core.limits import MAX_SCORE, MAX_TITLE_LENGTH, MIN_SCORE
 from countersign.core.models import BaseModel
 from countersign.logbook.models import EntryEvent, LogEntry
 from countersign.thesis.models import ThesisItem, ThesisStatus
+
+
+class FeedbackTarget(models.TextChoices):
+    ENTRY = "entry"
+    THESIS_ITEM = "thesis_item"
 
 
 class Feedback(BaseModel):
@@ -46,3 +53,11 @@ class Feedback(BaseModel):
                 condition=Q(score__range=(MIN_SCORE, MAX_SCORE)), name="feedback_score_is_in_range"
             ),
         ]
+
+    @property
+    def target_type(self) -> FeedbackTarget:
+        return FeedbackTarget.ENTRY if self.entry_id else FeedbackTarget.THESIS_ITEM
+
+    @property
+    def target_id(self) -> UUID | None:
+        return self.entry_id or self.thesis_item_id

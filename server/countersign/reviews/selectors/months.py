@@ -1,0 +1,96 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import (
+    Case,
+    Count,
+    DateField,
+    Exists,
+    F,
+    Func,
+    IntegerField,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    When,
+)
+
+from countersign.accounts.models import User, UserRole
+from countersign.accounts.selectors import get_visible_resident, get_visible_resident_ids
+from countersign.logbook.models import EntryStatus, LogEntry, MonthlyVerification, MonthStatus
+from countersign.logbook.selectors.months import build_overdue_filter, get_next_verification_date
+
+
+class NextMonth(Func):
+    template = "(%(expressions)s + interval '1 month')::date"
+    output_field = DateField()
+
+
+def get_outer_month_entries(status: EntryStatus) -> QuerySet[LogEntry]:
+    """Returns a subquery of the entries in the outer query's month. A date range uses the index."""
+    return LogEntry.objects.filter(
+        resident_id=OuterRef("resident_id"),
+        activity_date__gte=OuterRef("month"),
+        activity_date__lt=NextMonth(OuterRef("month")),
+        status=status,
+        withdrawn_at=None,
+    )
+
+
+def build_entry_count(status: EntryStatus) -> Subquery:
+    # Unlike Count, a plain Func adds no GROUP BY, so an empty month gives 0 instead of NULL.
+    count = Func("id", function="count", output_field=IntegerField())
+    return Subquery(get_outer_month_entries(status).values(entry_count=count))
+
+
+def build_unreviewed_filter() -> Exists:
+    return Exists(get_outer_month_entries(EntryStatus.SUBMITTED))
+
+
+def build_unsigned_filter(user: User) -> Q:
+    """Matches the months that lack a signature which `user` can give."""
+    lacks_guide_sign_off = Q(resident__guide_id=user.id, guide_signed_off_at=None)
+    if user.role == UserRole.HOD:
+        return lacks_guide_sign_off | Q(status=MonthStatus.PENDING)
+    return lacks_guide_sign_off
+
+
+def get_visible_months(user: User, resident_id: UUID | None) -> QuerySet[MonthlyVerification]:
+    resident_ids = get_visible_resident_ids(user, resident_id)
+    return MonthlyVerification.objects.filter(resident_id__in=resident_ids)
+
+
+def get_months(
+    user: User, resident_id: UUID | None = None, **filters: Any
+) -> QuerySet[MonthlyVerification]:
+    """Returns months, newest first, with the annotations that MonthSerializer reads."""
+    months = get_visible_months(user, resident_id).annotate(
+        resident_name=F("resident__user__full_name"),
+        is_overdue=Case(When(build_overdue_filter(), then=True), default=False),
+        needs_my_sign_off=Case(When(build_unsigned_filter(user), then=True), default=False),
+        submitted_count=build_entry_count(EntryStatus.SUBMITTED),
+        returned_count=build_entry_count(EntryStatus.RETURNED),
+        verified_count=build_entry_count(EntryStatus.VERIFIED),
+    )
+    return months.filter(**filters).order_by("-month", "resident_name", "id")
+
+
+def summarize_months(user: User, resident_id: UUID | None = None) -> dict[str, Any]:
+    """Counts months by calendar month and by resident."""
+    months = get_visible_months(user, resident_id)
+    counts = {
+        "total_count": Count("id"),
+        "done_count": Count("id", filter=Q(status=MonthStatus.DONE)),
+        "overdue_count": Count("id", filter=build_overdue_filter()),
+        "unsigned_count": Count("id", filter=build_unsigned_filter(user)),
+    }
+    residents = months.values("resident_id", resident_name=F("resident__user__full_name"))
+    next_verification_date = None
+    if resident_id or user.role == UserRole.RESIDENT:
+        next_verification_date = get_next_verification_date(get_visible_resident(user, resident_id))
+    return {
+        "months": months.values("month").annotate(**counts).order_by("-month"),
+        "residents": residents.annotate(**counts).order_by("resident_name"),
+        "next_verification_date": next_verification_date,
+    }

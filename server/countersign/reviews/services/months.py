@@ -1,0 +1,105 @@
+"""The HOD's verification and the guide's sign-off of months."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.utils import timezone
+
+from countersign.accounts.models import User, UserRole
+from countersign.core.dates import get_month_start
+from countersign.core.errors import AccessDeniedError
+from countersign.core.locks import acquire_locks
+from countersign.logbook.models import (
+    LogEntry,
+    MonthAction,
+    MonthEvent,
+    MonthlyVerification,
+    MonthStatus,
+)
+from countersign.notifications.services import send_alerts
+from countersign.reviews.selectors.months import build_unreviewed_filter
+from countersign.reviews.selectors.queue import build_decidable_filter
+from countersign.reviews.services.alerts import build_month_alert
+from countersign.reviews.services.grouping import group_by_resident
+
+
+@dataclass(frozen=True)
+class SignOffResult:
+    signed_off_count: int
+    unreviewed_months: list[MonthlyVerification]
+
+
+def sign_off_months(faculty: User, month_ids: Collection[UUID]) -> SignOffResult:
+    """Signs each month that has no submitted entry, and reports the rest. A retry is harmless."""
+    selection = MonthlyVerification.objects.filter(
+        build_decidable_filter(faculty), id__in=month_ids
+    )
+    if selection.count() != len(set(month_ids)):
+        raise AccessDeniedError
+    acquire_locks(selection.values_list("resident_id", flat=True))
+
+    reviewed_months = list(selection.exclude(build_unreviewed_filter()).select_related("resident"))
+    record_guide_sign_offs(faculty, reviewed_months)
+    if faculty.role == UserRole.HOD:
+        done_months = group_by_resident(mark_months_done(faculty, reviewed_months))
+        send_alerts([build_month_alert(months, faculty) for months in done_months.values()])
+    unreviewed_months = selection.filter(build_unreviewed_filter()).select_related("resident__user")
+    return SignOffResult(len(reviewed_months), list(unreviewed_months))
+
+
+def complete_reviewed_months(faculty: User, entries: list[LogEntry]) -> list[MonthlyVerification]:
+    """
+    Marks done the months in which the HOD's decision on `entries` left nothing to review.
+
+    Returns those months. The caller holds the residents' locks.
+    """
+    if faculty.role != UserRole.HOD:
+        return []
+    keys = {(entry.resident_id, get_month_start(entry.activity_date)) for entry in entries}
+    candidates = MonthlyVerification.objects.select_related("resident").filter(
+        ~build_unreviewed_filter(),
+        resident_id__in={resident_id for resident_id, _ in keys},
+        month__in={month for _, month in keys},
+    )
+    months = [month for month in candidates if (month.resident_id, month.month) in keys]
+    record_guide_sign_offs(faculty, months)
+    return mark_months_done(faculty, months)
+
+
+def mark_months_done(hod: User, months: list[MonthlyVerification]) -> list[MonthlyVerification]:
+    """Returns those of `months` that were pending."""
+    pending_months = [month for month in months if month.status == MonthStatus.PENDING]
+    MonthlyVerification.objects.filter(id__in=[month.id for month in pending_months]).update(
+        status=MonthStatus.DONE, done_at=timezone.now(), hod=hod, hod_name=hod.full_name
+    )
+    record_month_events(hod, pending_months, MonthAction.VERIFIED)
+    return pending_months
+
+
+def record_guide_sign_offs(faculty: User, months: list[MonthlyVerification]) -> None:
+    """Signs the unsigned `months` of the residents whose guide is `faculty`, who may be the HOD."""
+    unsigned_months = [
+        month
+        for month in months
+        if month.resident.guide_id == faculty.id and month.guide_signed_off_at is None
+    ]
+    MonthlyVerification.objects.filter(id__in=[month.id for month in unsigned_months]).update(
+        guide_signed_off_at=timezone.now(), guide_name=faculty.full_name
+    )
+    record_month_events(faculty, unsigned_months, MonthAction.GUIDE_SIGNED_OFF)
+
+
+def record_month_events(
+    faculty: User, months: list[MonthlyVerification], action: MonthAction
+) -> None:
+    MonthEvent.objects.bulk_create(
+        MonthEvent(
+            verification_id=month.id,
+            resident_id=month.resident_id,
+            action=action,
+            actor_id=faculty.id,
+            actor_name=faculty.full_name,
+        )
+        for month in months
+    )
