@@ -20,6 +20,7 @@ DATABASES["default"]["CONN_MAX_AGE"] = 0
 
 MESSAGE_LOG_DIRECTORY = base.BASE_DIRECTORY / "var" / "messages"
 EMAIL_BACKEND = "dev.email_backend.RecordingEmailBackend"
+PUSH_SENDER = "dev.push_sender.RecordingPushSender"
 DEFAULT_FROM_EMAIL = "Countersign <countersign@example.edu>"
 
 BROKER_DIRECTORY = base.BASE_DIRECTORY / "var" / "broker"

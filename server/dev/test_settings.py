@@ -10,6 +10,9 @@ ROOT_URLCONF = "dev.test_urls"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
 
+# The production sender needs no service, so the tests use it.
+PUSH_SENDER = "countersign.notifications.push.StoredPushSender"
+
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 

@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 from config.settings.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
 from config.settings.storage import build_storage_settings
@@ -100,12 +101,26 @@ REST_FRAMEWORK: dict[str, Any] = {
 EMAIL_TIMEOUT = 15
 PUSH_SENDER = env.str("PUSH_SENDER", default="countersign.notifications.push.StoredPushSender")
 
+# The scheduled job sends reminders from the start hour until just before the end hour, in India.
+REMINDER_START_HOUR = env.int("REMINDER_START_HOUR", default=8)
+REMINDER_END_HOUR = env.int("REMINDER_END_HOUR", default=20)
+
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "send-queued-emails": {
         "task": "countersign.notifications.tasks.send_queued_emails",
         "schedule": timedelta(minutes=1),
+        "options": {"expires": 60},
+    },
+    "run-reminder-job": {
+        "task": "countersign.reminders.tasks.run_reminder_job",
+        "schedule": crontab(minute=0),
+        "options": {"expires": 60 * 60},
+    },
+    "run-cleanup-job": {
+        "task": "countersign.reminders.tasks.run_cleanup_job",
+        "schedule": crontab(hour=3, minute=30),
     },
 }
 

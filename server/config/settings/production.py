@@ -10,11 +10,15 @@ DATABASES = build_database_settings(env.str("DATABASE_URL"))
 APP_URL = env.str("APP_URL").rstrip("/")
 CORS_ALLOWED_ORIGINS = [APP_URL]
 
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="countersign:")
 CELERY_BROKER_URL = env.str("REDIS_URL")
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX}
 CACHES = {
     "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "BACKEND": "countersign.core.cache.FallbackRedisCache",
         "LOCATION": CELERY_BROKER_URL,
+        "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": {"socket_connect_timeout": 0.5, "socket_timeout": 0.5},
     }
 }
 

@@ -13,6 +13,7 @@ def publish_after_commit(task: "Task[..., None]", *arguments: Any) -> None:
     def publish_task() -> None:
         with task.app.connection_for_write(transport_options=PUBLISH_TRANSPORT_OPTIONS) as broker:
             # `argsrepr` keeps one-time codes out of the worker's log and events.
-            task.apply_async(arguments, connection=broker, retry=False, argsrepr="(...)")
+            options: dict[str, Any] = {"connection": broker, "retry": False, "argsrepr": "(...)"}
+            task.apply_async(arguments, **options)
 
     transaction.on_commit(publish_task, robust=True)

@@ -28,10 +28,6 @@ def format_choice(value: str) -> str:
     return value.replace("_", " ").capitalize()
 
 
-def format_count(count: int, singular: str, plural: str) -> str:
-    return f"{count:,} {singular if count == 1 else plural}"
-
-
 def collapse_whitespace(text: str) -> str:
     """Remove line breaks from a name that prints in an area of limited height."""
     return " ".join(text.split())

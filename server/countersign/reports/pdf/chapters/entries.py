@@ -1,9 +1,9 @@
+from countersign.core.text import format_count
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.formatting import (
     DASH,
     build_signatory_cell,
     format_choice,
-    format_count,
     format_date,
     join_values,
 )

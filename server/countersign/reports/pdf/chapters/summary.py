@@ -2,10 +2,11 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from datetime import date
 
+from countersign.core.text import format_count
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.chapters.competencies import add_competencies
-from countersign.reports.pdf.formatting import DASH, format_choice, format_count, format_date_range
+from countersign.reports.pdf.formatting import DASH, format_choice, format_date_range
 from countersign.reports.pdf.logbook import ROLES, SECTION_BY_ENTRY_TYPE, Logbook, Section
 from countersign.reports.pdf.page import Alignment
 from countersign.reports.pdf.table import Cell, Column, Row, add_table, emphasize_text
