@@ -3,8 +3,6 @@ from django.urls import include, path
 urlpatterns = [
     path("api/", include("countersign.accounts.urls")),
     path("api/", include("countersign.administration.urls")),
-    path("api/", include("countersign.administration.modules.urls")),
-    path("api/", include("countersign.administration.roster.urls")),
     path("api/", include("countersign.colleges.urls")),
     path("api/", include("countersign.core.urls")),
     path("api/", include("countersign.curriculum.urls")),

@@ -9,7 +9,18 @@ CODE = Column("code", "Code", ("Item code", "Competency code", "Competency no"))
 TITLE = Column(
     "title",
     "Title",
-    ("Item", "Name", "Competency", "Competencies", "Procedure name", "Name of procedure"),
+    (
+        "Item",
+        "Name",
+        "Competency",
+        "Competencies",
+        "Procedure",
+        "Procedures",
+        "Procedure name",
+        "Name of procedure",
+        "Name of the procedure",
+        "Skill",
+    ),
     is_required=True,
 )
 CATEGORY = Column("category", "Category", ("Type",))
@@ -47,4 +58,5 @@ def describe_differences(item: CompetencyItem, values: dict[str, Any]) -> list[s
 def describe_requirements(item: CompetencyItem) -> str:
     counts = {column.label.lower(): getattr(item, column.key) for column in COUNT_COLUMNS}
     requirements = ", ".join(f"{label} {count}" for label, count in counts.items() if count)
-    return f"{item.code} · {item.get_category_display()} · {requirements.capitalize()}"
+    details = [item.code, item.get_category_display(), requirements.capitalize()]
+    return " · ".join(details if item.is_active else [*details, "Inactive"])

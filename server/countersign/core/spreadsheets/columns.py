@@ -24,6 +24,7 @@ class Column:
 class ColumnMatcher:
     def __init__(self, columns: Sequence[Column]) -> None:
         self.required_columns = [column for column in columns if column.is_required]
+        self.optional_columns = [column for column in columns if not column.is_required]
         self._columns_by_match_key = {
             get_match_key(heading): column
             for column in columns
@@ -31,16 +32,23 @@ class ColumnMatcher:
         }
 
     def match_row(self, cells: Sequence[str]) -> dict[int, Column]:
-        """Return the columns that `cells` name, by cell index."""
+        """Returns the columns that `cells` name, by cell index."""
         matches = ((index, self._match_heading(cell)) for index, cell in enumerate(cells) if cell)
         return {index: column for index, column in matches if column}
 
     def get_missing_columns(self, matches: dict[int, Column]) -> list[Column]:
         return [column for column in self.required_columns if column not in matches.values()]
 
+    def is_header(self, matches: dict[int, Column]) -> bool:
+        """One heading alone may be a title, such as "Procedures"."""
+        return len(set(matches.values())) > 1 and not self.get_missing_columns(matches)
+
     def describe_missing_header(self, closest_matches: dict[int, Column]) -> str:
-        """Return the message for a sheet whose best header candidate is `closest_matches`."""
+        """Returns the message for a sheet whose best header candidate is `closest_matches`."""
         missing_columns = self.get_missing_columns(closest_matches)
+        if not missing_columns:
+            headings = ", ".join(quote_text(column.label) for column in self.optional_columns)
+            return f"The header row needs at least one of the columns {headings}."
         headings = " and ".join(quote_text(column.label) for column in missing_columns)
         if closest_matches:
             noun = "columns" if len(missing_columns) > 1 else "column"

@@ -45,7 +45,7 @@ def read_csv_rows(content: bytes, matcher: ColumnMatcher) -> Iterator[SourceRow]
 
 
 def _select_delimiter(text: str, matcher: ColumnMatcher) -> str:
-    """Return the delimiter that splits one of the first lines into the most known headings."""
+    """Returns the delimiter that splits one of the first lines into the most known headings."""
     non_empty_lines = (
         line for line in StringIO(text, newline=None) if line.strip(f"{DELIMITERS} \n")
     )

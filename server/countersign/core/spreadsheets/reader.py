@@ -57,7 +57,7 @@ class Header:
 def read_table(
     file: IO[bytes], columns: Sequence[Column], *, help_sheet_names: Sequence[str] = ()
 ) -> Table:
-    """Read every visible sheet that has the required `columns`, or raise SpreadsheetError.
+    """Reads every visible sheet that has the required `columns`, or raises SpreadsheetError.
 
     Each other sheet gets a notice, except for the `help_sheet_names` of a template.
     """
@@ -73,7 +73,7 @@ def read_table(
             continue
         header = _find_header(source_rows, matcher)
         headers.append(header)
-        if not matcher.get_missing_columns(header.columns):
+        if matcher.is_header(header.columns):
             _read_data_rows(source_rows, header, matcher, table)
         elif sheet_name not in help_sheet_names:
             reason = matcher.describe_missing_header(header.columns) if header.columns else ""
@@ -101,11 +101,11 @@ def _read_source_rows(file: IO[bytes], matcher: ColumnMatcher) -> Iterator[Sourc
 
 
 def _find_header(source_rows: Iterator[SourceRow], matcher: ColumnMatcher) -> Header:
-    """Consume rows up to the first that has the required columns, else return the closest."""
+    """Consumes rows up to the first that has the required columns, else returns the closest."""
     candidates = []
     for source in islice(source_rows, limits.MAX_TITLE_ROW_COUNT):
         candidate = Header(source, matcher.match_row(source.cells))
-        if not matcher.get_missing_columns(candidate.columns):
+        if matcher.is_header(candidate.columns):
             return candidate
         candidates.append(candidate)
     return max(candidates, key=lambda candidate: len(candidate.columns))
@@ -116,8 +116,8 @@ def _read_data_rows(
 ) -> None:
     is_header_checked = False
     for source in source_rows:
-        matches = matcher.match_row(source.cells)
-        if not matcher.get_missing_columns(matches):
+        has_number = any(cell.isdigit() for cell in source.cells)
+        if not has_number and matcher.is_header(matches := matcher.match_row(source.cells)):
             # A second table on the sheet, or the header repeated on each printed page.
             header, is_header_checked = Header(source, matches), False
             continue
@@ -139,7 +139,7 @@ def _read_data_rows(
 
 
 def _check_header(header: Header, table: Table) -> None:
-    """Refuse two headings for one column, and add a notice for unknown headings."""
+    """Refuses two headings for one column, and adds a notice for unknown headings."""
     headings_by_key: dict[str, str] = {}
     unknown_headings = []
     for index, heading in enumerate(header.source.cells):
@@ -160,7 +160,6 @@ def _check_header(header: Header, table: Table) -> None:
 def _describe_empty_table(headers: list[Header], matcher: ColumnMatcher) -> str:
     if not headers:
         return "This file is empty."
-    closest = min(headers, key=lambda header: len(matcher.get_missing_columns(header.columns)))
-    if matcher.get_missing_columns(closest.columns):
-        return matcher.describe_missing_header(closest.columns)
-    return "This file has no rows below its header."
+    if any(matcher.is_header(header.columns) for header in headers):
+        return "This file has no rows below its header."
+    return matcher.describe_missing_header(max((header.columns for header in headers), key=len))

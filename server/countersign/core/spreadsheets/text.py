@@ -12,13 +12,13 @@ MAX_QUOTED_LENGTH = 60
 
 
 def clean_text(text: str) -> str:
-    """Return `text` on one line, in NFC, without invisible characters or repeated spaces."""
+    """Returns `text` on one line, in NFC, without invisible characters or repeated spaces."""
     visible_text = INVISIBLE_CHARACTERS.sub("", CONTROL_CHARACTERS.sub(" ", text[:MAX_CELL_LENGTH]))
     return unicodedata.normalize("NFC", " ".join(visible_text.split()))
 
 
 def get_match_key(text: str) -> str:
-    """Return a key that is equal for texts that differ in letter case, spacing or punctuation."""
+    """Returns a key that is equal for texts that differ in letter case, spacing or punctuation."""
     folded_text = unicodedata.normalize("NFKC", text).casefold().replace("&", "and")
     return "".join(
         character for character in folded_text if unicodedata.category(character)[0] in "LMN"
@@ -26,5 +26,5 @@ def get_match_key(text: str) -> str:
 
 
 def quote_text(text: str) -> str:
-    """Return `text` in quotation marks, truncated to fit a message."""
+    """Returns `text` in quotation marks, truncated to fit a message."""
     return f"“{text}”" if len(text) <= MAX_QUOTED_LENGTH else f"“{text[:MAX_QUOTED_LENGTH]}…”"

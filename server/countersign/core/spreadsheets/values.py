@@ -29,7 +29,7 @@ SERIAL_DATE = re.compile(r"[45]\d{4}")
 
 
 def normalize_number(text: str) -> str:
-    """Undo a spreadsheet's formatting of a whole number. Other text is returned unchanged."""
+    """Undoes a spreadsheet's formatting of a whole number. Other text is returned unchanged."""
     ascii_text = unicodedata.normalize("NFKC", text)
     if match := WHOLE_NUMBER.fullmatch(ascii_text):
         return match[1].replace(",", "")
@@ -51,7 +51,7 @@ def parse_count(text: str) -> int:
 
 
 def parse_batch_year(text: str) -> int:
-    """Return the first year of a batch such as "2024", "2024-25" or "Batch 2024-2027"."""
+    """Returns the first year of a batch such as "2024", "2024-25" or "Batch 2024-2027"."""
     match = BATCH.fullmatch(normalize_number(text))
     if match is None:
         raise CellError(f"{quote_text(text)} is not a year. Write it like 2024 or 2024-25.")
@@ -59,9 +59,9 @@ def parse_batch_year(text: str) -> int:
 
 
 def parse_date(text: str, *, is_order_uncertain: bool = False) -> date:
-    """Parse a day-first, ISO or serial date.
+    """Parses a day-first, ISO or serial date.
 
-    With `is_order_uncertain`, refuse a date that has another meaning when read month first.
+    With `is_order_uncertain`, refuses a date that has another meaning when read month first.
     """
     if SERIAL_DATE.fullmatch(serial := text.removesuffix(".0")):
         return SERIAL_DATE_EPOCH + timedelta(days=int(serial))
@@ -80,7 +80,7 @@ def parse_date(text: str, *, is_order_uncertain: bool = False) -> date:
 
 
 def is_month_first_date(text: str) -> bool:
-    """Return whether `text` is a numeric date that is valid only with the month first."""
+    """Returns whether `text` is a numeric date that is valid only with the month first."""
     result = _parse_month_first(text)
     return result is not None and result.day > 12
 

@@ -33,7 +33,7 @@ class Sheet:
 
 
 def write_workbook(sheets: Iterable[Sheet]) -> bytes:
-    """Return an XLSX file with a frozen header row on each sheet."""
+    """Returns an XLSX file with a frozen header row on each sheet."""
     workbook = Workbook(write_only=True)
     for sheet in sheets:
         worksheet = workbook.create_sheet(sheet.name)

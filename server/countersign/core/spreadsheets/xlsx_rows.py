@@ -41,7 +41,7 @@ def read_xlsx_rows(content: bytes) -> Iterator[SourceRow]:
 
 
 def _expand_archive(content: bytes) -> BytesIO:
-    """Return an uncompressed copy of the archive, so that openpyxl parses only measured data."""
+    """Returns an uncompressed copy of the archive, so that openpyxl parses only measured data."""
     output = BytesIO()
     cell_element_count = other_element_count = 0
     with ZipFile(BytesIO(content)) as source, ZipFile(output, "w") as copy:

@@ -47,6 +47,20 @@ def test_file_without_codes_changes_nothing_the_second_time(import_file):
     assert get_outcomes(import_file(content)) == ["unchanged", "unchanged"]
 
 
+def test_heading_word_in_a_title_or_a_row_is_not_a_header(import_file):
+    content = "Procedures\nUnit,Two\nCode,Procedure,Type,O,A,P\nA,Robotic docking,Procedure,1,2,3"
+
+    [row] = import_file(content).json()["rows"]
+
+    assert row["detail"] == "A · Procedure · Observed 1, assisted 2, performed 3"
+
+
+def test_list_of_titles_alone_is_refused(import_file):
+    message = import_file("Procedure\nRobotic docking").json()["message"]
+
+    assert message.startswith("The header row needs at least one of the columns")
+
+
 def test_missing_category_follows_from_the_counts(import_file, get_items):
     import_file("Code,Title,Observed,Sessions\nA1,Robotic docking,3,\nA2,Tumour board,,4")
 
