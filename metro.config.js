@@ -9,6 +9,9 @@ const ignoredDirectories = ['server', '.output'].map(
 );
 config.resolver.blockList = ignoredDirectories.concat(config.resolver.blockList);
 
+// A release build inlines the API address, so a cached transform must not outlive it.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, 'src/global.css'),
   configPath: path.join(__dirname, 'tailwind.config.ts'),

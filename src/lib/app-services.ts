@@ -1,0 +1,17 @@
+import { createContext, use, type ReactNode } from 'react';
+
+/** What differs between the production and development entry points. */
+export interface AppServices {
+  /** The server's origin, without `/api`. */
+  apiUrl: string;
+  /** Rendered above every screen. */
+  overlay?: ReactNode;
+}
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = use(AppServicesContext);
+  if (!services) throw new Error('useAppServices requires AppServicesContext.');
+  return services;
+}
