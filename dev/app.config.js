@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  icon: '../assets/icon.png',
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: ['android', 'ios', 'web'],
+};
