@@ -16,11 +16,15 @@ class RequestHandler(QuietWSGIRequestHandler):
     disable_nagle_algorithm = True
 
 
+class TestServer(ThreadedWSGIServer):
+    request_queue_size = 256
+
+
 class Command(BaseCommand):
     help = "Serves the API on a temporary database until SIGINT or SIGTERM."
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--port", type=int, required=True)
+        parser.add_argument("--port", type=int, default=0, help="Default: any free port.")
         parser.add_argument("--demo-data", action="store_true")
 
     def handle(self, *args: Any, port: int, demo_data: bool, **options: Any) -> None:
@@ -31,8 +35,10 @@ class Command(BaseCommand):
         try:
             if demo_data:
                 load_demo_data()
-            server = ThreadedWSGIServer(("127.0.0.1", port), RequestHandler)
+            server = TestServer(("127.0.0.1", port), RequestHandler)
             server.set_app(get_wsgi_application())
+            self.stdout.write(f"Test server listening on port {server.server_port}.")
+            self.stdout.flush()
             server.serve_forever()
         except KeyboardInterrupt:
             self.stdout.write("Stopping the test server.")

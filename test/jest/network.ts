@@ -1,0 +1,19 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+const httpAdapter = axios.getAdapter('http');
+
+/** The app's connection to the test server. Spy on `sendRequest` to inject a fault. */
+export const network = {
+  isOnline: true,
+  async sendRequest(config: InternalAxiosRequestConfig) {
+    if (!network.isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    return httpAdapter({ ...config, proxy: false });
+  },
+};
+
+export async function setOnline(isOnline: boolean) {
+  network.isOnline = isOnline;
+  await act(() => onlineManager.setOnline(isOnline));
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+
+import { httpClient } from '@/lib/api/client';
+import { connectToApi } from '@/lib/api/connection';
+import { queryClient } from '@/lib/api/query-client';
+import { useSessionStore } from '@/lib/session/session-store';
+
+import { network } from './network';
+import { API_URL } from '../test-server';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key: string) => values.get(key) ?? null,
+    setItem: (key: string, value: string) => values.set(key, value),
+    deleteItemAsync: async (key: string) => values.delete(key),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+connectToApi(API_URL);
+httpClient.defaults.adapter = (config) => network.sendRequest(config);
+
+afterEach(async () => {
+  await cleanup();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  queryClient.clear();
+  network.isOnline = true;
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
