@@ -10,6 +10,7 @@ urlpatterns = [
     path("api/", include("countersign.notifications.urls")),
     path("api/", include("countersign.thesis.urls")),
     path("api/", include("countersign.reviews.urls")),
+    path("api/", include("countersign.postings.urls")),
     path("api/", include("countersign.reports.urls")),
 ]
 

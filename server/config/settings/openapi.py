@@ -23,6 +23,7 @@ SPECTACULAR_SETTINGS = {
         "MonthAction": "countersign.logbook.models.MonthAction",
         "MonthStatus": "countersign.logbook.models.MonthStatus",
         "NotificationKind": "countersign.notifications.models.NotificationKind",
+        "PostingStatus": "countersign.postings.models.PostingStatus",
         "RotationKind": "countersign.postings.models.RotationKind",
         "SignUpRole": ["resident", "faculty"],
         "ThesisCategory": "countersign.thesis.models.ThesisCategory",

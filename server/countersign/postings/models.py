@@ -1,8 +1,11 @@
+from typing import TypeVar
+
 from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateRangeField, RangeBoundary, RangeOperators
 from django.db import models
 
 from countersign.accounts.models import ResidentProfile
+from countersign.core.dates import get_today
 from countersign.core.limits import MAX_TITLE_LENGTH
 from countersign.core.models import BaseModel
 
@@ -10,6 +13,12 @@ from countersign.core.models import BaseModel
 class DateRange(models.Func):
     function = "daterange"
     output_field = DateRangeField()
+
+
+class PostingStatus(models.TextChoices):
+    PLANNED = "planned"
+    ONGOING = "ongoing"
+    COMPLETED = "completed"
 
 
 class Period(BaseModel):
@@ -28,6 +37,13 @@ class Period(BaseModel):
                 name="%(class)s_dates_are_ordered",
             )
         ]
+
+    @property
+    def status(self) -> PostingStatus:
+        today = get_today()
+        if today < self.start_date:
+            return PostingStatus.PLANNED
+        return PostingStatus.ONGOING if today <= self.end_date else PostingStatus.COMPLETED
 
 
 class DrpPosting(Period):
@@ -65,3 +81,6 @@ class Rotation(Period):
     resident = models.ForeignKey(ResidentProfile, models.CASCADE, related_name="rotations")
     kind = models.CharField(max_length=20, choices=RotationKind)
     unit = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+
+
+PeriodType = TypeVar("PeriodType", DrpPosting, Rotation)

@@ -6,6 +6,7 @@ from countersign.curriculum.dataset import load_specialties
 from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
+from dev.demo.postings import create_demo_postings
 
 RANDOM_SEED = 2023
 
@@ -19,3 +20,4 @@ def load_demo_data() -> None:
     create_demo_admin_log()
     for resident in linked_residents:
         create_demo_entries(resident, random)
+        create_demo_postings(resident)
