@@ -704,6 +704,156 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/drp-postings:
+    get:
+      operationId: listDrpPostings
+      description: A resident's DRP postings, latest first.
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - drp-postings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DrpPosting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createDrpPosting
+      description: A resident's DRP postings, latest first.
+      tags:
+      - drp-postings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDrpPostingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrpPosting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/drp-postings/{period_id}:
+    get:
+      operationId: getDrpPosting
+      description: One DRP posting.
+      parameters:
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drp-postings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrpPosting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateDrpPosting
+      description: One DRP posting.
+      parameters:
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drp-postings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDrpPostingUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrpPosting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDrpPosting
+      description: One DRP posting.
+      parameters:
+      - in: query
+        name: mutation_id
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: revision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: If the record has another revision, the answer is 409.
+      tags:
+      - drp-postings
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/entries:
     get:
       operationId: listEntries
@@ -920,6 +1070,178 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/attachment:
+    get:
+      operationId: downloadAttachment
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: uploadAttachment
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteAttachment
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: mutation_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: revision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: If the record has another revision, the answer is 409.
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/reopen:
+    post:
+      operationId: reopenEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryReopeningRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/return:
+    post:
+      operationId: returnEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryReturnRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/entries/{entry_id}/submit:
     post:
       operationId: submitEntry
@@ -937,6 +1259,68 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/RecordMutationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/thread:
+    get:
+      operationId: getEntryThread
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ThreadItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/{entry_id}/verify:
+    post:
+      operationId: verifyEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryVerificationRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -977,6 +1361,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/entries/bulk-verify:
+    post:
+      operationId: bulkVerifyEntries
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkVerificationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkVerificationResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/feedback:
+    get:
+      operationId: listFeedback
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: target_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: target_type
+        schema:
+          enum:
+          - entry
+          - thesis_item
+          type: string
+          minLength: 1
+      tags:
+      - feedback
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedbackList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createFeedback
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFeedbackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/feedback/phrases:
+    get:
+      operationId: getFeedbackPhrases
+      tags:
+      - feedback
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedbackPhrases'
           description: ''
         4XX:
           description: The request was refused.
@@ -1312,6 +1816,114 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/monthly-verifications:
+    get:
+      operationId: listMonths
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: month
+        schema:
+          type: string
+          format: date
+        description: Any day of the month.
+      - in: query
+        name: needs_my_sign_off
+        schema:
+          type:
+          - boolean
+          - 'null'
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - monthly-verifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMonthList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/monthly-verifications/sign-off:
+    post:
+      operationId: signOffMonths
+      tags:
+      - monthly-verifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MonthSignOffRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthSignOffResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/monthly-verifications/summary:
+    get:
+      operationId: getMonthSummary
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - monthly-verifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthSummary'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1895,6 +2507,133 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/reviews:
+    get:
+      operationId: listReviewQueue
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: month
+        schema:
+          type: string
+          format: date
+        description: Any day of the month.
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: type
+        schema:
+          enum:
+          - case_presentation
+          - journal_club
+          - seminar
+          - grand_rounds
+          - teaching
+          - procedure
+          - diagnostic
+          type: string
+          minLength: 1
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/reviews/{entry_id}:
+    get:
+      operationId: getReviewItem
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/reviews/summary:
+    get:
+      operationId: getQueueSummary
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          format: date
+        description: Any day of the month.
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: type
+        schema:
+          enum:
+          - case_presentation
+          - journal_club
+          - seminar
+          - grand_rounds
+          - teaching
+          - procedure
+          - diagnostic
+          type: string
+          minLength: 1
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueueSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/roster/import:
     post:
       operationId: importRoster
@@ -1936,6 +2675,156 @@ paths:
                 type: string
                 format: binary
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/rotations:
+    get:
+      operationId: listRotations
+      description: A resident's rotations and leave, latest first.
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - rotations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Rotation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createRotation
+      description: A resident's rotations and leave, latest first.
+      tags:
+      - rotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRotationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rotation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/rotations/{period_id}:
+    get:
+      operationId: getRotation
+      description: One rotation or period of leave.
+      parameters:
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rotations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rotation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateRotation
+      description: One rotation or period of leave.
+      parameters:
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRotationUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rotation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteRotation
+      description: One rotation or period of leave.
+      parameters:
+      - in: query
+        name: mutation_id
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: period_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: revision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: If the record has another revision, the answer is 409.
+      tags:
+      - rotations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -2368,6 +3257,78 @@ components:
           type: string
           format: date-time
           description: If the person has another `updated_at`, the answer is 409.
+    AttachmentRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the record has another revision, the answer is 409.
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    BulkVerificationRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryRevisionRequest'
+          maxItems: 2000
+        score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+      required:
+      - entries
+    BulkVerificationResult:
+      type: object
+      properties:
+        verified_count:
+          type: integer
+        done_month_count:
+          type: integer
+        changed_entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangedEntry'
+          description: These were left as they are.
+      required:
+      - changed_entries
+      - done_month_count
+      - verified_count
+    CalendarMonthCounts:
+      type: object
+      properties:
+        total_count:
+          type: integer
+        done_count:
+          type: integer
+        overdue_count:
+          type: integer
+        unsigned_count:
+          type: integer
+          description: Those that need the user's sign-off.
+        month:
+          type: string
+          format: date
+      required:
+      - done_count
+      - month
+      - overdue_count
+      - total_count
+      - unsigned_count
     CategoryProgress:
       type: object
       properties:
@@ -2386,6 +3347,34 @@ components:
       - category
       - pending
       - required
+    ChangedEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        activity_date:
+          type: string
+          format: date
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryStatus'
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every change.
+      required:
+      - activity_date
+      - id
+      - revision
+      - status
+      - title
     CodeVerificationRequest:
       type: object
       properties:
@@ -2696,6 +3685,63 @@ components:
           - 'null'
           format: uuid
           description: The new guide of the person's residents.
+    DrpPosting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/PostingStatus'
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every change.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        district:
+          type: string
+          readOnly: true
+        facility:
+          type: string
+          readOnly: true
+        supervisor_name:
+          type: string
+          readOnly: true
+      required:
+      - created_at
+      - district
+      - end_date
+      - facility
+      - id
+      - notes
+      - resident_id
+      - revision
+      - start_date
+      - status
+      - supervisor_name
+      - updated_at
     Entry:
       type: object
       properties:
@@ -2860,6 +3906,77 @@ components:
       - verifier_name
       - week_start
       - withdrawn_at
+    EntryAction:
+      enum:
+      - submitted
+      - resubmitted
+      - verified
+      - bulk_verified
+      - returned
+      - reopened
+      - withdrawn
+      type: string
+    EntryReopeningRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: The revision that the reviewer saw; any other gives 409.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - reason
+      - revision
+    EntryReturnRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: The revision that the reviewer saw; any other gives 409.
+        score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        strengths:
+          type: string
+          maxLength: 4000
+        improvements:
+          type: string
+          maxLength: 4000
+        comment:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - comment
+      - revision
+    EntryRevisionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - id
+      - revision
     EntryRole:
       enum:
       - observed
@@ -2899,6 +4016,33 @@ components:
       - procedure
       - diagnostic
       type: string
+    EntryVerificationRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: The revision that the reviewer saw; any other gives 409.
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+        strengths:
+          type: string
+          maxLength: 4000
+        improvements:
+          type: string
+          maxLength: 4000
+        comment:
+          type: string
+          maxLength: 4000
+      required:
+      - revision
+      - score
     EntryWriteStatus:
       enum:
       - draft
@@ -2952,6 +4096,98 @@ components:
       - designation
       - full_name
       - id
+    Feedback:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        target_type:
+          $ref: '#/components/schemas/FeedbackTarget'
+        target_id:
+          type: string
+          format: uuid
+        thesis_version:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        thesis_decision:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/ThesisStatus'
+          - $ref: '#/components/schemas/Null'
+        faculty_id:
+          type: string
+          format: uuid
+        faculty_name:
+          type: string
+          readOnly: true
+        faculty_role_label:
+          type: string
+          readOnly: true
+        score:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        strengths:
+          type: string
+          readOnly: true
+        improvements:
+          type: string
+          readOnly: true
+        comment:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - comment
+      - created_at
+      - faculty_id
+      - faculty_name
+      - faculty_role_label
+      - id
+      - improvements
+      - score
+      - strengths
+      - target_id
+      - target_type
+      - thesis_decision
+      - thesis_version
+      - updated_at
+    FeedbackPhrases:
+      type: object
+      properties:
+        strengths:
+          type: array
+          items:
+            type: string
+        improvements:
+          type: array
+          items:
+            type: string
+        comment:
+          type: array
+          items:
+            type: string
+      required:
+      - comment
+      - improvements
+      - strengths
+    FeedbackTarget:
+      enum:
+      - entry
+      - thesis_item
+      type: string
     FileImportRequest:
       type: object
       properties:
@@ -3167,6 +4403,143 @@ components:
       required:
       - active_item_counts
       - specialty
+    Month:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+        resident_name:
+          type: string
+        month:
+          type: string
+          format: date
+          readOnly: true
+          description: The first day of the month.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MonthStatus'
+          readOnly: true
+        pending_since:
+          type:
+          - string
+          - 'null'
+          format: date
+          readOnly: true
+        is_overdue:
+          type: boolean
+        done_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        hod_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        hod_name:
+          type: string
+          readOnly: true
+        guide_signed_off_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        guide_name:
+          type: string
+          readOnly: true
+        needs_my_sign_off:
+          type: boolean
+        submitted_count:
+          type: integer
+        returned_count:
+          type: integer
+        verified_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - done_at
+      - guide_name
+      - guide_signed_off_at
+      - hod_id
+      - hod_name
+      - id
+      - is_overdue
+      - month
+      - needs_my_sign_off
+      - pending_since
+      - resident_id
+      - resident_name
+      - returned_count
+      - status
+      - submitted_count
+      - updated_at
+      - verified_count
+    MonthSignOffRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - ids
+    MonthSignOffResult:
+      type: object
+      properties:
+        signed_off_count:
+          type: integer
+        unreviewed_months:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnreviewedMonth'
+          description: These have submitted entries, and were left as they are.
+      required:
+      - signed_off_count
+      - unreviewed_months
+    MonthStatus:
+      enum:
+      - pending
+      - done
+      type: string
+    MonthSummary:
+      type: object
+      properties:
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarMonthCounts'
+        residents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResidentMonthCounts'
+        next_verification_date:
+          type:
+          - string
+          - 'null'
+          format: date
+          description: Null after the course, and in a summary of several residents.
+      required:
+      - months
+      - next_verification_date
+      - residents
     NewDepartmentRequest:
       type: object
       properties:
@@ -3182,6 +4555,40 @@ components:
           maxItems: 20
       required:
       - name
+    NewDrpPostingRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 4000
+        district:
+          type: string
+          minLength: 1
+          maxLength: 200
+        facility:
+          type: string
+          minLength: 1
+          maxLength: 200
+        supervisor_name:
+          type: string
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+      required:
+      - district
+      - end_date
+      - facility
+      - start_date
     NewEntryRequest:
       type: object
       properties:
@@ -3239,6 +4646,35 @@ components:
       required:
       - activity_date
       - type
+    NewFeedbackRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        strengths:
+          type: string
+          maxLength: 4000
+        improvements:
+          type: string
+          maxLength: 4000
+        comment:
+          type: string
+          maxLength: 4000
+        target_type:
+          $ref: '#/components/schemas/FeedbackTarget'
+        target_id:
+          type: string
+          format: uuid
+      required:
+      - target_id
+      - target_type
     NewModuleItemRequest:
       type: object
       properties:
@@ -3273,6 +4709,34 @@ components:
       required:
       - category
       - title
+    NewRotationRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 4000
+        kind:
+          $ref: '#/components/schemas/RotationKind'
+        unit:
+          type: string
+          description: The unit of a rotation, or the type of leave.
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+      required:
+      - end_date
+      - kind
+      - start_date
     NewThesisItemRequest:
       type: object
       description: An item comes with its first file, so that an interrupted upload
@@ -3390,6 +4854,34 @@ components:
           type:
           - string
           - 'null'
+    PaginatedFeedbackList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feedback'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedMonthList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Month'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedNotificationList:
       type: object
       required:
@@ -3414,6 +4906,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Person'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedReviewItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
         next:
           type:
           - string
@@ -3481,6 +4987,37 @@ components:
       - code
       - email
       - password
+    PatchedDrpPostingUpdateRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the record has another revision, the answer is 409.
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 4000
+        district:
+          type: string
+          minLength: 1
+          maxLength: 200
+        facility:
+          type: string
+          minLength: 1
+          maxLength: 200
+        supervisor_name:
+          type: string
+          maxLength: 200
     PatchedEntryUpdateRequest:
       type: object
       properties:
@@ -3606,6 +5143,32 @@ components:
         registration_no:
           type: string
           minLength: 1
+          maxLength: 200
+    PatchedRotationUpdateRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the record has another revision, the answer is 409.
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 4000
+        kind:
+          $ref: '#/components/schemas/RotationKind'
+        unit:
+          type: string
+          description: The unit of a rotation, or the type of leave.
           maxLength: 200
     PatchedThesisItemContentRequest:
       type: object
@@ -3757,6 +5320,12 @@ components:
       - guide
       - registration_no
       - specialty
+    PostingStatus:
+      enum:
+      - planned
+      - ongoing
+      - completed
+      type: string
     PrivacyContactRequest:
       type: object
       properties:
@@ -3861,6 +5430,68 @@ components:
           maxItems: 20
       required:
       - notification_ids
+    QueueMonth:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+        entry_count:
+          type: integer
+      required:
+      - entry_count
+      - month
+    QueueResident:
+      type: object
+      properties:
+        resident_id:
+          type: string
+          format: uuid
+        resident_name:
+          type: string
+        entry_count:
+          type: integer
+      required:
+      - entry_count
+      - resident_id
+      - resident_name
+    QueueSummary:
+      type: object
+      properties:
+        entry_count:
+          type: integer
+          description: The entries that match the filters.
+        decision_count:
+          type: integer
+          description: Those of them that the user can verify.
+        residents:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueResident'
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueType'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueMonth'
+      required:
+      - decision_count
+      - entry_count
+      - months
+      - residents
+      - types
+    QueueType:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/EntryType'
+        entry_count:
+          type: integer
+      required:
+      - entry_count
+      - type
     RecordMutationRequest:
       type: object
       properties:
@@ -3924,6 +5555,30 @@ components:
       - progress
       - status_counts
       - weeks
+    ResidentMonthCounts:
+      type: object
+      properties:
+        total_count:
+          type: integer
+        done_count:
+          type: integer
+        overdue_count:
+          type: integer
+        unsigned_count:
+          type: integer
+          description: Those that need the user's sign-off.
+        resident_id:
+          type: string
+          format: uuid
+        resident_name:
+          type: string
+      required:
+      - done_count
+      - overdue_count
+      - resident_id
+      - resident_name
+      - total_count
+      - unsigned_count
     ResidentMoveRequest:
       type: object
       properties:
@@ -3984,6 +5639,91 @@ components:
       - hod
       - registration_no
       - specialty
+    ReviewItem:
+      type: object
+      properties:
+        entry:
+          $ref: '#/components/schemas/Entry'
+        course_year:
+          type: integer
+        can_decide:
+          type: boolean
+          description: False for a co-guide.
+        achieved_count:
+          type: integer
+          description: The resident's verified entries with this entry's competency
+            and role.
+        required_count:
+          type: integer
+        return_comment:
+          type: string
+          description: Why the entry was last returned, if it was.
+      required:
+      - achieved_count
+      - can_decide
+      - course_year
+      - entry
+      - required_count
+      - return_comment
+    Rotation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/PostingStatus'
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every change.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/RotationKind'
+          readOnly: true
+        unit:
+          type: string
+          readOnly: true
+      required:
+      - created_at
+      - end_date
+      - id
+      - kind
+      - notes
+      - resident_id
+      - revision
+      - start_date
+      - status
+      - unit
+      - updated_at
+    RotationKind:
+      enum:
+      - rotation
+      - leave
+      type: string
     SignInRequest:
       type: object
       properties:
@@ -4286,6 +6026,38 @@ components:
       - number
       - size
       - updated_at
+    ThreadItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          description: Null for feedback without a decision.
+          oneOf:
+          - $ref: '#/components/schemas/EntryAction'
+          - $ref: '#/components/schemas/Null'
+        actor_name:
+          type: string
+        actor_role_label:
+          type: string
+        reason:
+          type: string
+        feedback:
+          oneOf:
+          - $ref: '#/components/schemas/Feedback'
+          - type: 'null'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - action
+      - actor_name
+      - actor_role_label
+      - created_at
+      - feedback
+      - id
+      - reason
     TokenPair:
       type: object
       properties:
@@ -4303,6 +6075,21 @@ components:
           type: integer
       required:
       - unread_count
+    UnreviewedMonth:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          format: date
+        resident_name:
+          type: string
+      required:
+      - id
+      - month
+      - resident_name
     UserRole:
       enum:
       - resident

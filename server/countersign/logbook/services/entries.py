@@ -11,6 +11,7 @@ from countersign.accounts.selectors import can_submit, get_college_id, get_visib
 from countersign.core.dates import get_week_start
 from countersign.core.errors import AccessDeniedError, ConflictError, RuleError
 from countersign.core.locks import acquire_locks
+from countersign.core.uploads.storage import delete_files_on_commit
 from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.models import EntryAction, EntryEvent, EntryStatus, LogEntry
 from countersign.logbook.selectors.entries import get_entry
@@ -69,6 +70,8 @@ def delete_entry(user: User, entry_id: UUID, *, revision: int | None = None) -> 
     entry = lock_editable_entry(user, entry_id, revision)
     if entry.status != EntryStatus.DRAFT:
         raise ConflictError("Only a draft can be deleted. Withdraw this entry instead.")
+    if entry.attachment_path:
+        delete_files_on_commit([entry.attachment_path])
     entry.delete()
 
 
