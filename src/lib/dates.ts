@@ -6,6 +6,7 @@ import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -31,9 +32,33 @@ export function getWeekStart(date: string): string {
   return format(startOfISOWeek(parseISO(date)), DATE_PATTERN);
 }
 
+export function getWeekDates(weekStart: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => shiftDate(weekStart, index));
+}
+
+/** Counts the months from `startDate` to `endDate`, a begun one included. */
+export function countMonths(startDate: string, endDate: string): number {
+  return differenceInMonths(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
 /** Example: "8 Jan 2027". */
 export function formatDate(date: string): string {
   return format(parseISO(date), 'd MMM yyyy');
+}
+
+/** Example: "Wed 30 Dec 2026". */
+export function formatDateWithWeekday(date: string): string {
+  return format(parseISO(date), 'EEE d MMM yyyy');
+}
+
+/** Example: "1 Feb". */
+export function formatDayAndMonth(date: string): string {
+  return format(parseISO(date), 'd MMM');
+}
+
+/** Example: "Monday". */
+export function formatWeekday(date: string): string {
+  return format(parseISO(date), 'EEEE');
 }
 
 /** Examples: "Today", "Yesterday", "Tue 5 Jan", "Wed 30 Dec 2026". */

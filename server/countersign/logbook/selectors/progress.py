@@ -8,6 +8,7 @@ from uuid import UUID
 from django.db.models import Count
 
 from countersign.accounts.models import ResidentProfile
+from countersign.accounts.selectors import get_college_id
 from countersign.curriculum.models import CompetencyCategory, CompetencyItem
 from countersign.logbook.models import EntryRole, EntryStatus, LogEntry
 
@@ -72,7 +73,7 @@ def get_competency_progress(
     return {
         resident.pk: [
             build_item_progress(item, entry_counts[resident.pk, item.id])
-            for item in modules[resident.user.college_id, resident.specialty_id]
+            for item in modules[get_college_id(resident.user), resident.specialty_id]
             if item.is_active or entry_counts[resident.pk, item.id]
         ]
         for resident in residents
@@ -81,12 +82,12 @@ def get_competency_progress(
 
 def load_modules(
     residents: Collection[ResidentProfile],
-) -> defaultdict[tuple[UUID | None, UUID], list[CompetencyItem]]:
+) -> defaultdict[tuple[UUID, UUID], list[CompetencyItem]]:
     items = CompetencyItem.objects.filter(
-        college_id__in={resident.user.college_id for resident in residents},
+        college_id__in={get_college_id(resident.user) for resident in residents},
         specialty_id__in={resident.specialty_id for resident in residents},
     )
-    modules: defaultdict[tuple[UUID | None, UUID], list[CompetencyItem]] = defaultdict(list)
+    modules: defaultdict[tuple[UUID, UUID], list[CompetencyItem]] = defaultdict(list)
     for item in items.order_by("code"):
         modules[item.college_id, item.specialty_id].append(item)
     return modules

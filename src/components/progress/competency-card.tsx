@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { RowContent } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { Competency } from '@/lib/api/generated/api.schemas';
+import { COUNT_LABELS, COUNT_NAMES, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
+import { countPendingEntries, describeCount, formatProgress } from '@/lib/competencies/progress';
+
+import { CountBar } from './count-progress';
+
+function CompetencyBadge({ competency }: { competency: Competency }): ReactNode {
+  const pendingCount = countPendingEntries(competency);
+  if (!competency.is_active) return <Badge label="No longer required" />;
+  if (competency.is_complete) return <Badge tone="success" icon={Check} label="Complete" />;
+  return pendingCount > 0 && <Badge tone="primary" label={`+${pendingCount} pending`} />;
+}
+
+interface CompetencyCardProps {
+  competency: Competency;
+  onPress?: () => void;
+  selected?: boolean;
+}
+
+/** A module item with a bar for each required count, and a line for roles beyond those. */
+export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps): ReactNode {
+  const { counts } = competency;
+  const requiredNames = COUNT_NAMES.filter((name) => counts[name].required > 0);
+  const otherCounts = COUNT_NAMES.filter(
+    (name) => counts[name].required === 0 && counts[name].achieved > 0,
+  ).map((name) => describeCount(counts[name], name));
+
+  return (
+    <Card {...cardProps} className="gap-2.5">
+      <RowContent
+        title={competency.title}
+        subtitle={`${competency.code} · ${COUNT_SOURCE_LABELS[competency.count_source]}`}
+        trailing={<CompetencyBadge competency={competency} />}
+      />
+      <View className="flex-row flex-wrap gap-3">
+        {requiredNames.map((name) => (
+          <View key={name} className="min-w-[84px] flex-1 justify-end gap-1">
+            <View className="flex-row flex-wrap justify-between gap-x-1">
+              <Text variant="caption">{COUNT_LABELS[name]}</Text>
+              <Text variant="caption" tone="default" className="font-bold">
+                {formatProgress(counts[name])}
+              </Text>
+            </View>
+            <CountBar label={COUNT_LABELS[name]} count={counts[name]} />
+          </View>
+        ))}
+      </View>
+      {otherCounts.length > 0 && <Text variant="caption">Also {otherCounts.join(', ')}</Text>}
+    </Card>
+  );
+}
