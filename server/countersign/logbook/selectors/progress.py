@@ -1,8 +1,9 @@
 """Progress toward a module's required counts. Verified entries are achieved, submitted pending."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Count
@@ -10,7 +11,7 @@ from django.db.models import Count
 from countersign.accounts.models import ResidentProfile
 from countersign.accounts.selectors import get_college_id
 from countersign.curriculum.models import CompetencyCategory, CompetencyItem
-from countersign.logbook.models import EntryRole, EntryStatus, LogEntry
+from countersign.logbook.models import EntryStatus, LogEntry
 
 SESSIONS = "sessions"
 CATEGORY_ORDER = (
@@ -20,15 +21,19 @@ CATEGORY_ORDER = (
     CompetencyCategory.KNOWLEDGE,
 )
 
-# One resident's entries for one item, counted by role (or SESSIONS) and status.
-EntryCounts = Counter[tuple[str, str]]
+
+class EntryGroup(NamedTuple):
+    item_id: UUID
+    role: str | None
+    status: str
+    entry_count: int
 
 
 @dataclass(slots=True)
 class ProgressCount:
-    required: int
-    achieved: int
-    pending: int
+    required: int = 0
+    achieved: int = 0
+    pending: int = 0
 
 
 @dataclass(slots=True)
@@ -43,12 +48,12 @@ class ItemProgress:
         return all(count.achieved >= count.required for count in self.counts.values())
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, kw_only=True)
 class CategoryProgress(ProgressCount):
     category: str
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, kw_only=True)
 class ProgressSummary(ProgressCount):
     item_count: int
     complete_item_count: int
@@ -69,13 +74,11 @@ def get_competency_progress(
     An inactive item is included only for a resident with a verified or submitted entry for it.
     """
     modules = load_modules(residents)
-    entry_counts = count_entries(residents)
+    entry_groups = count_entries(residents)
     return {
-        resident.pk: [
-            build_item_progress(item, entry_counts[resident.pk, item.id])
-            for item in modules[get_college_id(resident.user), resident.specialty_id]
-            if item.is_active or entry_counts[resident.pk, item.id]
-        ]
+        resident.pk: build_module_progress(
+            modules[get_college_id(resident.user), resident.specialty_id], entry_groups[resident.pk]
+        )
         for resident in residents
     }
 
@@ -95,33 +98,46 @@ def load_modules(
 
 def count_entries(
     residents: Collection[ResidentProfile],
-) -> defaultdict[tuple[UUID, UUID], EntryCounts]:
+) -> defaultdict[UUID, list[EntryGroup]]:
     entries = LogEntry.objects.filter(
         resident_id__in=[resident.pk for resident in residents],
         competency__isnull=False,
         status__in=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED],
     )
     rows = entries.values_list("resident_id", "competency_id", "role", "status")
-    counts: defaultdict[tuple[UUID, UUID], EntryCounts] = defaultdict(Counter)
+    groups: defaultdict[UUID, list[EntryGroup]] = defaultdict(list)
     for resident_id, item_id, role, status, entry_count in rows.annotate(entry_count=Count("*")):
-        counts[resident_id, item_id][role or SESSIONS, status] = entry_count
-    return counts
+        groups[resident_id].append(EntryGroup(item_id, role, status, entry_count))
+    return groups
 
 
-def build_item_progress(item: CompetencyItem, entry_counts: EntryCounts) -> ItemProgress:
-    required_counts = {
-        EntryRole.OBSERVED.value: item.required_observed,
-        EntryRole.ASSISTED.value: item.required_assisted,
-        EntryRole.PERFORMED.value: item.required_performed,
-        SESSIONS: item.required_sessions,
+def build_module_progress(
+    items: list[CompetencyItem], entry_groups: list[EntryGroup]
+) -> list[ItemProgress]:
+    used_item_ids = {group.item_id for group in entry_groups}
+    module = {
+        item.id: build_empty_progress(item)
+        for item in items
+        if item.is_active or item.id in used_item_ids
     }
+    for group in entry_groups:
+        # After a change of course, earlier entries link to items of the previous module.
+        if group.item_id not in module:
+            continue
+        count = module[group.item_id].counts[group.role or SESSIONS]
+        if group.status == EntryStatus.VERIFIED:
+            count.achieved = group.entry_count
+        else:
+            count.pending = group.entry_count
+    return list(module.values())
+
+
+def build_empty_progress(item: CompetencyItem) -> ItemProgress:
     counts = {
-        name: ProgressCount(
-            required,
-            achieved=entry_counts[name, EntryStatus.VERIFIED],
-            pending=entry_counts[name, EntryStatus.SUBMITTED],
-        )
-        for name, required in required_counts.items()
+        "observed": ProgressCount(item.required_observed),
+        "assisted": ProgressCount(item.required_assisted),
+        "performed": ProgressCount(item.required_performed),
+        SESSIONS: ProgressCount(item.required_sessions),
     }
     return ItemProgress(item, counts)
 
@@ -130,7 +146,7 @@ def summarize_progress(module: Iterable[ItemProgress]) -> ProgressSummary:
     """Totals the active items of `module`, overall and by category."""
     active_items = [progress for progress in module if progress.item.is_active]
     categories = {
-        category.value: CategoryProgress(0, 0, 0, category) for category in CATEGORY_ORDER
+        category.value: CategoryProgress(category=category) for category in CATEGORY_ORDER
     }
     for progress in active_items:
         for count in progress.counts.values():
