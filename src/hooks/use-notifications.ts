@@ -1,0 +1,46 @@
+import {
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import type { Notification } from '@/lib/api/generated/api.schemas';
+import {
+  getUnreadCount,
+  listNotifications,
+  markAllNotificationsRead,
+  updateNotification,
+} from '@/lib/api/generated/notifications';
+
+import { usePagedQuery } from './use-paged-query';
+
+const UNREAD_COUNT_POLL_INTERVAL_MS = 120_000;
+
+export const NOTIFICATIONS_KEY = ['notifications'];
+
+export function useUnreadCount(): number {
+  const { data } = useQuery({
+    queryKey: [...NOTIFICATIONS_KEY, 'unread-count'],
+    queryFn: () => getUnreadCount(),
+    refetchInterval: UNREAD_COUNT_POLL_INTERVAL_MS,
+  });
+  return data?.unread_count ?? 0;
+}
+
+export function useNotifications(unread: boolean): UseInfiniteQueryResult<Notification[]> {
+  return usePagedQuery([...NOTIFICATIONS_KEY, { unread }], (cursor) =>
+    listNotifications({ unread, cursor }),
+  );
+}
+
+export function useMarkRead(): UseMutationResult<Notification, Error, string> {
+  return useMutation({ mutationFn: (id) => updateNotification(id, { read: true }) });
+}
+
+/** Takes the newest displayed notification, so that one which arrives meanwhile stays unread. */
+export function useMarkAllRead(): UseMutationResult<void, Error, Notification> {
+  return useMutation({
+    mutationFn: (newest) => markAllNotificationsRead({ created_until: newest.created_at }),
+  });
+}
