@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import { useAccount } from '@/hooks/use-account';
+import { SyncContext } from '@/hooks/use-sync';
+import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
+import type { ReplayResult } from '@/lib/sync/replay';
+import { SyncEngine } from '@/lib/sync/sync-engine';
+import { showErrorToast, showInfoToast } from '@/lib/toast';
+
+function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
+  if (isAwaitingLink) showInfoToast('Awaiting faculty link.', 'Your entry is saved as a draft.');
+  const [rejection] = rejections;
+  if (rejections.length > 1) {
+    showErrorToast(`${rejections.length} changes weren’t synced`, 'Open Unsynced to see why.');
+  } else if (rejection) {
+    showErrorToast('Your change wasn’t synced', rejection.reason);
+  }
+}
+
+/** Runs the signed-in user's queue, and keeps a resident's offline data current. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
+  const { id: userId, role } = useAccount();
+  const engine = useMemo(() => new SyncEngine(userId, announceReplay), [userId]);
+  useEffect(() => engine.start(), [engine]);
+  useQuery({ ...OFFLINE_ENTRIES_QUERY, enabled: role === 'resident' });
+
+  return <SyncContext value={engine}>{children}</SyncContext>;
+}

@@ -1,0 +1,10 @@
+/** A write that the queue did not accept. `message` is fit to show to the user. */
+export class QueueError extends Error {
+  override name = 'QueueError';
+}
+
+export function createStorageError(cause: unknown): QueueError {
+  return new QueueError('Couldn’t save on this device. Free some storage and try again.', {
+    cause,
+  });
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { QueuedRecord, QueueItem, Rejection, SyncStatus, WriteHeader } from './types';
+
+let lastQueuedAt = 0;
+
+export function createWriteHeader(): WriteHeader {
+  lastQueuedAt = Math.max(Date.now(), lastQueuedAt + 1);
+  return { mutationId: randomUUID(), queuedAt: lastQueuedAt };
+}
+
+export function isUnsynced(item: QueueItem): boolean {
+  return item.writes.length > 0;
+}
+
+export function isSendable(item: QueueItem): boolean {
+  return isUnsynced(item) && item.rejection === null;
+}
+
+export function isConflict(item: QueueItem): boolean {
+  return item.rejection?.isConflict === true;
+}
+
+export function getSyncStatus(item: QueueItem): SyncStatus | null {
+  if (!item.rejection) return isUnsynced(item) ? { state: 'unsynced' } : null;
+  return { state: 'rejected', reason: item.rejection.reason, fields: item.rejection.fields };
+}
+
+/** Drops the first write of `item`. `response` is the server's record, or null after a delete. */
+export function confirmFirstWrite<Item extends QueueItem>(
+  item: Item,
+  response: QueuedRecord | null,
+): Item {
+  const writes = item.writes.slice(1);
+  const changedAt = Date.now();
+  if (response === null) return { ...item, writes, changedAt };
+  const record = writes.length === 0 ? response : { ...item.record, revision: response.revision };
+  return { ...item, writes, changedAt, record };
+}
+
+/** Returns the writes that a new one follows. A new write replaces those that were refused. */
+export function getPendingWrites<Write>(item?: {
+  writes: Write[];
+  rejection: Rejection | null;
+}): Write[] {
+  return item && !item.rejection ? item.writes : [];
+}

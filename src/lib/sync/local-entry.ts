@@ -1,0 +1,76 @@
+/** Predicts the entry that the server will return, for display until it does. */
+import type { Account, Entry } from '@/lib/api/generated/api.schemas';
+import { getWeekStart } from '@/lib/dates';
+
+import { NEW_RECORD_REVISION, type EntryContent, type EntrySave } from './types';
+
+export function getEntryContent(entry: EntryContent): EntryContent {
+  return {
+    type: entry.type,
+    activity_date: entry.activity_date,
+    title: entry.title,
+    role: entry.role,
+    competency_id: entry.competency_id,
+    patient_ref: entry.patient_ref,
+    notes: entry.notes,
+    diagnosis: entry.diagnosis,
+    supervision_level: entry.supervision_level,
+    participation_type: entry.participation_type,
+    citation: entry.citation,
+    audience: entry.audience,
+  };
+}
+
+export function hasContent(entry: Entry, content: EntryContent): boolean {
+  const titledContent = getEntryContent({ ...content, title: content.title || entry.title });
+  return JSON.stringify(getEntryContent(entry)) === JSON.stringify(titledContent);
+}
+
+export function buildBlankEntry(
+  id: string,
+  resident: Pick<Account, 'id' | 'full_name'>,
+  content: EntryContent,
+): Entry {
+  const now = new Date().toISOString();
+  return {
+    ...content,
+    id,
+    resident_id: resident.id,
+    resident_name: resident.full_name,
+    week_start: getWeekStart(content.activity_date),
+    competency_title: null,
+    attachment_name: null,
+    attachment_content_type: null,
+    attachment_size: null,
+    status: 'draft',
+    revision: NEW_RECORD_REVISION,
+    submitted_at: null,
+    withdrawn_at: null,
+    score: null,
+    verified_at: null,
+    verified_by: null,
+    verifier_name: '',
+    verifier_designation: '',
+    created_at: now,
+    updated_at: now,
+  };
+}
+
+/** Returns the status that `entry` has on the server until a queued submission is accepted. */
+export function getUnsubmittedStatus(entry: Entry): 'draft' | 'returned' {
+  return entry.submitted_at === null ? 'draft' : 'returned';
+}
+
+/** Leaves `submitted_at` to the server, which is what getUnsubmittedStatus relies on. */
+export function applyEntrySave(entry: Entry, save: EntrySave): Entry {
+  const { content, competencyTitle, submit } = save;
+  return {
+    ...entry,
+    ...content,
+    title: content.title || (competencyTitle ?? ''),
+    competency_title: competencyTitle,
+    week_start: getWeekStart(content.activity_date),
+    status: submit ? 'submitted' : getUnsubmittedStatus(entry),
+    updated_at: new Date().toISOString(),
+  };
+}

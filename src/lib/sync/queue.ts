@@ -1,0 +1,140 @@
+import { createStore } from 'zustand/vanilla';
+
+import { QueueError } from './errors';
+import { confirmFirstWrite, isConflict, isUnsynced } from './items';
+import { deleteItems, getKeyPrefix, readItem, readItems, writeItem } from './queue-storage';
+import { runWithLock } from './tabs';
+import type { QueuedRecord, QueueItem, Rejection } from './types';
+
+export const MAX_QUEUE_SIZE = 1000;
+const QUEUE_FULL_MESSAGE =
+  'This device already holds 1,000 unsynced items. Connect and sync them before adding more.';
+
+/**
+ * One user's unsent writes. Storage is the source of truth: every change takes the lock, reads the
+ * stored item, writes it, and only then updates `store`, so no screen shows an unsaved change.
+ */
+export class Queue {
+  readonly store = createStore(() => ({ items: new Array<QueueItem>(), isLoaded: false }));
+  /** Maps `recordId:revision` to the revision that this device's write turned it into. */
+  private readonly nextRevisions = new Map<string, number>();
+
+  constructor(readonly userId: string) {}
+
+  get items(): QueueItem[] {
+    return this.store.getState().items;
+  }
+
+  load(): Promise<void> {
+    return this.runExclusively(async () => {});
+  }
+
+  /** Reads the item again, because another tab may have changed it. */
+  reloadItem(itemId: string): Promise<QueueItem | undefined> {
+    return this.runExclusively(async () => {
+      const item = await readItem(this.userId, itemId);
+      if (item) this.publishItem(item);
+      else this.unpublishItems([itemId]);
+      return item;
+    });
+  }
+
+  /**
+   * Stores the item that `buildItem` derives from the record's current one. A conflicting item is
+   * never the current one: it keeps the user's text while the server's version is edited.
+   */
+  enqueue(recordId: string, buildItem: (current?: QueueItem) => QueueItem): Promise<void> {
+    return this.runExclusively(async () => {
+      const known = this.items.find((item) => item.record.id === recordId && !isConflict(item));
+      const stored = known && (await readItem(this.userId, known.id));
+      const current = stored && !isConflict(stored) ? stored : undefined;
+      const isAddition = !current || !isUnsynced(current);
+      if (isAddition && this.items.filter(isUnsynced).length >= MAX_QUEUE_SIZE) {
+        throw new QueueError(QUEUE_FULL_MESSAGE);
+      }
+      await this.saveItem(buildItem(current));
+    });
+  }
+
+  /**
+   * Returns the revision to send for an edit of `record`. Writes from this device that were
+   * confirmed while the form was open are not a conflict, so their revisions are skipped.
+   */
+  resolveRevision(record: Pick<QueuedRecord, 'id' | 'revision'>): number {
+    const revision = this.nextRevisions.get(`${record.id}:${record.revision}`);
+    return revision ? this.resolveRevision({ id: record.id, revision }) : record.revision;
+  }
+
+  confirmWrite(sentItem: QueueItem, response: QueuedRecord | null): Promise<void> {
+    const { id, revision } = sentItem.record;
+    if (response && response.revision > revision) {
+      this.nextRevisions.set(`${id}:${revision}`, response.revision);
+    }
+    return this.settleWrite(sentItem, (item) => confirmFirstWrite(item, response));
+  }
+
+  rejectWrite(sentItem: QueueItem, rejection: Rejection): Promise<void> {
+    return this.settleWrite(sentItem, (item) => ({ ...item, rejection }));
+  }
+
+  /** Stores `replacement`, which has the `id` of `rejectedItem`, in a single storage write. */
+  replaceItem(rejectedItem: QueueItem, replacement: QueueItem): Promise<void> {
+    return this.settleWrite(rejectedItem, () => replacement);
+  }
+
+  discardItem(itemId: string): Promise<void> {
+    return this.runExclusively(() => this.removeItems([itemId]));
+  }
+
+  /** Removes those of `syncedItems` that have received no write since they were listed. */
+  pruneItems(syncedItems: QueueItem[]): Promise<void> {
+    return this.runExclusively(async () => {
+      const revisions = new Map(syncedItems.map((item) => [item.id, item.record.revision]));
+      const unchangedItems = (await readItems(this.userId)).filter(
+        (item) => !isUnsynced(item) && item.record.revision === revisions.get(item.id),
+      );
+      if (unchangedItems.length > 0) await this.removeItems(unchangedItems.map(({ id }) => id));
+    });
+  }
+
+  /** Applies `update` unless the first write of `sentItem` was already settled or discarded. */
+  private settleWrite(sentItem: QueueItem, update: (item: QueueItem) => QueueItem): Promise<void> {
+    return this.runExclusively(async () => {
+      const item = await readItem(this.userId, sentItem.id);
+      if (item && item.writes[0]?.mutationId === sentItem.writes[0]?.mutationId) {
+        await this.saveItem(update(item));
+      }
+    });
+  }
+
+  private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    return runWithLock(getKeyPrefix(this.userId), async () => {
+      if (!this.store.getState().isLoaded) {
+        this.store.setState({ items: await readItems(this.userId), isLoaded: true });
+      }
+      return task();
+    });
+  }
+
+  private async saveItem(item: QueueItem): Promise<void> {
+    await writeItem(this.userId, item);
+    this.publishItem(item);
+  }
+
+  private async removeItems(itemIds: string[]): Promise<void> {
+    await deleteItems(this.userId, itemIds);
+    this.unpublishItems(itemIds);
+  }
+
+  private publishItem(item: QueueItem): void {
+    const items = this.items.some(({ id }) => id === item.id)
+      ? this.items.map((other) => (other.id === item.id ? item : other))
+      : [...this.items, item];
+    this.store.setState({ items });
+  }
+
+  private unpublishItems(itemIds: string[]): void {
+    const removedIds = new Set(itemIds);
+    this.store.setState({ items: this.items.filter(({ id }) => !removedIds.has(id)) });
+  }
+}

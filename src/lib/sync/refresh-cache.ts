@@ -1,0 +1,24 @@
+import type { Query } from '@tanstack/react-query';
+
+import { ApiError } from '@/lib/api/errors';
+import { queryClient } from '@/lib/api/query-client';
+
+/** Starts the key of every query that queued items are applied to. */
+export const RECORDS_KEY = 'records';
+
+function isOutdated({ state }: Query): boolean {
+  const isRecordGone = state.error instanceof ApiError && state.error.status === 403;
+  return state.isInvalidated && !isRecordGone;
+}
+
+/** Refetches what is on screen. Returns whether every cached list now has the synced writes. */
+export async function refreshCache(): Promise<boolean> {
+  const queryKey = [RECORDS_KEY];
+  // A request that began before a write was confirmed would pass for fresh data.
+  await queryClient.cancelQueries({ type: 'active' });
+  await queryClient.invalidateQueries();
+  const mountedQueries = queryClient.getQueryCache().findAll({ queryKey, type: 'active' });
+  if (mountedQueries.some(isOutdated)) return false;
+  queryClient.removeQueries({ queryKey, type: 'inactive', predicate: isOutdated });
+  return true;
+}

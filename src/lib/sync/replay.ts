@@ -1,0 +1,81 @@
+import { ApiError } from '@/lib/api/errors';
+
+import { isSendable } from './items';
+import type { Queue } from './queue';
+import { sendFirstWrite } from './send-write';
+import { runWithLock } from './tabs';
+import type { QueuedRecord, QueueItem, Rejection } from './types';
+
+const CONFLICT_STATUSES = [403, 409];
+const INVALID_STATUSES = [400, 413, 415, 422];
+
+export interface ReplayResult {
+  rejections: Rejection[];
+  /** True if a submission was saved as a draft because the resident has no guide. */
+  isAwaitingLink: boolean;
+  /** The last failure that a later attempt may not have. */
+  temporaryError: ApiError | null;
+}
+
+function toRejection({ status, message, fields }: ApiError): Rejection | null {
+  if (status === null || ![...CONFLICT_STATUSES, ...INVALID_STATUSES].includes(status)) return null;
+  // The queue holds only the user's own records, so a 403 means that the record is gone.
+  const reason = status === 403 ? 'This was deleted on another device.' : message;
+  return { isConflict: CONFLICT_STATUSES.includes(status), reason, fields };
+}
+
+/** A server error can be specific to one record. Any other failure would repeat for the rest. */
+function blocksOtherRecords({ status }: ApiError): boolean {
+  return status === null || status < 500;
+}
+
+function isUnacceptedSubmission(item: QueueItem, response: QueuedRecord | null): boolean {
+  const [write] = item.kind === 'entry' ? item.writes : [];
+  return write?.action === 'save' && write.submit && response?.status !== 'submitted';
+}
+
+function findNextItem(items: QueueItem[], failedIds: Set<string>): QueueItem | undefined {
+  const getQueuedAt = (item?: QueueItem): number => item?.writes[0]?.queuedAt ?? Infinity;
+  let nextItem: QueueItem | undefined;
+  for (const item of items) {
+    const isCandidate = isSendable(item) && !failedIds.has(item.id);
+    if (isCandidate && getQueuedAt(item) < getQueuedAt(nextItem)) nextItem = item;
+  }
+  return nextItem;
+}
+
+async function sendWrites(queue: Queue, signal: AbortSignal): Promise<ReplayResult> {
+  const result: ReplayResult = { rejections: [], isAwaitingLink: false, temporaryError: null };
+  const failedIds = new Set<string>();
+  await queue.load();
+
+  while (!signal.aborted) {
+    const nextItem = findNextItem(queue.items, failedIds);
+    if (!nextItem) break;
+    const item = await queue.reloadItem(nextItem.id);
+    if (!item || !isSendable(item)) continue;
+
+    try {
+      const response = await sendFirstWrite(item, signal);
+      await queue.confirmWrite(item, response);
+      result.isAwaitingLink ||= isUnacceptedSubmission(item, response);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const rejection = toRejection(error);
+      if (rejection) {
+        await queue.rejectWrite(item, rejection);
+        result.rejections.push(rejection);
+        continue;
+      }
+      result.temporaryError = error;
+      failedIds.add(item.id);
+      if (blocksOtherRecords(error)) break;
+    }
+  }
+  return result;
+}
+
+/** Sends the queued writes one at a time, oldest first. Only one tab replays at a time. */
+export function replayQueue(queue: Queue, signal: AbortSignal): Promise<ReplayResult> {
+  return runWithLock(`countersign.replay.${queue.userId}`, () => sendWrites(queue, signal));
+}

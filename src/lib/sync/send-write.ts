@@ -1,0 +1,54 @@
+import { ApiError } from '@/lib/api/errors';
+import type { Entry, EntryWriteStatus } from '@/lib/api/generated/api.schemas';
+import { createEntry, deleteEntry, updateEntry, withdrawEntry } from '@/lib/api/generated/entries';
+
+import { NEW_RECORD_REVISION, type EntryWrite, type QueuedRecord, type QueueItem } from './types';
+
+async function sendEntrySave(
+  { id, revision }: Entry,
+  write: Extract<EntryWrite, { action: 'save' }>,
+  signal: AbortSignal,
+): Promise<Entry> {
+  const sendWithStatus = (status: EntryWriteStatus): Promise<Entry> => {
+    const body = { ...write.content, status, mutation_id: write.mutationId };
+    return revision === NEW_RECORD_REVISION
+      ? createEntry({ ...body, id }, { signal })
+      : updateEntry(id, { ...body, revision }, { signal });
+  };
+  try {
+    return await sendWithStatus(write.submit ? 'submitted' : 'draft');
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'awaiting_faculty_link') {
+      return sendWithStatus('draft');
+    }
+    throw error;
+  }
+}
+
+async function sendEntryWrite(
+  entry: Entry,
+  write: EntryWrite,
+  signal: AbortSignal,
+): Promise<Entry | null> {
+  const mutation = { mutation_id: write.mutationId, revision: entry.revision };
+  switch (write.action) {
+    case 'save':
+      return sendEntrySave(entry, write, signal);
+    case 'withdraw':
+      return withdrawEntry(entry.id, mutation, { signal });
+    case 'delete':
+      await deleteEntry(entry.id, mutation, { signal });
+      return null;
+  }
+}
+
+/** Sends the first write of `item`. Returns the server's record, or null after a delete. */
+export async function sendFirstWrite(
+  item: QueueItem,
+  signal: AbortSignal,
+): Promise<QueuedRecord | null> {
+  if (!item.writes[0]) throw new Error(`Queue item ${item.id} has no write.`);
+  // The server refused to create this record, so it has nothing to delete.
+  if (item.writes[0].action === 'delete' && item.record.revision === NEW_RECORD_REVISION) return null;
+  return sendEntryWrite(item.record, item.writes[0], signal);
+}

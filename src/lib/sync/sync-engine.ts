@@ -1,0 +1,120 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import { useSessionStore } from '@/lib/session/session-store';
+
+import { isSendable, isUnsynced } from './items';
+import { Queue } from './queue';
+import { getKeyPrefix } from './queue-storage';
+import { refreshCache } from './refresh-cache';
+import { replayQueue, type ReplayResult } from './replay';
+import { subscribeToOtherTabs, warnBeforeTabCloses } from './tabs';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** The jitter keeps a hospital's phones from retrying together after an outage. */
+export function getRetryDelay(failureCount: number): number {
+  const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return delay * (1 - Math.random() / 4);
+}
+
+interface SyncState {
+  isSyncing: boolean;
+  /** Why the last attempt left items unsent. */
+  errorMessage: string | null;
+}
+
+/** Decides when one user's queue is replayed, and refreshes the cache once after each replay. */
+export class SyncEngine {
+  readonly queue: Queue;
+  readonly store = createStore<SyncState>(() => ({ isSyncing: false, errorMessage: null }));
+  private controller = new AbortController();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+  private isSyncRequested = false;
+  private isCacheOutdated = false;
+
+  constructor(
+    userId: string,
+    private readonly onReplayed: (result: ReplayResult) => void,
+  ) {
+    this.queue = new Queue(userId);
+  }
+
+  /** Syncs now, on reconnection and on return to the app. Returns the function that stops it. */
+  start(): () => void {
+    const controller = new AbortController();
+    this.controller = controller;
+    const subscriptions = [
+      onlineManager.subscribe(() => this.syncIfOnline()),
+      focusManager.subscribe(() => this.syncIfOnline()),
+      subscribeToOtherTabs((key) => void this.followOtherTab(key)),
+      warnBeforeTabCloses(() => this.queue.items.some(isUnsynced)),
+      // Aborts synchronously, so that no write is sent with the next user's token.
+      useSessionStore.subscribe(({ session }) => {
+        if (session?.userId !== this.queue.userId) controller.abort();
+      }),
+    ];
+    this.queue.load().then(
+      () => this.syncIfOnline(),
+      (error: Error) => this.store.setState({ errorMessage: error.message }),
+    );
+    return () => {
+      controller.abort();
+      clearTimeout(this.retryTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  syncIfOnline(): void {
+    if (onlineManager.isOnline()) void this.syncNow();
+  }
+
+  /** A call during a sync returns at once and makes that sync run again. */
+  async syncNow(): Promise<void> {
+    this.isSyncRequested = true;
+    if (this.store.getState().isSyncing) return;
+    clearTimeout(this.retryTimer);
+    this.store.setState({ isSyncing: true });
+    let errorMessage: string | null = null;
+    while (this.isSyncRequested && !this.controller.signal.aborted) {
+      this.isSyncRequested = false;
+      errorMessage = await this.replayAndRefresh().catch((error: Error) => error.message);
+    }
+    this.store.setState({ isSyncing: false, errorMessage });
+    this.scheduleRetry();
+  }
+
+  /** Returns the message of a temporary failure, if there was one. */
+  private async replayAndRefresh(): Promise<string | null> {
+    const { signal } = this.controller;
+    const result = await replayQueue(this.queue, signal);
+    if (!signal.aborted) this.onReplayed(result);
+
+    // A synced item stays until the cache has its record, so that it never leaves a list.
+    const syncedItems = this.queue.items.filter((item) => !isUnsynced(item));
+    if (this.isCacheOutdated || syncedItems.length > 0 || result.rejections.length > 0) {
+      this.isCacheOutdated = false;
+      if (signal.aborted || (await refreshCache())) await this.queue.pruneItems(syncedItems);
+      else this.isCacheOutdated = true;
+    }
+    return result.temporaryError?.message ?? null;
+  }
+
+  private scheduleRetry(): void {
+    const hasWork = this.isCacheOutdated || this.queue.items.some(isSendable);
+    this.failureCount = hasWork ? this.failureCount + 1 : 0;
+    if (hasWork && !this.controller.signal.aborted) {
+      this.retryTimer = setTimeout(() => this.syncIfOnline(), getRetryDelay(this.failureCount));
+    }
+  }
+
+  private async followOtherTab(storageKey: string): Promise<void> {
+    const prefix = getKeyPrefix(this.queue.userId);
+    if (!storageKey.startsWith(prefix)) return;
+    const item = await this.queue.reloadItem(storageKey.slice(prefix.length));
+    this.isCacheOutdated ||= item === undefined;
+    this.syncIfOnline();
+  }
+}

@@ -1,0 +1,81 @@
+/** The queue's stored format. docs/offline.md describes it; a change needs a new version. */
+import { z } from 'zod';
+
+import type { Entry, NewEntryRequest } from '@/lib/api/generated/api.schemas';
+
+/** The `revision` of a record that the server has not confirmed yet. */
+export const NEW_RECORD_REVISION = 0;
+
+const storedFileSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  contentType: z.string(),
+  size: z.number(),
+});
+export const attachmentChangeSchema = z.union([z.enum(['keep', 'remove']), storedFileSchema]);
+
+export type StoredFile = z.infer<typeof storedFileSchema>;
+export type AttachmentChange = z.infer<typeof attachmentChangeSchema>;
+
+export type EntryContent = Required<Omit<NewEntryRequest, 'id' | 'mutation_id' | 'status'>>;
+
+export interface EntrySave {
+  id: string;
+  /** The entry as it was when its form opened. Omitted for a new entry. */
+  baseEntry?: Entry;
+  content: EntryContent;
+  competencyTitle: string | null;
+  submit: boolean;
+  attachment?: AttachmentChange;
+}
+
+export interface WriteHeader {
+  /** The server applies a `mutationId` once, however often it is sent. */
+  mutationId: string;
+  /** Milliseconds since the epoch. Writes are replayed in ascending order of it. */
+  queuedAt: number;
+}
+
+export type EntryWrite = WriteHeader & (
+  | { action: 'save'; content: EntryContent; submit: boolean }
+  | { action: 'withdraw' }
+  | { action: 'delete' }
+);
+
+export interface Rejection {
+  /** True if the record changed on the server, so that the writes can never be applied. */
+  isConflict: boolean;
+  reason: string;
+  fields: Record<string, string>;
+}
+
+/** One record and its unsent writes. */
+interface Item<Kind, ApiRecord, Write> {
+  id: string;
+  kind: Kind;
+  /** When a write was last queued or confirmed, in milliseconds since the epoch. */
+  changedAt: number;
+  /** The record with `writes` applied. Its `revision` is the one that the first write sends. */
+  record: ApiRecord;
+  /** True if the record is deleted or withdrawn, so that lists leave it out. */
+  isRemoved: boolean;
+  /** Empty once the server has confirmed them all; the item then awaits the cache's refresh. */
+  writes: Write[];
+  /** The server's refusal of the first write. */
+  rejection: Rejection | null;
+}
+
+export type EntryItem = Item<'entry', Entry, EntryWrite> & {
+  /** The server's version before the first write, or null for a new entry. */
+  original: Entry | null;
+};
+export type QueueItem = EntryItem;
+export type QueuedRecord = QueueItem['record'];
+
+export type SyncStatus =
+  | { state: 'unsynced' }
+  | { state: 'rejected'; reason: string; fields: Record<string, string> };
+
+/** A record as this device knows it. `sync` is null if it has no unsent write. */
+export type LocalRecord<ApiRecord> = ApiRecord & { sync: SyncStatus | null };
+export type LocalEntry = LocalRecord<Entry>;
