@@ -3,16 +3,17 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Account, Entry } from '@/lib/api/generated/api.schemas';
 
+import { getQueuedFiles } from './attachment-files';
 import { QueueError } from './errors';
-import { createWriteHeader, getPendingWrites, isUnsynced } from './items';
+import { createWriteHeader, getPendingWrites, isCurrentItem, isUnsynced } from './items';
 import { applyEntrySave, buildBlankEntry, getEntryContent, hasContent } from './local-entry';
 import type { Queue } from './queue';
 import {
   NEW_RECORD_REVISION,
+  type AttachmentChange,
   type EntryItem,
   type EntrySave,
   type EntryWrite,
-  type QueueItem,
 } from './types';
 
 const SUBMITTED_MESSAGE = 'This entry is awaiting review, so it can’t be changed.';
@@ -23,19 +24,13 @@ function isSubmitted(item?: EntryItem): boolean {
   return item?.record.status === 'submitted' && item.rejection === null;
 }
 
-/** Ignores a synced item that `entry`, fetched later, has overtaken. */
-function getEntryItem(item: QueueItem | undefined, entry: Entry): EntryItem | undefined {
-  if (item?.kind !== 'entry') return undefined;
-  return isUnsynced(item) || item.record.revision >= entry.revision ? item : undefined;
-}
-
 function enqueueChange(
   queue: Queue,
   baseEntry: Entry,
   buildChange: (entry: Entry, item?: EntryItem) => ItemChange,
 ): Promise<void> {
   return queue.enqueue(baseEntry.id, (current) => {
-    const item = getEntryItem(current, baseEntry);
+    const item = current?.kind === 'entry' && isCurrentItem(current, baseEntry) ? current : undefined;
     const entry = item?.record ?? { ...baseEntry, revision: queue.resolveRevision(baseEntry) };
     const serverEntry = entry.revision === NEW_RECORD_REVISION ? null : entry;
     return {
@@ -49,8 +44,31 @@ function enqueueChange(
   });
 }
 
-function buildSaveWrites({ content, submit }: EntrySave, item?: EntryItem): EntryWrite[] {
-  return [...getPendingWrites(item), { ...createWriteHeader(), action: 'save', content, submit }];
+/** Returns the attachment change of `save`, or else the one that a refusal left unsent. */
+function getAttachmentChange(save: EntrySave, item?: EntryItem): AttachmentChange {
+  if (save.attachment && save.attachment !== 'keep') return save.attachment;
+  let change: AttachmentChange = 'keep';
+  for (const write of item?.rejection ? item.writes : []) {
+    if (write.action === 'attach') change = write.file;
+    if (write.action === 'detach') change = 'remove';
+  }
+  return change;
+}
+
+/** An entry is submitted after its attachment changes, so that the reviewer sees both at once. */
+function buildSaveWrites(save: EntrySave, item?: EntryItem): EntryWrite[] {
+  const { content, submit } = save;
+  const attachment = getAttachmentChange(save, item);
+  const writes = [...getPendingWrites(item)];
+  if (attachment !== 'keep') {
+    writes.push({ ...createWriteHeader(), action: 'save', content, submit: false });
+    if (attachment === 'remove') writes.push({ ...createWriteHeader(), action: 'detach' });
+    else writes.push({ ...createWriteHeader(), action: 'attach', file: attachment });
+  }
+  if (attachment === 'keep' || submit) {
+    writes.push({ ...createWriteHeader(), action: 'save', content, submit });
+  }
+  return writes;
 }
 
 export function enqueueEntrySave(queue: Queue, resident: Pick<Account, 'id' | 'full_name'>, save: EntrySave): Promise<void> {
@@ -88,6 +106,7 @@ export async function keepAsNewDraft(queue: Queue, item: EntryItem): Promise<str
     content: getEntryContent(record),
     competencyTitle: record.competency_title,
     submit: false,
+    attachment: record.attachment_name ? getQueuedFiles([item]).at(-1) : undefined,
   };
   const resident = { id: record.resident_id, full_name: record.resident_name };
   await queue.replaceItem(item, {

@@ -21,6 +21,11 @@ export function isConflict(item: QueueItem): boolean {
   return item.rejection?.isConflict === true;
 }
 
+/** False for a synced item that `record`, fetched later, has overtaken. */
+export function isCurrentItem(item: QueueItem, record: QueuedRecord): boolean {
+  return isUnsynced(item) || item.record.revision >= record.revision;
+}
+
 export function getSyncStatus(item: QueueItem): SyncStatus | null {
   if (!item.rejection) return isUnsynced(item) ? { state: 'unsynced' } : null;
   return { state: 'rejected', reason: item.rejection.reason, fields: item.rejection.fields };

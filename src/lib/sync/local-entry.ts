@@ -63,10 +63,16 @@ export function getUnsubmittedStatus(entry: Entry): 'draft' | 'returned' {
 
 /** Leaves `submitted_at` to the server, which is what getUnsubmittedStatus relies on. */
 export function applyEntrySave(entry: Entry, save: EntrySave): Entry {
-  const { content, competencyTitle, submit } = save;
+  const { content, competencyTitle, submit, attachment = 'keep' } = save;
+  const file = typeof attachment === 'object' ? attachment : null;
   return {
     ...entry,
     ...content,
+    ...(attachment !== 'keep' && {
+      attachment_name: file && file.name,
+      attachment_content_type: file && file.type,
+      attachment_size: file && file.size,
+    }),
     title: content.title || (competencyTitle ?? ''),
     competency_title: competencyTitle,
     week_start: getWeekStart(content.activity_date),

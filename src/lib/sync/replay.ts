@@ -1,4 +1,5 @@
 import { ApiError } from '@/lib/api/errors';
+import { FileError } from '@/lib/files/local-file';
 
 import { isSendable } from './items';
 import type { Queue } from './queue';
@@ -17,16 +18,19 @@ export interface ReplayResult {
   temporaryError: ApiError | null;
 }
 
-function toRejection({ status, message, fields }: ApiError): Rejection | null {
+function toRejection(error: unknown): Rejection | null {
+  if (error instanceof FileError) return { isConflict: false, reason: error.message, fields: {} };
+  if (!(error instanceof ApiError)) return null;
+  const { status, message, fields } = error;
   if (status === null || ![...CONFLICT_STATUSES, ...INVALID_STATUSES].includes(status)) return null;
   // The queue holds only the user's own records, so a 403 means that the record is gone.
   const reason = status === 403 ? 'This was deleted on another device.' : message;
   return { isConflict: CONFLICT_STATUSES.includes(status), reason, fields };
 }
 
-/** A server error can be specific to one record. Any other failure would repeat for the rest. */
-function blocksOtherRecords({ status }: ApiError): boolean {
-  return status === null || status < 500;
+/** A server error or a stalled upload can be specific to `item`. Other failures would repeat. */
+function blocksOtherRecords({ status }: ApiError, item: QueueItem): boolean {
+  return status === null ? item.writes[0]?.action !== 'attach' : status < 500;
 }
 
 function isUnacceptedSubmission(item: QueueItem, response: QueuedRecord | null): boolean {
@@ -60,16 +64,16 @@ async function sendWrites(queue: Queue, signal: AbortSignal): Promise<ReplayResu
       await queue.confirmWrite(item, response);
       result.isAwaitingLink ||= isUnacceptedSubmission(item, response);
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
       const rejection = toRejection(error);
       if (rejection) {
         await queue.rejectWrite(item, rejection);
         result.rejections.push(rejection);
         continue;
       }
+      if (!(error instanceof ApiError)) throw error;
       result.temporaryError = error;
       failedIds.add(item.id);
-      if (blocksOtherRecords(error)) break;
+      if (blocksOtherRecords(error, item)) break;
     }
   }
   return result;

@@ -1,8 +1,12 @@
 import { ApiError } from '@/lib/api/errors';
 import type { Entry, EntryWriteStatus } from '@/lib/api/generated/api.schemas';
-import { createEntry, deleteEntry, updateEntry, withdrawEntry } from '@/lib/api/generated/entries';
+import { createDrpPosting, deleteDrpPosting, updateDrpPosting } from '@/lib/api/generated/drp-postings';
+import { createEntry, deleteAttachment, deleteEntry, updateEntry, uploadAttachment, withdrawEntry } from '@/lib/api/generated/entries';
+import { createRotation, deleteRotation, updateRotation } from '@/lib/api/generated/rotations';
+import { uploadFile } from '@/lib/files/transfer';
 
-import { NEW_RECORD_REVISION, type EntryWrite, type QueuedRecord, type QueueItem } from './types';
+import { loadAttachment } from './attachment-files';
+import { NEW_RECORD_REVISION, type EntryWrite, type Period, type PeriodWrite, type QueuedRecord, type QueueItem } from './types';
 
 async function sendEntrySave(
   { id, revision }: Entry,
@@ -34,12 +38,42 @@ async function sendEntryWrite(
   switch (write.action) {
     case 'save':
       return sendEntrySave(entry, write, signal);
+    case 'attach':
+      return uploadFile(
+        await loadAttachment(write.file),
+        (file, config) => uploadAttachment(entry.id, { ...mutation, file }, config),
+        { signal },
+      );
+    case 'detach':
+      return deleteAttachment(entry.id, mutation, { signal });
     case 'withdraw':
       return withdrawEntry(entry.id, mutation, { signal });
     case 'delete':
       await deleteEntry(entry.id, mutation, { signal });
       return null;
   }
+}
+
+async function sendPeriodWrite(
+  period: Period,
+  write: PeriodWrite,
+  signal: AbortSignal,
+): Promise<Period | null> {
+  const { id, revision } = period;
+  if (write.action === 'delete') {
+    const deletePeriod = 'kind' in period ? deleteRotation : deleteDrpPosting;
+    await deletePeriod(id, { mutation_id: write.mutationId, revision }, { signal });
+    return null;
+  }
+  const body = { ...write.content, mutation_id: write.mutationId };
+  if (revision === NEW_RECORD_REVISION) {
+    return 'kind' in body
+      ? createRotation({ ...body, id }, { signal })
+      : createDrpPosting({ ...body, id }, { signal });
+  }
+  return 'kind' in body
+    ? updateRotation(id, { ...body, revision }, { signal })
+    : updateDrpPosting(id, { ...body, revision }, { signal });
 }
 
 /** Sends the first write of `item`. Returns the server's record, or null after a delete. */
@@ -50,5 +84,5 @@ export async function sendFirstWrite(
   if (!item.writes[0]) throw new Error(`Queue item ${item.id} has no write.`);
   // The server refused to create this record, so it has nothing to delete.
   if (item.writes[0].action === 'delete' && item.record.revision === NEW_RECORD_REVISION) return null;
-  return sendEntryWrite(item.record, item.writes[0], signal);
+  return item.kind === 'entry' ? sendEntryWrite(item.record, item.writes[0], signal) : sendPeriodWrite(item.record, item.writes[0], signal);
 }

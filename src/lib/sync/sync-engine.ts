@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { useSessionStore } from '@/lib/session/session-store';
 
+import { deleteAbandonedFiles } from './attachment-files';
 import { isSendable, isUnsynced } from './items';
 import { Queue } from './queue';
 import { getKeyPrefix } from './queue-storage';
@@ -56,10 +57,7 @@ export class SyncEngine {
         if (session?.userId !== this.queue.userId) controller.abort();
       }),
     ];
-    this.queue.load().then(
-      () => this.syncIfOnline(),
-      (error: Error) => this.store.setState({ errorMessage: error.message }),
-    );
+    this.resumeQueue().catch((error: Error) => this.store.setState({ errorMessage: error.message }));
     return () => {
       controller.abort();
       clearTimeout(this.retryTimer);
@@ -84,6 +82,12 @@ export class SyncEngine {
     }
     this.store.setState({ isSyncing: false, errorMessage });
     this.scheduleRetry();
+  }
+
+  private async resumeQueue(): Promise<void> {
+    await this.queue.load();
+    this.syncIfOnline();
+    await deleteAbandonedFiles(this.queue.userId, this.queue.items);
   }
 
   /** Returns the message of a temporary failure, if there was one. */

@@ -1,7 +1,7 @@
 /** The queue's stored format. docs/offline.md describes it; a change needs a new version. */
 import { z } from 'zod';
 
-import type { Entry, NewEntryRequest } from '@/lib/api/generated/api.schemas';
+import type { DrpPosting, Entry, NewDrpPostingRequest, NewEntryRequest, NewRotationRequest, Rotation } from '@/lib/api/generated/api.schemas';
 
 /** The `revision` of a record that the server has not confirmed yet. */
 export const NEW_RECORD_REVISION = 0;
@@ -9,7 +9,7 @@ export const NEW_RECORD_REVISION = 0;
 const storedFileSchema = z.object({
   id: z.string(),
   name: z.string(),
-  contentType: z.string(),
+  type: z.string(),
   size: z.number(),
 });
 export const attachmentChangeSchema = z.union([z.enum(['keep', 'remove']), storedFileSchema]);
@@ -17,7 +17,14 @@ export const attachmentChangeSchema = z.union([z.enum(['keep', 'remove']), store
 export type StoredFile = z.infer<typeof storedFileSchema>;
 export type AttachmentChange = z.infer<typeof attachmentChangeSchema>;
 
-export type EntryContent = Required<Omit<NewEntryRequest, 'id' | 'mutation_id' | 'status'>>;
+type Content<Request> = Required<Omit<Request, 'id' | 'mutation_id' | 'status'>>;
+export type EntryContent = Content<NewEntryRequest>;
+export type DrpPostingContent = Content<NewDrpPostingRequest>;
+export type RotationContent = Content<NewRotationRequest>;
+
+/** Only a rotation, which includes leave, has a `kind` field. */
+export type Period = DrpPosting | Rotation;
+export type PeriodContent = DrpPostingContent | RotationContent;
 
 export interface EntrySave {
   id: string;
@@ -38,9 +45,13 @@ export interface WriteHeader {
 
 export type EntryWrite = WriteHeader & (
   | { action: 'save'; content: EntryContent; submit: boolean }
+  | { action: 'attach'; file: StoredFile }
+  | { action: 'detach' }
   | { action: 'withdraw' }
   | { action: 'delete' }
 );
+
+export type PeriodWrite = WriteHeader & ({ action: 'save'; content: PeriodContent } | { action: 'delete' });
 
 export interface Rejection {
   /** True if the record changed on the server, so that the writes can never be applied. */
@@ -69,7 +80,8 @@ export type EntryItem = Item<'entry', Entry, EntryWrite> & {
   /** The server's version before the first write, or null for a new entry. */
   original: Entry | null;
 };
-export type QueueItem = EntryItem;
+export type PeriodItem = Item<'period', Period, PeriodWrite>;
+export type QueueItem = EntryItem | PeriodItem;
 export type QueuedRecord = QueueItem['record'];
 
 export type SyncStatus =
