@@ -1,13 +1,10 @@
 import type { Entry } from '@/lib/api/generated/api.schemas';
-import { enqueueEntryRemoval, enqueueEntrySave } from '@/lib/sync/entry-writes';
+import { enqueueEntryRemoval, enqueueEntrySave, type SaveOutcome } from '@/lib/sync/entry-writes';
 import { getEntryContent } from '@/lib/sync/local-entry';
 import type { EntrySave } from '@/lib/sync/types';
 
 import { useAccount } from './use-account';
 import { useSyncEngine } from './use-sync';
-
-/** `awaiting_link` is a submission that was saved as a draft, because no guide is linked. */
-export type SaveOutcome = 'saved' | 'submitted' | 'awaiting_link';
 
 interface EntryWrites {
   saveEntry: (save: EntrySave) => Promise<SaveOutcome>;

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import { isUnsynced } from '@/lib/sync/items';
-import type { SyncEngine } from '@/lib/sync/sync-engine';
+import type { SyncEngine, SyncState } from '@/lib/sync/sync-engine';
 import type { QueueItem } from '@/lib/sync/types';
 
 export const SyncContext = createContext<SyncEngine | null>(null);
@@ -18,6 +18,10 @@ export function useQueueItems(): QueueItem[] {
   return useStore(useSyncEngine().queue.store, (state) => state.items);
 }
 
-export function useUnsyncedCount(): number {
-  return useStore(useSyncEngine().queue.store, (state) => state.items.filter(isUnsynced).length);
+export function useUnsyncedItems(): QueueItem[] {
+  return useQueueItems().filter(isUnsynced);
+}
+
+export function useSyncState(): SyncState {
+  return useStore(useSyncEngine().store);
 }

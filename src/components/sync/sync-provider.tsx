@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
+import { usePeriods } from '@/hooks/use-periods';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
 import type { ReplayResult } from '@/lib/sync/replay';
@@ -18,12 +19,18 @@ function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
   }
 }
 
-/** Runs the signed-in user's queue, and keeps a resident's offline data current. */
+/** Keeps what the ward needs without a signal fetched, whichever screens the resident opens. */
+function OfflineDataLoader(): null {
+  useQuery(OFFLINE_ENTRIES_QUERY);
+  usePeriods();
+  return null;
+}
+
+/** Runs the signed-in user's queue. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const { id: userId, role } = useAccount();
   const engine = useMemo(() => new SyncEngine(userId, announceReplay), [userId]);
   useEffect(() => engine.start(), [engine]);
-  useQuery({ ...OFFLINE_ENTRIES_QUERY, enabled: role === 'resident' });
 
-  return <SyncContext value={engine}>{children}</SyncContext>;
+  return <SyncContext value={engine}>{role === 'resident' && <OfflineDataLoader />}{children}</SyncContext>;
 }

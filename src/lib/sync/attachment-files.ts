@@ -39,18 +39,16 @@ export function getQueuedFiles(items: readonly QueueItem[]): StoredFile[] {
   );
 }
 
-async function deleteUnlessQueued(fileIds: string[], items: QueueItem[]): Promise<void> {
+/** Deletes those of `fileIds` that no item of `items` still has to upload. */
+export function releaseFiles(fileIds: string[], items: QueueItem[]): void {
   if (fileIds.length === 0) return;
   const queuedIds = new Set(getQueuedFiles(items).map(({ id }) => id));
-  await Promise.all(fileIds.filter((id) => !queuedIds.has(id)).map(deleteStoredFile));
-}
-
-/** Deletes the files of `previousItems` that were uploaded, replaced or discarded since. */
-export function deleteDequeuedFiles(previousItems: QueueItem[], items: QueueItem[]): Promise<void> {
-  return deleteUnlessQueued(
-    getQueuedFiles(previousItems).map(({ id }) => id),
-    items,
-  );
+  for (const fileId of fileIds.filter((id) => !queuedIds.has(id))) {
+    // The user's change has succeeded, and deleteAbandonedFiles tries again later.
+    deleteStoredFile(fileId).catch((error: unknown) => {
+      console.error(`Stored file ${fileId} could not be deleted.`, error);
+    });
+  }
 }
 
 /** Deletes the old files of `userId` that were picked in a form that was never saved. */
@@ -59,5 +57,5 @@ export async function deleteAbandonedFiles(userId: string, items: QueueItem[]): 
     const [ownerId, storedAt] = fileId.split('_');
     return ownerId === userId && Date.now() - Number(storedAt) > UNQUEUED_FILE_LIFETIME_MS;
   });
-  await deleteUnlessQueued(expiredIds, items);
+  releaseFiles(expiredIds, items);
 }

@@ -18,6 +18,9 @@ import {
 
 const SUBMITTED_MESSAGE = 'This entry is awaiting review, so it can’t be changed.';
 
+/** `awaiting_link` is a submission that was saved as a draft, because no guide is linked. */
+export type SaveOutcome = 'saved' | 'submitted' | 'awaiting_link';
+
 type ItemChange = Pick<EntryItem, 'record' | 'writes' | 'isRemoved'>;
 
 function isSubmitted(item?: EntryItem): boolean {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { deleteDequeuedFiles } from './attachment-files';
+import { getQueuedFiles, releaseFiles } from './attachment-files';
 import { QueueError } from './errors';
 import { confirmFirstWrite, isConflict, isUnsynced } from './items';
 import { deleteItems, getKeyPrefix, readItem, readItems, writeItem } from './queue-storage';
@@ -121,21 +121,19 @@ export class Queue {
     const previousItems = this.items.filter(({ id }) => id === item.id);
     await writeItem(this.userId, item);
     this.publishItem(item);
-    this.releaseFiles(previousItems);
+    this.releaseItemFiles(previousItems);
   }
 
   private async removeItems(itemIds: string[]): Promise<void> {
     const previousItems = this.items;
     await deleteItems(this.userId, itemIds);
     this.unpublishItems(itemIds);
-    this.releaseFiles(previousItems);
+    this.releaseItemFiles(previousItems);
   }
 
-  /** The change is already stored, so a failure here must not be reported as a failed save. */
-  private releaseFiles(previousItems: QueueItem[]): void {
-    deleteDequeuedFiles(previousItems, this.items).catch((error: unknown) => {
-      console.error('A dequeued attachment could not be deleted.', error);
-    });
+  private releaseItemFiles(previousItems: QueueItem[]): void {
+    const fileIds = getQueuedFiles(previousItems).map(({ id }) => id);
+    releaseFiles(fileIds, this.items);
   }
 
   private publishItem(item: QueueItem): void {

@@ -20,7 +20,7 @@ export function getRetryDelay(failureCount: number): number {
   return delay * (1 - Math.random() / 4);
 }
 
-interface SyncState {
+export interface SyncState {
   isSyncing: boolean;
   /** Why the last attempt left items unsent. */
   errorMessage: string | null;

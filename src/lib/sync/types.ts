@@ -91,3 +91,4 @@ export type SyncStatus =
 /** A record as this device knows it. `sync` is null if it has no unsent write. */
 export type LocalRecord<ApiRecord> = ApiRecord & { sync: SyncStatus | null };
 export type LocalEntry = LocalRecord<Entry>;
+export type LocalPeriod = LocalRecord<Period>;

@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { listDrpPostings } from '@/lib/api/generated/drp-postings';
+import { listRotations } from '@/lib/api/generated/rotations';
+import { OFFLINE_QUERY_OPTIONS } from '@/lib/api/query-client';
+import { applyQueuedItems } from '@/lib/sync/overlay';
+import { enqueuePeriodDeletion, enqueuePeriodSave, type PeriodHeader } from '@/lib/sync/period-writes';
+import { RECORDS_KEY } from '@/lib/sync/refresh-cache';
+import type { LocalPeriod, Period, PeriodContent } from '@/lib/sync/types';
+
+import { useAccount } from './use-account';
+import type { LocalQuery } from './use-entries';
+import { useQueueItems, useSyncEngine } from './use-sync';
+
+interface PeriodWrites {
+  savePeriod: (header: PeriodHeader, content: PeriodContent) => Promise<void>;
+  deletePeriod: (period: Period) => Promise<void>;
+}
+
+async function fetchPeriods(residentId: string): Promise<Period[]> {
+  const params = { resident_id: residentId };
+  return (await Promise.all([listDrpPostings(params), listRotations(params)])).flat();
+}
+
+/** Lists a resident's DRP postings, rotations and leave, latest first, with queued writes applied. */
+export function usePeriods(residentId?: string): LocalQuery<LocalPeriod[]> {
+  const account = useAccount();
+  const ownerId = residentId ?? account.id;
+  const isOwner = ownerId === account.id;
+  const items = useQueueItems().filter((item) => item.kind === 'period');
+  const { data, error, fetchStatus, refetch } = useQuery({
+    queryKey: [RECORDS_KEY, 'periods', ownerId],
+    queryFn: () => fetchPeriods(ownerId),
+    ...(isOwner && OFFLINE_QUERY_OPTIONS),
+  });
+  const periods = applyQueuedItems(data ?? [], isOwner ? items : []).sort((first, second) =>
+    second.start_date.localeCompare(first.start_date),
+  );
+  return { data: data || periods.length > 0 ? periods : undefined, error, fetchStatus, refetch };
+}
+
+/** Each function resolves once the device has stored the write, or rejects with a QueueError. */
+export function usePeriodWrites(): PeriodWrites {
+  const engine = useSyncEngine();
+  return {
+    async savePeriod(header, content) {
+      await enqueuePeriodSave(engine.queue, header, content);
+      engine.syncIfOnline();
+    },
+    async deletePeriod(period) {
+      await enqueuePeriodDeletion(engine.queue, period);
+      engine.syncIfOnline();
+    },
+  };
+}
