@@ -1,21 +1,39 @@
 /** What the postings screens derive from dates, so that it is also current offline. */
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { DrpPosting, PostingStatus } from '@/lib/api/generated/api.schemas';
+import type { DrpPosting, PostingStatus, Rotation, RotationKind } from '@/lib/api/generated/api.schemas';
 
-import { countDays, getToday } from './dates';
+import { countDays, formatDate, getToday, shiftDate } from './dates';
 
 const DRP_MONTHS = 3;
 const DRP_DAYS = 90;
 
+export type PeriodKind = 'drp' | RotationKind;
 export type DateSpan = Pick<DrpPosting, 'start_date' | 'end_date'>;
 
 export interface DrpProgress {
   completedDays: number;
   plannedDays: number;
   requiredDays: number;
+}
+
+export function getPeriodKind(period: DrpPosting | Rotation): PeriodKind {
+  return 'kind' in period ? period.kind : 'drp';
+}
+
+/** Returns the last day of the span that begins on `startDate` and lasts `duration`. */
+export function getEndDate(startDate: string, duration: Duration): string {
+  return shiftDate(formatISO(add(parseISO(startDate), duration), { representation: 'date' }), -1);
+}
+
+/** Examples: "8 Jan 2027", "1 Oct – 31 Dec 2026", "1 Dec 2026 – 28 Feb 2027". */
+export function formatDateSpan({ start_date, end_date }: DateSpan): string {
+  if (start_date === end_date) return formatDate(end_date);
+  const startText = formatDate(start_date).replace(` ${end_date.slice(0, 4)}`, '');
+  return `${startText} – ${formatDate(end_date)}`;
 }
 
 export function getPostingStatus({ start_date, end_date }: DateSpan): PostingStatus {
@@ -34,8 +52,7 @@ export function countElapsedDays({ start_date, end_date }: DateSpan): number {
 function getRequiredDays(postings: readonly DateSpan[]): number {
   const [firstDate] = postings.map((posting) => posting.start_date).sort();
   if (!firstDate) return DRP_DAYS;
-  const start = parseISO(firstDate);
-  return Math.min(differenceInCalendarDays(addMonths(start, DRP_MONTHS), start), DRP_DAYS);
+  return Math.min(countDays(firstDate, getEndDate(firstDate, { months: DRP_MONTHS })), DRP_DAYS);
 }
 
 export function getDrpProgress(postings: readonly DateSpan[]): DrpProgress {
