@@ -90,7 +90,12 @@ export function useEntry(entryId: string): LocalQuery<LocalEntry> {
   const isOnlyLocal = allItems.some(
     ({ record }) => record.id === entryId && record.revision === NEW_RECORD_REVISION,
   );
-  const { data: fetchedEntry, error, fetchStatus, refetch } = useQuery({
+  const {
+    data: fetchedEntry,
+    error,
+    fetchStatus,
+    refetch,
+  } = useQuery({
     queryKey: [RECORDS_KEY, 'entry', entryId],
     queryFn: () => getEntry(entryId),
     enabled: !isOnlyLocal,

@@ -5,14 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-interface Page<Item> {
-  results: Item[];
-  next: string | null;
-}
-
-function getNextCursor({ next }: Page<unknown>): string | null {
-  return next && new URL(next).searchParams.get('cursor');
-}
+import { getNextCursor, type Page } from '@/lib/api/pagination';
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.results);

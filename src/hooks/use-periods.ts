@@ -4,7 +4,11 @@ import { listDrpPostings } from '@/lib/api/generated/drp-postings';
 import { listRotations } from '@/lib/api/generated/rotations';
 import { OFFLINE_QUERY_OPTIONS } from '@/lib/api/query-client';
 import { applyQueuedItems } from '@/lib/sync/overlay';
-import { enqueuePeriodDeletion, enqueuePeriodSave, type PeriodHeader } from '@/lib/sync/period-writes';
+import {
+  enqueuePeriodDeletion,
+  enqueuePeriodSave,
+  type PeriodHeader,
+} from '@/lib/sync/period-writes';
 import { RECORDS_KEY } from '@/lib/sync/refresh-cache';
 import type { LocalPeriod, Period, PeriodContent } from '@/lib/sync/types';
 

@@ -4,7 +4,12 @@ import { add } from 'date-fns/add';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { DrpPosting, PostingStatus, Rotation, RotationKind } from '@/lib/api/generated/api.schemas';
+import type {
+  DrpPosting,
+  PostingStatus,
+  Rotation,
+  RotationKind,
+} from '@/lib/api/generated/api.schemas';
 
 import { countDays, formatDate, getToday, shiftDate } from './dates';
 

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SessionGuard } from '@/components/session/session-guard';
+import { SyncProvider } from '@/components/sync/sync-provider';
 import { useAccount } from '@/hooks/use-account';
 
 function AppStack(): ReactNode {
@@ -17,7 +18,9 @@ function AppStack(): ReactNode {
 export default function AppLayout(): ReactNode {
   return (
     <SessionGuard>
-      <AppStack />
+      <SyncProvider>
+        <AppStack />
+      </SyncProvider>
     </SessionGuard>
   );
 }

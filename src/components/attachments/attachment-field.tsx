@@ -15,6 +15,8 @@ import type { LocalFile } from '@/lib/files/local-file';
 import { releaseFiles, storeAttachment } from '@/lib/sync/attachment-files';
 import type { AttachmentChange } from '@/lib/sync/types';
 
+import { AttachmentCard } from './attachment-card';
+
 interface AttachmentFieldProps {
   /** The entry being edited. A `value` of `keep` leaves its attachment as it is. */
   entry?: Entry;
@@ -53,8 +55,23 @@ export function AttachmentField({ entry, value, onChange }: AttachmentFieldProps
       {attachment ? (
         <AttachmentCard attachment={attachment}>
           <View className="flex-row flex-wrap justify-between px-1">
-            <Button variant="ghost" size="small" icon={RefreshCw} label="Replace" accessibilityLabel="Replace attachment" onPress={() => setSheetOpen(true)} />
-            <Button variant="ghost" size="small" tone="destructive" icon={X} label="Remove" accessibilityLabel="Remove attachment" onPress={() => changeAttachment(savedAttachment ? 'remove' : 'keep')} />
+            <Button
+              variant="ghost"
+              size="small"
+              icon={RefreshCw}
+              label="Replace"
+              accessibilityLabel="Replace attachment"
+              onPress={() => setSheetOpen(true)}
+            />
+            <Button
+              variant="ghost"
+              size="small"
+              tone="destructive"
+              icon={X}
+              label="Remove"
+              accessibilityLabel="Remove attachment"
+              onPress={() => changeAttachment(savedAttachment ? 'remove' : 'keep')}
+            />
           </View>
         </AttachmentCard>
       ) : (

@@ -32,5 +32,10 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const engine = useMemo(() => new SyncEngine(userId, announceReplay), [userId]);
   useEffect(() => engine.start(), [engine]);
 
-  return <SyncContext value={engine}>{role === 'resident' && <OfflineDataLoader />}{children}</SyncContext>;
+  return (
+    <SyncContext value={engine}>
+      {role === 'resident' && <OfflineDataLoader />}
+      {children}
+    </SyncContext>
+  );
 }

@@ -69,5 +69,7 @@ export function UnsyncedBanner(): ReactNode {
   const isOnline = useOnline();
   if (items.length > 0) return <UnsyncedButton items={items} />;
   if (isOnline) return null;
-  return <Banner tone="muted" icon={WifiOff} message="You’re offline · new entries will sync later" />;
+  return (
+    <Banner tone="muted" icon={WifiOff} message="You’re offline · new entries will sync later" />
+  );
 }

@@ -29,7 +29,8 @@ export async function storeAttachment(userId: string, file: LocalFile): Promise<
 
 export async function loadAttachment(file: StoredFile): Promise<LocalFile> {
   const uri = await findStoredFileUri(file);
-  if (uri === null) throw new FileError('The attachment is no longer on this device. Add it again.');
+  if (uri === null)
+    throw new FileError('The attachment is no longer on this device. Add it again.');
   return { uri, name: file.name, type: file.type, size: file.size };
 }
 

@@ -33,7 +33,8 @@ function enqueueChange(
   buildChange: (entry: Entry, item?: EntryItem) => ItemChange,
 ): Promise<void> {
   return queue.enqueue(baseEntry.id, (current) => {
-    const item = current?.kind === 'entry' && isCurrentItem(current, baseEntry) ? current : undefined;
+    const item =
+      current?.kind === 'entry' && isCurrentItem(current, baseEntry) ? current : undefined;
     const entry = item?.record ?? { ...baseEntry, revision: queue.resolveRevision(baseEntry) };
     const serverEntry = entry.revision === NEW_RECORD_REVISION ? null : entry;
     return {
@@ -74,7 +75,11 @@ function buildSaveWrites(save: EntrySave, item?: EntryItem): EntryWrite[] {
   return writes;
 }
 
-export function enqueueEntrySave(queue: Queue, resident: Pick<Account, 'id' | 'full_name'>, save: EntrySave): Promise<void> {
+export function enqueueEntrySave(
+  queue: Queue,
+  resident: Pick<Account, 'id' | 'full_name'>,
+  save: EntrySave,
+): Promise<void> {
   const baseEntry = save.baseEntry ?? buildBlankEntry(save.id, resident, save.content);
   return enqueueChange(queue, baseEntry, (entry, item) => {
     if (item && isSubmitted(item)) {

@@ -1,12 +1,30 @@
 import { ApiError } from '@/lib/api/errors';
 import type { Entry, EntryWriteStatus } from '@/lib/api/generated/api.schemas';
-import { createDrpPosting, deleteDrpPosting, updateDrpPosting } from '@/lib/api/generated/drp-postings';
-import { createEntry, deleteAttachment, deleteEntry, updateEntry, uploadAttachment, withdrawEntry } from '@/lib/api/generated/entries';
+import {
+  createDrpPosting,
+  deleteDrpPosting,
+  updateDrpPosting,
+} from '@/lib/api/generated/drp-postings';
+import {
+  createEntry,
+  deleteAttachment,
+  deleteEntry,
+  updateEntry,
+  uploadAttachment,
+  withdrawEntry,
+} from '@/lib/api/generated/entries';
 import { createRotation, deleteRotation, updateRotation } from '@/lib/api/generated/rotations';
 import { uploadFile } from '@/lib/files/transfer';
 
 import { loadAttachment } from './attachment-files';
-import { NEW_RECORD_REVISION, type EntryWrite, type Period, type PeriodWrite, type QueuedRecord, type QueueItem } from './types';
+import {
+  NEW_RECORD_REVISION,
+  type EntryWrite,
+  type Period,
+  type PeriodWrite,
+  type QueuedRecord,
+  type QueueItem,
+} from './types';
 
 async function sendEntrySave(
   { id, revision }: Entry,
@@ -83,6 +101,9 @@ export async function sendFirstWrite(
 ): Promise<QueuedRecord | null> {
   if (!item.writes[0]) throw new Error(`Queue item ${item.id} has no write.`);
   // The server refused to create this record, so it has nothing to delete.
-  if (item.writes[0].action === 'delete' && item.record.revision === NEW_RECORD_REVISION) return null;
-  return item.kind === 'entry' ? sendEntryWrite(item.record, item.writes[0], signal) : sendPeriodWrite(item.record, item.writes[0], signal);
+  if (item.writes[0].action === 'delete' && item.record.revision === NEW_RECORD_REVISION)
+    return null;
+  return item.kind === 'entry'
+    ? sendEntryWrite(item.record, item.writes[0], signal)
+    : sendPeriodWrite(item.record, item.writes[0], signal);
 }

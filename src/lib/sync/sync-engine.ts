@@ -57,7 +57,9 @@ export class SyncEngine {
         if (session?.userId !== this.queue.userId) controller.abort();
       }),
     ];
-    this.resumeQueue().catch((error: Error) => this.store.setState({ errorMessage: error.message }));
+    this.resumeQueue().catch((error: Error) =>
+      this.store.setState({ errorMessage: error.message }),
+    );
     return () => {
       controller.abort();
       clearTimeout(this.retryTimer);

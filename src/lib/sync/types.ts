@@ -1,7 +1,14 @@
 /** The queue's stored format. docs/offline.md describes it; a change needs a new version. */
 import { z } from 'zod';
 
-import type { DrpPosting, Entry, NewDrpPostingRequest, NewEntryRequest, NewRotationRequest, Rotation } from '@/lib/api/generated/api.schemas';
+import type {
+  DrpPosting,
+  Entry,
+  NewDrpPostingRequest,
+  NewEntryRequest,
+  NewRotationRequest,
+  Rotation,
+} from '@/lib/api/generated/api.schemas';
 
 /** The `revision` of a record that the server has not confirmed yet. */
 export const NEW_RECORD_REVISION = 0;
@@ -43,15 +50,17 @@ export interface WriteHeader {
   queuedAt: number;
 }
 
-export type EntryWrite = WriteHeader & (
-  | { action: 'save'; content: EntryContent; submit: boolean }
-  | { action: 'attach'; file: StoredFile }
-  | { action: 'detach' }
-  | { action: 'withdraw' }
-  | { action: 'delete' }
-);
+export type EntryWrite = WriteHeader &
+  (
+    | { action: 'save'; content: EntryContent; submit: boolean }
+    | { action: 'attach'; file: StoredFile }
+    | { action: 'detach' }
+    | { action: 'withdraw' }
+    | { action: 'delete' }
+  );
 
-export type PeriodWrite = WriteHeader & ({ action: 'save'; content: PeriodContent } | { action: 'delete' });
+export type PeriodWrite = WriteHeader &
+  ({ action: 'save'; content: PeriodContent } | { action: 'delete' });
 
 export interface Rejection {
   /** True if the record changed on the server, so that the writes can never be applied. */
@@ -85,8 +94,7 @@ export type QueueItem = EntryItem | PeriodItem;
 export type QueuedRecord = QueueItem['record'];
 
 export type SyncStatus =
-  | { state: 'unsynced' }
-  | { state: 'rejected'; reason: string; fields: Record<string, string> };
+  { state: 'unsynced' } | { state: 'rejected'; reason: string; fields: Record<string, string> };
 
 /** A record as this device knows it. `sync` is null if it has no unsent write. */
 export type LocalRecord<ApiRecord> = ApiRecord & { sync: SyncStatus | null };
