@@ -56,6 +56,11 @@ export function formatDayAndMonth(date: string): string {
   return format(parseISO(date), 'd MMM');
 }
 
+/** Example: "Mon 21". */
+export function formatShortDay(date: string): string {
+  return format(parseISO(date), 'EEE d');
+}
+
 /** Example: "Monday". */
 export function formatWeekday(date: string): string {
   return format(parseISO(date), 'EEEE');

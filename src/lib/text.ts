@@ -2,3 +2,10 @@
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-IN')} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns whether `text` contains every word of `searchText`, in any order and letter case. */
+export function containsWords(text: string, searchText: string): boolean {
+  const lowercaseText = text.toLowerCase();
+  const words = searchText.toLowerCase().split(/\s+/);
+  return words.every((word) => lowercaseText.includes(word));
+}

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
+import { containsWords } from '@/lib/text';
 
 import { Button } from './button';
 import { CheckboxRow } from './checkbox-row';
@@ -48,11 +49,7 @@ interface OptionListProps<Value> extends OptionsProps<Value> {
 }
 
 function matchesSearch(option: SelectOption<unknown>, searchText: string): boolean {
-  const optionText = `${option.label} ${option.description ?? ''}`.toLowerCase();
-  return searchText
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => optionText.includes(word));
+  return containsWords(`${option.label} ${option.description ?? ''}`, searchText);
 }
 
 function OptionList<Value extends string | number>({

@@ -11,7 +11,7 @@ interface DiscardGuard {
 }
 
 /** Asks before any navigation, Android Back and the iOS swipe included, drops unsaved input. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): DiscardGuard {
   const [isDisabled, setIsDisabled] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(isDirty && !isDisabled, setBlockedNavigation);
@@ -22,6 +22,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   }
 
   function discardChanges(): void {
+    onDiscard?.();
     setIsDisabled(true);
     setBlockedNavigation(null);
     blockedNavigation?.repeat();

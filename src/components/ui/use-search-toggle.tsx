@@ -1,0 +1,41 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+
+import { MAX_TITLE_LENGTH } from '@/lib/validation';
+
+import { IconButton } from './icon-button';
+import { SearchField } from './search-field';
+
+export interface SearchToggle {
+  text: string;
+  /** Render this in the screen's header. */
+  button: ReactNode;
+  /** Render this above the list. */
+  field: ReactNode;
+  close: () => void;
+}
+
+/** A search field that a header button opens and closes. */
+export function useSearchToggle(placeholder: string): SearchToggle {
+  const [text, setText] = useState<string | null>(null);
+  const close = (): void => setText(null);
+  if (text === null) {
+    const button = <IconButton icon={Search} label="Search" onPress={() => setText('')} />;
+    return { text: '', button, field: null, close };
+  }
+  return {
+    text,
+    button: <IconButton icon={X} label="Close search" onPress={close} />,
+    field: (
+      <SearchField
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        placeholder={placeholder}
+        maxLength={MAX_TITLE_LENGTH}
+      />
+    ),
+    close,
+  };
+}
