@@ -1,4 +1,5 @@
-import type { Competency, ProgressCount } from '@/lib/api/generated/api.schemas';
+import type { Competency, ProgressCount, ResidentProfile } from '@/lib/api/generated/api.schemas';
+import { countMonths, getToday } from '@/lib/dates';
 
 import { COUNT_NAMES, type CountName } from './labels';
 
@@ -14,4 +15,19 @@ export function describeCount(count: ProgressCount, name: CountName): string {
 
 export function countPendingEntries({ counts }: Competency): number {
   return COUNT_NAMES.reduce((total, name) => total + counts[name].pending, 0);
+}
+
+/** Example: "5/5 observed, 4/10 performed". */
+export function describeRequirements({ counts }: Competency): string {
+  return COUNT_NAMES.filter((name) => counts[name].required > 0)
+    .map((name) => describeCount(counts[name], name))
+    .join(', ');
+}
+
+/** Example: "Month 17 of 36." */
+export function describeCourseMonth({ admission_date, course_end_date }: ResidentProfile): string {
+  const today = getToday();
+  if (today > course_end_date) return 'Your course has ended.';
+  const month = Math.max(1, countMonths(admission_date, today));
+  return `Month ${month} of ${countMonths(admission_date, course_end_date)}.`;
 }

@@ -12,3 +12,13 @@ export function describeLoggedWeeks(weeks: readonly CourseWeek[]): string {
   const dueCount = loggedCount + weeks.filter(isMissingWeek).length;
   return `${loggedCount} of ${formatCount(dueCount, 'week')} logged`;
 }
+
+export function describeWeek({ status, entry_count }: CourseWeek): string {
+  const descriptions = {
+    logged: formatCount(entry_count, 'entry', 'entries'),
+    missing: 'Missing week',
+    on_leave: 'Missing week · On leave',
+    open: 'Nothing submitted yet',
+  };
+  return descriptions[status];
+}

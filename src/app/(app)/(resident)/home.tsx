@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NEW_ENTRY_ACTION } from '@/components/entries/new-entry-action';
+import { AccountAlert, UnfinishedEntryAlert } from '@/components/home/home-alerts';
+import { HomeSummary } from '@/components/home/home-summary';
+import { Shortcuts } from '@/components/home/shortcuts';
+import { TabScreen } from '@/components/navigation/tab-screen';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { CategoryProgress } from '@/components/progress/category-progress';
+import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
+import { FloatingButton } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { SectionHeader } from '@/components/ui/section-header';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { useAccount, useResidentProfile } from '@/hooks/use-account';
+import { useCompetencies } from '@/hooks/use-competencies';
+import { useResidentDashboard } from '@/hooks/use-queued-counts';
+import { queryClient } from '@/lib/api/query-client';
+
+export default function HomeScreen(): ReactNode {
+  const account = useAccount();
+  const { specialty, course_year } = useResidentProfile();
+  const query = useResidentDashboard();
+  // Loaded here, so that the entry form has the module when the signal is gone.
+  useCompetencies();
+
+  return (
+    <TabScreen
+      title={account.full_name}
+      eyebrow={`${specialty.display_name} · Year ${course_year}`}
+      actions={<NotificationBell />}
+      onRefresh={() => queryClient.invalidateQueries()}
+      // Logging needs no server data.
+      floatingButton={!query.data && <FloatingButton {...NEW_ENTRY_ACTION} />}
+    >
+      <UnsyncedBanner />
+      <AccountAlert />
+      <UnfinishedEntryAlert />
+      <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
+        {(dashboard) => <HomeSummary dashboard={dashboard} />}
+      </QueryState>
+      <Shortcuts />
+      {query.data && (
+        <>
+          <SectionHeader
+            title="Competency progress"
+            action={{ label: 'See all', onPress: () => router.navigate('/progress') }}
+          />
+          <CategoryProgress summary={query.data.progress} />
+        </>
+      )}
+    </TabScreen>
+  );
+}

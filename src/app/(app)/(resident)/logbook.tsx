@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { Logbook } from '@/components/logbook/logbook';
+import { useResidentDashboard } from '@/hooks/use-queued-counts';
+
+export default function LogbookScreen(): ReactNode {
+  const { data } = useResidentDashboard();
+  return <Logbook dashboard={data} />;
+}

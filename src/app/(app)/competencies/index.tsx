@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { StackListScreen } from '@/components/navigation/stack-screen';
+import { CompetencyList } from '@/components/progress/competency-list';
+
+export default function CompetenciesScreen(): ReactNode {
+  const { residentId } = useLocalSearchParams<{ residentId?: string }>();
+  return (
+    <CompetencyList
+      residentId={residentId}
+      renderScreen={(listProps) => <StackListScreen title="Competencies" {...listProps} />}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import List from 'lucide-react-native/icons/list';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { ControlledSegmentedField } from '@/components/ui/controlled-fields';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { TextField } from '@/components/ui/text-field';
+import { EntryRole, type Competency } from '@/lib/api/generated/api.schemas';
+import { describeRequirements } from '@/lib/competencies/progress';
+import { searchCompetencies } from '@/lib/competencies/filters';
+import type { EntryValues } from '@/lib/entries/form-values';
+import { createOptions, ENTRY_ROLE_LABELS } from '@/lib/entries/labels';
+
+import { CompetencyChips } from './competency-chips';
+import { ModuleSheet } from './module-sheet';
+import { ProgressHint } from './progress-hint';
+import type { CompetencyLink } from './use-competency-link';
+
+const ROLE_OPTIONS = createOptions(Object.values(EntryRole), ENTRY_ROLE_LABELS);
+const MAX_MATCH_COUNT = 4;
+
+/** The title of a procedure or diagnostic task, which also searches the module, and the role. */
+export function ClinicalFields({ link }: { link: CompetencyLink }): ReactNode {
+  const { control } = useFormContext<EntryValues>();
+  const role = useWatch({ control, name: 'role' });
+  const {
+    field: { ref, value: title, onChange: setTitle },
+    fieldState,
+    formState,
+  } = useController({ control, name: 'title' });
+  const [isSearching, setIsSearching] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const matches = isSearching && title.trim() ? searchCompetencies(link.options, title) : [];
+
+  function changeTitle(text: string): void {
+    // Clearing the title, or typing over it, starts a new search. Amending it keeps the link.
+    if (text.length <= 1) link.setCompetency(null);
+    setTitle(text);
+    setIsSearching(true);
+  }
+
+  function selectCompetency(competency: Competency | null): void {
+    link.setCompetency(competency);
+    setIsSearching(false);
+    Keyboard.dismiss();
+  }
+
+  function selectMatch(competency: Competency): void {
+    selectCompetency(competency);
+    setTitle(competency.title);
+  }
+
+  function openSheet(): void {
+    setIsSearching(false);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label="Procedure or diagnostic task"
+        placeholder="Search, or type your own"
+        icon={Search}
+        value={title}
+        onChangeText={changeTitle}
+        onSubmitEditing={() => setIsSearching(false)}
+        autoCorrect={false}
+        enterKeyHint="done"
+        error={fieldState.error?.message}
+        submitCount={formState.submitCount}
+        trailing={
+          <>
+            {title !== '' && (
+              <IconButton
+                variant="plain"
+                tone="muted"
+                icon={X}
+                label="Clear title"
+                onPress={() => changeTitle('')}
+              />
+            )}
+            <IconButton
+              variant="plain"
+              tone="primary"
+              icon={List}
+              label="Browse module"
+              onPress={openSheet}
+            />
+          </>
+        }
+      />
+      {matches.length > 0 ? (
+        <ListGroup>
+          {matches.slice(0, MAX_MATCH_COUNT).map((item) => (
+            <ListRow
+              key={item.id}
+              title={item.title}
+              subtitle={describeRequirements(item)}
+              onPress={() => selectMatch(item)}
+            />
+          ))}
+        </ListGroup>
+      ) : (
+        <CompetencyChips
+          suggestions={link.suggestions}
+          selected={link.competency}
+          onChange={selectCompetency}
+        />
+      )}
+      <ControlledSegmentedField
+        control={control}
+        name="role"
+        label="Your role"
+        options={ROLE_OPTIONS}
+      />
+      {link.competency && <ProgressHint competency={link.competency} countName={role} />}
+      <ModuleSheet link={link} open={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}

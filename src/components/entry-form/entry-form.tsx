@@ -1,0 +1,106 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { goBack } from '@/components/navigation/go-back';
+import { StackScreen } from '@/components/navigation/stack-screen';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { useEntryForm, type EntryFormOptions } from '@/hooks/use-entry-form';
+import type { EntryValues } from '@/lib/entries/form-values';
+import { showSaveToast } from '@/components/entries/save-toast';
+
+import { ActivityFields } from './activity-fields';
+import { DetailFields } from './detail-fields';
+import { EditNotice } from './edit-notice';
+import { EntryDateField } from './entry-date-field';
+import type { ModuleProps } from './use-competency-link';
+
+interface EntryFormProps extends EntryFormOptions, ModuleProps {
+  weekStart?: string;
+  onStartOver: () => void;
+  onAddAnother: (savedValues: EntryValues) => void;
+}
+
+export function EntryForm({
+  initialCompetencies,
+  weekStart,
+  onStartOver,
+  onAddAnother,
+  ...options
+}: EntryFormProps): ReactNode {
+  const { autosave, baseEntry, competencies } = options;
+  const { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardAutosave } =
+    useEntryForm(options);
+  const { discardDialog, disableGuard } = useDiscardGuard(hasInput, discardAutosave);
+  const isReturned = baseEntry?.status === 'returned';
+
+  function saveAndContinue(submit: boolean, onContinue: (values: EntryValues) => void): void {
+    void saveForm({
+      submit,
+      onSaved: (outcome, values) => {
+        showSaveToast(outcome);
+        onContinue(values);
+      },
+    });
+  }
+
+  function closeForm(): void {
+    disableGuard();
+    goBack();
+  }
+
+  return (
+    <StackScreen
+      title={baseEntry ? 'Edit entry' : 'New entry'}
+      backButton="close"
+      actions={
+        <Button
+          variant="link"
+          label={isReturned ? 'Save for later' : 'Save draft'}
+          onPress={() => saveAndContinue(false, closeForm)}
+        />
+      }
+      footer={
+        <>
+          {saveError && <Banner tone="destructive" message={saveError} />}
+          <View className="flex-row gap-2.5">
+            {!baseEntry && (
+              <Button
+                variant="secondary"
+                label="Submit, add another"
+                className="shrink grow"
+                onPress={() => saveAndContinue(true, onAddAnother)}
+              />
+            )}
+            <Button
+              label={isReturned ? 'Resubmit' : 'Submit'}
+              className="min-w-[38%] grow"
+              onPress={() => saveAndContinue(true, closeForm)}
+            />
+          </View>
+        </>
+      }
+    >
+      {autosave && (
+        <Banner
+          icon={History}
+          message="Restored what you were writing"
+          action={{ label: 'Start over', onPress: () => discardAutosave().then(onStartOver) }}
+        />
+      )}
+      {hasAutosaveFailed && (
+        <Banner tone="warning" message="Couldn’t autosave. Keep this screen open until you save." />
+      )}
+      {baseEntry && <EditNotice entry={baseEntry} />}
+      <FormProvider {...form}>
+        <ActivityFields competencies={competencies} initialCompetencies={initialCompetencies} />
+        <EntryDateField weekStart={weekStart} />
+        <DetailFields entry={baseEntry} />
+      </FormProvider>
+      {discardDialog}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import type { Competency } from '@/lib/api/generated/api.schemas';
+import type { CountName } from '@/lib/competencies/labels';
+import { describeCount, describeRequirements } from '@/lib/competencies/progress';
+
+interface ProgressHintProps {
+  competency: Competency;
+  /** Null until a role is chosen. The hint then lists every required count. */
+  countName: CountName | null;
+}
+
+export function ProgressHint({ competency, countName }: ProgressHintProps): ReactNode {
+  if (!countName) {
+    return <Banner icon={Target} message={`${describeRequirements(competency)} so far`} />;
+  }
+  const count = competency.counts[countName];
+  const pendingText = count.pending > 0 ? `, ${count.pending} more pending` : '';
+  return (
+    <Banner
+      icon={Target}
+      tone={count.required > 0 && count.achieved >= count.required ? 'success' : 'primary'}
+      message={`${describeCount(count, countName)} so far${pendingText}`}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { ReactNode } from 'react';
+
+import { EntryDetail } from '@/components/entries/entry-detail';
+import { EntryRow } from '@/components/entries/entry-row';
+import { NEW_ENTRY_ACTION, openNewEntry } from '@/components/entries/new-entry-action';
+import { PartialListNote } from '@/components/entries/partial-list-note';
+import { SplitView } from '@/components/navigation/split-view';
+import { StackListScreen } from '@/components/navigation/stack-screen';
+import { TabListScreen } from '@/components/navigation/tab-screen';
+import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
+import { FloatingButton } from '@/components/ui/button';
+import { ListGroupItem } from '@/components/ui/list-group';
+import { QueryState } from '@/components/ui/query-state';
+import { GroupLabel } from '@/components/ui/section-header';
+import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
+import { useEntries } from '@/hooks/use-entries';
+import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
+import { buildLogbookItems, type LogbookItem } from '@/lib/entries/logbook-items';
+import { sumStatusCounts } from '@/lib/entries/status';
+import type { LocalEntry } from '@/lib/sync/types';
+import { formatCount } from '@/lib/text';
+
+import { LogbookEmptyState } from './logbook-empty-state';
+import { LogbookHeader } from './logbook-header';
+import { SubmitDraftsButton } from './submit-drafts-button';
+import { TypeFilterButton } from './type-filter-button';
+import { useLogbookFilters } from './use-logbook-filters';
+
+type Item = LogbookItem<LocalEntry>;
+
+interface LogbookProps {
+  /** The resident whose logbook a faculty member reads. Without it, the user's own. */
+  residentId?: string;
+  /** Provides the counts and weeks of the user's own logbook. */
+  dashboard?: ResidentDashboard;
+}
+
+export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
+  const filters = useLogbookFilters();
+  const query = useEntries({ ...filters.queryParams, resident_id: residentId });
+  const { selectedId, openDetail, closeDetail } = useDetailSelection((id) => `/entries/${id}`);
+  const isOwn = residentId === undefined;
+  const entries = query.data ?? [];
+  const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
+
+  function renderItem(item: Item, index: number): ReactNode {
+    if (item.kind === 'label') {
+      return (
+        <GroupLabel title={item.title} className={index === 0 ? 'pb-2.5 pt-1' : 'pb-2.5 pt-4'} />
+      );
+    }
+    if (item.kind === 'missing') {
+      return <MissingWeeksBanner weeks={item.weeks} className={index === 0 ? '' : 'mt-3'} />;
+    }
+    const { entry, isFirst, isLast } = item;
+    return (
+      <ListGroupItem isFirst={isFirst} isLast={isLast}>
+        <EntryRow
+          entry={entry}
+          selected={entry.id === selectedId}
+          onPress={() => openDetail(entry.id)}
+        />
+      </ListGroupItem>
+    );
+  }
+
+  function renderMainAction(): ReactNode {
+    if (filters.status === 'draft' && entries.length > 0)
+      return <SubmitDraftsButton drafts={entries} />;
+    if (query.data?.length === 0 && !filters.isActive) return null;
+    return (
+      <FloatingButton {...NEW_ENTRY_ACTION} onPress={() => openNewEntry({ week: filters.week })} />
+    );
+  }
+
+  const screenProps = {
+    items: buildLogbookItems(entries, courseWeeks, query.hasNextPage || query.isPartial),
+    getKey: (item: Item) => item.key,
+    getItemType: (item: Item) => item.kind,
+    renderItem,
+    pagination: query,
+    onRefresh: () => queryClient.invalidateQueries(),
+    actions: (
+      <>
+        <TypeFilterButton filters={filters} />
+        {filters.search.button}
+      </>
+    ),
+    header: (
+      <>
+        {filters.search.field}
+        {isOwn && <UnsyncedBanner />}
+        <LogbookHeader filters={filters} dashboard={dashboard} showsDrafts={isOwn} />
+        {query.isPartial && <PartialListNote />}
+      </>
+    ),
+    empty: (
+      <QueryState query={query}>
+        {() => <LogbookEmptyState filters={filters} isOwn={isOwn} />}
+      </QueryState>
+    ),
+  };
+
+  return (
+    <SplitView
+      placeholder={{
+        icon: NotebookText,
+        title: 'Choose an entry',
+        message: 'Its details and feedback open here.',
+      }}
+      detail={
+        selectedId && <EntryDetail key={selectedId} entryId={selectedId} onRemoved={closeDetail} />
+      }
+      list={
+        isOwn ? (
+          <TabListScreen
+            {...screenProps}
+            layout="plain"
+            title="Logbook"
+            eyebrow={
+              dashboard && formatCount(sumStatusCounts(dashboard.status_counts), 'entry', 'entries')
+            }
+            floatingButton={renderMainAction()}
+          />
+        ) : (
+          <StackListScreen
+            {...screenProps}
+            layout="plain"
+            title={entries[0]?.resident_name ?? 'Logbook'}
+          />
+        )
+      }
+    />
+  );
+}

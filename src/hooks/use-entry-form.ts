@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+
+import type { Competency } from '@/lib/api/generated/api.schemas';
+import { getAutosaveKey, writeAutosave, type Autosave } from '@/lib/entries/autosave';
+import { buildEntryContent, hasNewInput, type EntryValues } from '@/lib/entries/form-values';
+import { QueueError } from '@/lib/sync/errors';
+import type { LocalEntry, SaveOutcome } from '@/lib/sync/types';
+import { createEntrySchema } from '@/lib/validation';
+
+import { useAccount, useResidentProfile } from './use-account';
+import { useEntryWrites } from './use-entry-writes';
+
+export interface EntryFormOptions {
+  initialValues: EntryValues;
+  /** Replaces `initialValues` as the form's starting point. */
+  autosave: Autosave | null;
+  /** The edited entry as it was when the form opened. */
+  baseEntry?: LocalEntry;
+  competencies: readonly Competency[];
+}
+
+interface SaveOptions {
+  submit: boolean;
+  onSaved: (outcome: SaveOutcome, values: EntryValues) => void;
+}
+
+interface EntryFormState {
+  form: UseFormReturn<EntryValues>;
+  hasInput: boolean;
+  hasAutosaveFailed: boolean;
+  saveError: string | null;
+  saveForm: (options: SaveOptions) => Promise<void>;
+  discardAutosave: () => Promise<void>;
+}
+
+/** The state of one entry's form. It autosaves every change and saves at most once. */
+export function useEntryForm({
+  initialValues,
+  autosave,
+  baseEntry,
+  competencies,
+}: EntryFormOptions): EntryFormState {
+  const autosaveKey = getAutosaveKey(useAccount().id, baseEntry?.id);
+  const { admission_date } = useResidentProfile();
+  const { saveEntry } = useEntryWrites();
+  const [entryId] = useState(() => baseEntry?.id ?? autosave?.entryId ?? randomUUID());
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
+  // A second tap can arrive before the buttons render as disabled.
+  const hasSaveStarted = useRef(false);
+
+  const form = useForm<EntryValues>({
+    resolver: zodResolver(createEntrySchema(admission_date)),
+    defaultValues: autosave?.values ?? initialValues,
+  });
+  const hasInput = useWatch({
+    control: form.control,
+    compute: (values: EntryValues) => hasNewInput(values, initialValues),
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (hasSaveStarted.current) return;
+          const nextAutosave = hasNewInput(values, initialValues) ? { entryId, values } : null;
+          writeAutosave(autosaveKey, nextAutosave).catch(() => setHasAutosaveFailed(true));
+        },
+      }),
+    [form, autosaveKey, entryId, initialValues],
+  );
+
+  function discardAutosave(): Promise<void> {
+    return writeAutosave(autosaveKey, null).catch(() => setHasAutosaveFailed(true));
+  }
+
+  function findCompetencyTitle(competencyId: string | null): string | null {
+    if (baseEntry?.competency_id === competencyId) return baseEntry.competency_title;
+    return competencies.find(({ id }) => id === competencyId)?.title ?? null;
+  }
+
+  async function saveValues(values: EntryValues, { submit, onSaved }: SaveOptions): Promise<void> {
+    if (hasSaveStarted.current) return;
+    hasSaveStarted.current = true;
+    const competencyTitle = findCompetencyTitle(values.competency_id);
+    try {
+      const outcome = await saveEntry({
+        id: entryId,
+        baseEntry,
+        content: buildEntryContent(values, competencyTitle),
+        competencyTitle,
+        submit,
+        attachment: values.attachment,
+      });
+      await discardAutosave();
+      onSaved(outcome, values);
+    } catch (error) {
+      hasSaveStarted.current = false;
+      if (!(error instanceof QueueError)) throw error;
+      setSaveError(error.message);
+    }
+  }
+
+  return {
+    form,
+    hasInput,
+    hasAutosaveFailed,
+    saveError,
+    saveForm: (options) => form.handleSubmit((values) => saveValues(values, options))(),
+    discardAutosave,
+  };
+}

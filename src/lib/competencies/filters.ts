@@ -1,0 +1,60 @@
+import type {
+  Competency,
+  CompetencyCategory,
+  ProgressSummary,
+} from '@/lib/api/generated/api.schemas';
+import { containsWords } from '@/lib/text';
+
+import { CATEGORY_LABELS } from './labels';
+
+const CATEGORY_RANKS = { procedure: 0, skill: 1, diagnostic: 2, knowledge: 3 };
+
+export type CompetencyFilter = 'all' | 'incomplete' | 'complete' | CompetencyCategory;
+
+interface FilterOption {
+  value: CompetencyFilter;
+  label: string;
+  count?: number;
+}
+
+export function getFilterOptions(summary: ProgressSummary): FilterOption[] {
+  return [
+    { value: 'all', label: 'All' },
+    {
+      value: 'incomplete',
+      label: 'To do',
+      count: summary.item_count - summary.complete_item_count,
+    },
+    ...summary.categories.map(({ category }) => ({
+      value: category,
+      label: CATEGORY_LABELS[category],
+    })),
+    { value: 'complete', label: 'Complete', count: summary.complete_item_count },
+  ];
+}
+
+function matchesFilter(competency: Competency, filter: CompetencyFilter): boolean {
+  if (filter === 'incomplete') return competency.is_active && !competency.is_complete;
+  if (filter === 'complete') return competency.is_active && competency.is_complete;
+  return filter === 'all' || filter === competency.category;
+}
+
+export function compareCategories(first: Competency, second: Competency): number {
+  return CATEGORY_RANKS[first.category] - CATEGORY_RANKS[second.category];
+}
+
+export function filterCompetencies(
+  competencies: readonly Competency[],
+  filter: CompetencyFilter,
+): Competency[] {
+  return competencies
+    .filter((competency) => matchesFilter(competency, filter))
+    .sort(compareCategories);
+}
+
+export function searchCompetencies(
+  competencies: readonly Competency[],
+  searchText: string,
+): Competency[] {
+  return competencies.filter(({ title, code }) => containsWords(`${title} ${code}`, searchText));
+}
