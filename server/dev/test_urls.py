@@ -7,6 +7,7 @@ from django.views.decorators.csrf import csrf_exempt
 from countersign.accounts.models import User
 from countersign.core.row_level_security import bypass_row_level_security
 from dev import urls
+from dev.month_routes import create_last_month
 from dev.sample_college import create_sample_college
 
 
@@ -24,7 +25,11 @@ def create_college(request: HttpRequest) -> JsonResponse:
     )
 
 
-urlpatterns = [*urls.urlpatterns, path("dev/colleges", create_college)]
+urlpatterns = [
+    *urls.urlpatterns,
+    path("dev/colleges", create_college),
+    path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
+]
 
 handler400 = urls.handler400
 handler404 = urls.handler404

@@ -4,7 +4,7 @@ from random import Random
 from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile, User
-from countersign.core.dates import get_today, get_week_start
+from countersign.core.dates import get_month_start, get_today, get_week_start
 from countersign.curriculum.models import CompetencyCategory, CompetencyItem
 from countersign.logbook.models import (
     EntryAction,
@@ -21,6 +21,8 @@ from dev.demo import activities
 ENTRY_PROBABILITY = 0.55
 MISSING_WEEK_PROBABILITY = 0.025
 REVIEW_BACKLOG_DAYS = 16
+# These residents have a backlog only in this month, so that last month is ready to sign off.
+UP_TO_DATE_RESIDENT_NAMES = {"Dr. Farah Ali", "Dr. Harpreet Gill", "Dr. Ananya Mohanty"}
 
 
 def create_demo_entries(resident: ResidentProfile, random: Random) -> None:
@@ -29,6 +31,8 @@ def create_demo_entries(resident: ResidentProfile, random: Random) -> None:
     module = {item.title: item for item in resident.specialty.competency_items.all()}
     entries = [build_entry(resident, day, module, random) for day in pick_dates(resident, random)]
     backlog_start = get_today() - timedelta(days=REVIEW_BACKLOG_DAYS)
+    if resident.user.full_name in UP_TO_DATE_RESIDENT_NAMES:
+        backlog_start = max(backlog_start, get_month_start(get_today()))
     draft, returned_entry = entries[-2], entries[-4]
     events: list[EntryEvent] = []
     feedback: list[Feedback] = []

@@ -7,6 +7,7 @@ from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
 from dev.demo.postings import create_demo_postings
+from dev.demo.months import create_demo_months
 
 RANDOM_SEED = 2023
 
@@ -21,3 +22,4 @@ def load_demo_data() -> None:
     for resident in linked_residents:
         create_demo_entries(resident, random)
         create_demo_postings(resident)
+    create_demo_months(random)
