@@ -33,7 +33,11 @@ function createProject(platform) {
     },
     globalSetup: '<rootDir>/test/jest/global-setup.js',
     globalTeardown: '<rootDir>/test/jest/global-teardown.js',
-    setupFilesAfterEnv: ['expo-router/testing-library', '<rootDir>/test/jest/setup.ts'],
+    setupFilesAfterEnv: [
+      'expo-router/testing-library',
+      '<rootDir>/test/jest/setup.ts',
+      '<rootDir>/test/files/setup.ts',
+    ],
     restoreMocks: true,
   };
 }

@@ -1394,6 +1394,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/exam-readiness:
+    get:
+      operationId: getExamReadiness
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exam-readiness
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamReadiness'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/feedback:
     get:
       operationId: listFeedback
@@ -1871,6 +1897,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMonthList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/monthly-verifications/{month_id}:
+    get:
+      operationId: getMonthDetail
+      parameters:
+      - in: path
+        name: month_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - monthly-verifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthDetail'
           description: ''
         4XX:
           description: The request was refused.
@@ -3000,6 +3053,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}/accept:
+    post:
+      operationId: acceptThesisItem
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThesisAcceptanceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/thesis-items/{item_id}/archive:
     post:
       operationId: archiveThesisItem
@@ -3012,6 +3098,39 @@ paths:
         required: true
       tags:
       - thesis-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThesisItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/thesis-items/{item_id}/revise:
+    post:
+      operationId: requestThesisRevision
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thesis-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThesisRevisionRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -4063,6 +4182,31 @@ components:
       - code
       - fields
       - message
+    ExamReadiness:
+      type: object
+      properties:
+        is_ready:
+          type: boolean
+        met_count:
+          type: integer
+        course_end_date:
+          type: string
+          format: date
+        requirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Requirement'
+        pace:
+          oneOf:
+          - $ref: '#/components/schemas/Pace'
+          - type: 'null'
+          description: Null without a competency module.
+      required:
+      - course_end_date
+      - is_ready
+      - met_count
+      - pace
+      - requirements
     FacultyLinkRequest:
       type: object
       properties:
@@ -4283,6 +4427,29 @@ components:
       - curriculum
       - default
       - starter
+    LaggingItem:
+      type: object
+      properties:
+        competency_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        required_count:
+          type: integer
+        expected_count:
+          type: integer
+        achieved_count:
+          type: integer
+        shortfall:
+          type: integer
+      required:
+      - achieved_count
+      - competency_id
+      - expected_count
+      - required_count
+      - shortfall
+      - title
     MarkAllReadRequest:
       type: object
       properties:
@@ -4490,6 +4657,77 @@ components:
       - submitted_count
       - updated_at
       - verified_count
+    MonthAction:
+      enum:
+      - verified
+      - guide_signed_off
+      - reopened
+      type: string
+    MonthDetail:
+      type: object
+      properties:
+        verification:
+          $ref: '#/components/schemas/Month'
+        guide:
+          oneOf:
+          - $ref: '#/components/schemas/FacultyMember'
+          - type: 'null'
+          description: The resident's present guide.
+        clinical_count:
+          type: integer
+        academic_count:
+          type: integer
+        teaching_count:
+          type: integer
+        mean_score:
+          type:
+          - number
+          - 'null'
+          format: double
+        missing_weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseWeek'
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthEvent'
+      required:
+      - academic_count
+      - clinical_count
+      - guide
+      - history
+      - mean_score
+      - missing_weeks
+      - teaching_count
+      - verification
+    MonthEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        action:
+          allOf:
+          - $ref: '#/components/schemas/MonthAction'
+          readOnly: true
+        actor_id:
+          type: string
+          format: uuid
+        actor_name:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - actor_id
+      - actor_name
+      - created_at
+      - id
     MonthSignOffRequest:
       type: object
       properties:
@@ -4672,6 +4910,11 @@ components:
         target_id:
           type: string
           format: uuid
+        thesis_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: If the thesis item has a later version, the answer is 409.
       required:
       - target_id
       - target_type
@@ -4826,6 +5069,31 @@ components:
       type: string
     'Null':
       type: 'null'
+    Pace:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/PaceStatus'
+        elapsed_percent:
+          type: integer
+        achieved_percent:
+          type: integer
+        lagging_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LaggingItem'
+          description: Largest shortfall first.
+      required:
+      - achieved_percent
+      - elapsed_percent
+      - lagging_items
+      - status
+    PaceStatus:
+      enum:
+      - ahead
+      - on_track
+      - behind
+      type: string
     PaginatedAdminLogEntryList:
       type: object
       required:
@@ -5527,6 +5795,50 @@ components:
           format: uuid
       required:
       - registration_id
+    Requirement:
+      type: object
+      properties:
+        key:
+          $ref: '#/components/schemas/RequirementKey'
+        title:
+          type: string
+        state:
+          $ref: '#/components/schemas/RequirementState'
+        evidence:
+          type: string
+        thesis_item_id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - evidence
+      - key
+      - state
+      - thesis_item_id
+      - title
+    RequirementKey:
+      enum:
+      - research_methodology
+      - ethics_course
+      - bcls
+      - acls
+      - research_output
+      - final_thesis
+      - drp_posting
+      - drp_certificate
+      - monthly_sign_offs
+      - appraisals
+      - competencies
+      type: string
+    RequirementState:
+      enum:
+      - met
+      - awaiting_review
+      - revise
+      - in_progress
+      - not_started
+      type: string
     ResidentDashboard:
       type: object
       properties:
@@ -5796,6 +6108,34 @@ components:
       - supervised
       - independent
       type: string
+    ThesisAcceptanceRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        strengths:
+          type: string
+          maxLength: 4000
+        improvements:
+          type: string
+          maxLength: 4000
+        comment:
+          type: string
+          maxLength: 4000
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: The revision that the reviewer saw.
+      required:
+      - revision
     ThesisCategory:
       enum:
       - synopsis
@@ -5983,6 +6323,36 @@ components:
       - uploaded_at
       - version
       - versions
+    ThesisRevisionRequest:
+      type: object
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        strengths:
+          type: string
+          maxLength: 4000
+        improvements:
+          type: string
+          maxLength: 4000
+        comment:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          description: The revision that the reviewer saw.
+      required:
+      - comment
+      - revision
     ThesisStatus:
       enum:
       - uploaded

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from countersign.reviews.views import decisions, feedback, months, queue
+from countersign.reviews.views import decisions, feedback, months, queue, thesis
 
 urlpatterns = [
     path("entries/bulk-verify", decisions.BulkVerifyView.as_view()),
@@ -16,4 +16,6 @@ urlpatterns = [
     path("reviews", queue.ReviewQueueView.as_view()),
     path("reviews/summary", queue.QueueSummaryView.as_view()),
     path("reviews/<uuid:entry_id>", queue.ReviewItemView.as_view()),
+    path("thesis-items/<uuid:item_id>/accept", thesis.AcceptThesisItemView.as_view()),
+    path("thesis-items/<uuid:item_id>/revise", thesis.RequestThesisRevisionView.as_view()),
 ]

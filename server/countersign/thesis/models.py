@@ -74,6 +74,11 @@ class ThesisItem(BaseModel):
     def app_path(self) -> str:
         return f"/thesis-items/{self.id}"
 
+    @property
+    def alert_label(self) -> str:
+        """Leaves out the title, which can describe a case, because lock screens show alerts."""
+        return f"{self.get_category_display()}, version {self.version}"
+
 
 class ThesisVersion(BaseModel):
     """An uploaded file of an item. It never changes."""

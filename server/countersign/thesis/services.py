@@ -55,7 +55,7 @@ def notify_guide(item: ThesisItem) -> None:
         user_id=item.resident.guide_id,
         kind=NotificationKind.THESIS,
         title="Document to review",
-        body=f"{item.resident.user.full_name} uploaded version {item.version} of “{item.title}”.",
+        body=f"{item.resident.user.full_name} uploaded {item.alert_label}.",
         path=item.app_path,
     )
     send_alerts([notification])

@@ -6,8 +6,9 @@ from countersign.curriculum.dataset import load_specialties
 from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
-from dev.demo.postings import create_demo_postings
 from dev.demo.months import create_demo_months
+from dev.demo.postings import create_demo_postings
+from dev.demo.thesis import create_demo_thesis_items
 
 RANDOM_SEED = 2023
 
@@ -19,6 +20,7 @@ def load_demo_data() -> None:
     load_specialties()
     linked_residents = create_demo_college()
     create_demo_admin_log()
+    create_demo_thesis_items(linked_residents)
     for resident in linked_residents:
         create_demo_entries(resident, random)
         create_demo_postings(resident)

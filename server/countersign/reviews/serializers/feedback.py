@@ -6,6 +6,7 @@ from countersign.core.idempotency import MutationSerializer
 from countersign.core.serializers import (
     LongTextField,
     ResidentQuerySerializer,
+    RevisionField,
     ScoreField,
     Serializer,
 )
@@ -53,8 +54,13 @@ class FeedbackContentSerializer(Serializer):
 class NewFeedbackSerializer(MutationSerializer, FeedbackContentSerializer):
     target_type = serializers.ChoiceField(FeedbackTarget.choices)
     target_id = serializers.UUIDField()
+    thesis_version = RevisionField(
+        required=False, help_text="If the thesis item has a later version, the answer is 409."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["target_type"] != FeedbackTarget.THESIS_ITEM:
+            attrs.pop("thesis_version", None)
         if not any(attrs.get(name) for name in FeedbackContentSerializer().get_fields()):
             raise serializers.ValidationError("Give a score or write some feedback.")
         return super().validate(attrs)

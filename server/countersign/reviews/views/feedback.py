@@ -25,9 +25,11 @@ from countersign.reviews.serializers.feedback import (
     ThreadItemSerializer,
 )
 from countersign.reviews.services.feedback import add_entry_feedback
+from countersign.reviews.services.thesis import add_thesis_feedback
 
 FEEDBACK_SERVICES: dict[str, Callable[..., Feedback]] = {
     FeedbackTarget.ENTRY: add_entry_feedback,
+    FeedbackTarget.THESIS_ITEM: add_thesis_feedback,
 }
 
 

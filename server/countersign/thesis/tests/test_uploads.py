@@ -30,7 +30,7 @@ def test_upload_notifies_the_guide(client, college):
     item = post_item(client).json()
 
     notification = college.guide.notifications.get()
-    assert notification.body == "Dr. Meera Nair uploaded version 1 of “Drains”."
+    assert notification.body == "Dr. Meera Nair uploaded Synopsis, version 1."
     assert notification.path == f"/thesis-items/{item['id']}"
 
 

@@ -1,0 +1,89 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Divider, ListGroup } from '@/components/ui/list-group';
+import { ProgressRing } from '@/components/ui/progress';
+import { QueryState } from '@/components/ui/query-state';
+import { GroupLabel } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
+import { useExamReadiness } from '@/hooks/use-exam-readiness';
+import type { ExamReadiness as Readiness, RequirementKey } from '@/lib/api/generated/api.schemas';
+import { formatDate } from '@/lib/dates';
+
+import { LaggingItemList, PaceCard } from './pace';
+import { RequirementRow } from './requirement-row';
+
+const GROUPS = ['Course certificates', 'Research', 'District residency', 'Logbook'] as const;
+
+const GROUPS_BY_KEY: Record<RequirementKey, (typeof GROUPS)[number]> = {
+  research_methodology: 'Course certificates',
+  ethics_course: 'Course certificates',
+  bcls: 'Course certificates',
+  acls: 'Course certificates',
+  research_output: 'Research',
+  final_thesis: 'Research',
+  drp_posting: 'District residency',
+  drp_certificate: 'District residency',
+  monthly_sign_offs: 'Logbook',
+  appraisals: 'Logbook',
+  competencies: 'Logbook',
+};
+
+function ReadinessSummary({ readiness }: { readiness: Readiness }): ReactNode {
+  const { is_ready: isReady, met_count: metCount, requirements } = readiness;
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3.5">
+        <ProgressRing
+          label="Requirements met"
+          value={metCount}
+          max={requirements.length}
+          tone={isReady ? 'success' : 'primary'}
+        />
+        <View className="flex-1">
+          <Text variant="rowTitle">
+            {`${isReady ? 'All' : `${metCount} of`} ${requirements.length} requirements met`}
+          </Text>
+          <Text variant="secondary">Course end date: {formatDate(readiness.course_end_date)}</Text>
+        </View>
+      </View>
+      <Divider />
+      <Text variant="caption">
+        The university decides eligibility for the exam. Attendance is not tracked here.
+      </Text>
+    </Card>
+  );
+}
+
+/** The checklist and pace of the signed-in resident, or of `residentId` for faculty. */
+export function ExamReadiness({ residentId }: { residentId?: string }): ReactNode {
+  const query = useExamReadiness(residentId);
+  return (
+    <QueryState query={query}>
+      {(readiness) => (
+        <View className="gap-3">
+          <ReadinessSummary readiness={readiness} />
+          {readiness.pace && <PaceCard pace={readiness.pace} />}
+          {GROUPS.map((group) => (
+            <Fragment key={group}>
+              <GroupLabel title={group} className="pt-1" />
+              <ListGroup>
+                {readiness.requirements
+                  .filter(({ key }) => GROUPS_BY_KEY[key] === group)
+                  .map((requirement) => (
+                    <RequirementRow
+                      key={requirement.key}
+                      requirement={requirement}
+                      residentId={residentId}
+                    />
+                  ))}
+              </ListGroup>
+            </Fragment>
+          ))}
+          <LaggingItemList items={readiness.pace?.lagging_items ?? []} residentId={residentId} />
+        </View>
+      )}
+    </QueryState>
+  );
+}
