@@ -56,9 +56,12 @@ export async function retryAfterRefresh(error: unknown): Promise<AxiosResponse> 
   if (!config?.session || config.isRetry) throw error;
 
   const { session } = config;
-  const pendingRefresh = pendingRefreshes.get(session.refreshToken) ?? refreshSession(session);
-  pendingRefreshes.set(session.refreshToken, pendingRefresh);
-  await pendingRefresh;
+  // A slow 401 can arrive after another request has already replaced the token.
+  if (useSessionStore.getState().session?.accessToken === session.accessToken) {
+    const pendingRefresh = pendingRefreshes.get(session.refreshToken) ?? refreshSession(session);
+    pendingRefreshes.set(session.refreshToken, pendingRefresh);
+    await pendingRefresh;
+  }
 
   // A retry after another user has signed in would run as that user.
   if (!isCurrentSession(session)) throw error;
