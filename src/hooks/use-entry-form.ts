@@ -6,8 +6,9 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { Competency } from '@/lib/api/generated/api.schemas';
 import { getAutosaveKey, writeAutosave, type Autosave } from '@/lib/entries/autosave';
 import { buildEntryContent, hasNewInput, type EntryValues } from '@/lib/entries/form-values';
+import type { SaveOutcome } from '@/lib/sync/entry-writes';
 import { QueueError } from '@/lib/sync/errors';
-import type { LocalEntry, SaveOutcome } from '@/lib/sync/types';
+import type { LocalEntry } from '@/lib/sync/types';
 import { createEntrySchema } from '@/lib/validation';
 
 import { useAccount, useResidentProfile } from './use-account';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useEntryWrites } from '@/hooks/use-entry-writes';
 import { useQueuedAction } from '@/hooks/use-queued-action';
-import { isEditable } from '@/lib/entries/status';
+import { isEditable, isReturnedEntry } from '@/lib/entries/status';
 import type { LocalEntry } from '@/lib/sync/types';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -37,7 +37,7 @@ export function EntryActions({ entry, onRemoved }: EntryActionsProps): ReactNode
   const { submitEntries, deleteEntry, withdrawEntry } = useEntryWrites();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isLocked = !isEditable(entry);
-  const isReturned = entry.status === 'returned';
+  const isReturned = isReturnedEntry(entry);
 
   const submitEntry = useQueuedAction(async () => showSaveToast(await submitEntries([entry])));
   const removeEntry = useQueuedAction(async () => {
@@ -79,7 +79,9 @@ export function EntryActions({ entry, onRemoved }: EntryActionsProps): ReactNode
           className="grow"
         />
       </View>
-      {!isLocked && <Button label={isReturned ? 'Resubmit' : 'Submit'} onPress={submitEntry} />}
+      {!isLocked && entry.status !== 'submitted' && (
+        <Button label={isReturned ? 'Resubmit' : 'Submit'} onPress={submitEntry} />
+      )}
       <ConfirmDialog
         {...(isReturned ? WITHDRAW_DIALOG : DELETE_DIALOG)}
         destructive

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import type { SaveOutcome } from '@/lib/sync/types';
+import type { SaveOutcome } from '@/lib/sync/entry-writes';
 import { showInfoToast, showSuccessToast } from '@/lib/toast';
 
 export function showSaveToast(outcome: SaveOutcome, entryCount = 1): void {

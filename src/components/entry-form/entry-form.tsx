@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useEntryForm, type EntryFormOptions } from '@/hooks/use-entry-form';
 import type { EntryValues } from '@/lib/entries/form-values';
+import { isReturnedEntry } from '@/lib/entries/status';
 import { showSaveToast } from '@/components/entries/save-toast';
 
 import { ActivityFields } from './activity-fields';
@@ -35,7 +36,7 @@ export function EntryForm({
   const { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardAutosave } =
     useEntryForm(options);
   const { discardDialog, disableGuard } = useDiscardGuard(hasInput, discardAutosave);
-  const isReturned = baseEntry?.status === 'returned';
+  const isReturned = baseEntry && isReturnedEntry(baseEntry);
 
   function saveAndContinue(submit: boolean, onContinue: (values: EntryValues) => void): void {
     void saveForm({

@@ -43,13 +43,22 @@ export function compareCategories(first: Competency, second: Competency): number
   return CATEGORY_RANKS[first.category] - CATEGORY_RANKS[second.category];
 }
 
+function getStageRank({ is_active, is_complete, use_count }: Competency): number {
+  if (is_complete || !is_active) return 2;
+  return use_count > 0 ? 0 : 1;
+}
+
+/** Lists items in progress first, then those not started, then those that need nothing more. */
 export function filterCompetencies(
   competencies: readonly Competency[],
   filter: CompetencyFilter,
 ): Competency[] {
   return competencies
     .filter((competency) => matchesFilter(competency, filter))
-    .sort(compareCategories);
+    .sort(
+      (first, second) =>
+        getStageRank(first) - getStageRank(second) || compareCategories(first, second),
+    );
 }
 
 export function searchCompetencies(
