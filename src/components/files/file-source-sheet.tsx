@@ -15,7 +15,7 @@ import {
   recoverPendingPhoto,
   type FileSource,
 } from '@/lib/files/pick-file';
-import { MAX_UPLOAD_MEGABYTES } from '@/lib/files/prepare-upload';
+import { UPLOAD_FORMATS_HINT } from '@/lib/files/prepare-upload';
 import { showErrorToast } from '@/lib/toast';
 
 const SOURCES = [
@@ -78,12 +78,7 @@ export function FileSourceSheet({
   }
 
   return (
-    <Sheet
-      open={open}
-      title={title}
-      subtitle={`PDF, JPG or PNG, up to ${MAX_UPLOAD_MEGABYTES} MB`}
-      onClose={closeSheet}
-    >
+    <Sheet open={open} title={title} subtitle={UPLOAD_FORMATS_HINT} onClose={closeSheet}>
       {error !== null && (
         <Banner
           tone="destructive"

@@ -1,7 +1,8 @@
 import { compressImage } from '@/lib/files/compress-image';
 import { FileError, MEGABYTE, isImageType, type LocalFile } from '@/lib/files/local-file';
 
-export const MAX_UPLOAD_MEGABYTES = 20;
+const MAX_UPLOAD_MEGABYTES = 20;
+export const UPLOAD_FORMATS_HINT = `PDF, JPG or PNG, up to ${MAX_UPLOAD_MEGABYTES} MB`;
 export const PDF_TYPE = 'application/pdf';
 
 /** Some file providers and browsers report no MIME type, most often for HEIC. */

@@ -2,6 +2,7 @@ import type { TokenPair } from '@/lib/api/generated/api.schemas';
 import { revokeSession } from '@/lib/api/generated/auth';
 import { getAccount } from '@/lib/api/generated/me';
 import { clearQueryCache, queryClient } from '@/lib/api/query-client';
+import { clearDownloads } from '@/lib/files/device-files';
 
 import { ACCOUNT_QUERY } from './account-query';
 import { useSessionStore } from './session-store';
@@ -23,6 +24,7 @@ export async function startSession({ access, refresh }: TokenPair): Promise<void
 export async function endSession(endReason: 'signed_out' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: null, endReason });
   await clearQueryCache();
+  clearDownloads();
 }
 
 export async function signOut(): Promise<void> {

@@ -1,0 +1,85 @@
+import { useQueryClient } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState, type ReactNode } from 'react';
+
+import { StackScreen } from '@/components/navigation/stack-screen';
+import { Banner } from '@/components/ui/banner';
+import { QueryState } from '@/components/ui/query-state';
+import { SectionHeader } from '@/components/ui/section-header';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/use-account';
+import { useThesisItem } from '@/hooks/use-thesis-items';
+import { ApiError } from '@/lib/api/errors';
+import type { ThesisItemDetail } from '@/lib/api/generated/api.schemas';
+import { THESIS_CATEGORIES } from '@/lib/thesis/categories';
+
+import { ItemManagement } from './item-management';
+import { ThesisStatusBadge } from './item-visuals';
+import { NewVersionAction } from './new-version-action';
+import { ThesisFeedback } from './thesis-feedback';
+import { ThesisReviewActions } from './thesis-review-actions';
+import { VersionList } from './version-list';
+
+interface ThesisItemScreenProps {
+  itemId: string;
+  onDeleted: () => void;
+}
+
+export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): ReactNode {
+  const isResident = useAccount().role === 'resident';
+  const queryClient = useQueryClient();
+  const query = useThesisItem(itemId);
+  const [openedVersion, setOpenedVersion] = useState<number>();
+  const isDenied = query.error instanceof ApiError && query.error.status === 403;
+  const loadedItem = isDenied ? undefined : query.data;
+
+  function renderFooter(item: ThesisItemDetail): ReactNode {
+    if (item.archived) return null;
+    if (isResident) return <NewVersionAction item={item} />;
+    return <ThesisReviewActions item={item} openedVersion={openedVersion} />;
+  }
+
+  return (
+    <StackScreen
+      title={loadedItem ? THESIS_CATEGORIES[loadedItem.category].label : 'Thesis item'}
+      actions={loadedItem && <ThesisStatusBadge item={loadedItem} />}
+      footer={loadedItem && renderFooter(loadedItem)}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: ['thesis-item', itemId] })}
+    >
+      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+        {(item) => (
+          <>
+            <Text variant="title">{item.title}</Text>
+            {!isResident && (
+              <Text tone="muted" className="-mt-2">
+                {item.resident_name}
+              </Text>
+            )}
+            {item.archived && (
+              <Banner
+                tone="academic"
+                icon={LockKeyhole}
+                message="Accepted and archived. This item is read-only."
+              />
+            )}
+            <VersionList
+              item={item}
+              versions={item.versions.slice(0, 1)}
+              onOpen={setOpenedVersion}
+            />
+            <SectionHeader title="Feedback" />
+            <ThesisFeedback item={item} />
+            {item.versions.length > 1 && (
+              <>
+                <SectionHeader title="Earlier versions" />
+                <VersionList item={item} versions={item.versions.slice(1)} />
+              </>
+            )}
+            {isResident && !item.archived && <ItemManagement item={item} onDeleted={onDeleted} />}
+          </>
+        )}
+      </QueryState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Feedback, ThesisItem, ThesisItemDetail } from '@/lib/api/generated/api.schemas';
+import { listFeedback } from '@/lib/api/generated/feedback';
+import {
+  archiveThesisItem,
+  deleteThesisItem,
+  getThesisItem,
+  listThesisItems,
+} from '@/lib/api/generated/thesis-items';
+
+import { usePagedQuery } from './use-paged-query';
+
+/** The largest page, which is also the most items that a resident can have. */
+const PAGE_SIZE = 200;
+
+/** Every item of the signed-in resident, or of `residentId` for faculty. */
+export function useThesisItems(residentId?: string): UseQueryResult<ThesisItem[]> {
+  return useQuery({
+    queryKey: ['thesis-items', residentId],
+    queryFn: () => listThesisItems({ resident_id: residentId, page_size: PAGE_SIZE }),
+    select: (page) => page.results,
+  });
+}
+
+export function useThesisItem(itemId: string): UseQueryResult<ThesisItemDetail> {
+  return useQuery({
+    queryKey: ['thesis-item', itemId],
+    queryFn: () => getThesisItem(itemId),
+    staleTime: 0,
+  });
+}
+
+export function useThesisFeedback(item: ThesisItem): UseInfiniteQueryResult<Feedback[]> {
+  return usePagedQuery(['thesis-item', item.id, 'feedback', item.decided_at], (cursor) =>
+    listFeedback({ target_type: 'thesis_item', target_id: item.id, cursor }),
+  );
+}
+
+export function useThesisReviewQueue(residentId?: string): UseInfiniteQueryResult<ThesisItem[]> {
+  return usePagedQuery(['thesis-review-queue', residentId], (cursor) =>
+    listThesisItems({
+      awaiting_review: true,
+      resident_id: residentId,
+      page_size: PAGE_SIZE,
+      cursor,
+    }),
+  );
+}
+
+export function useThesisReviewCount(residentId?: string): number | undefined {
+  return useThesisReviewQueue(residentId).data?.length;
+}
+
+export function useThesisArchival(itemId: string): UseMutationResult<ThesisItem, Error, void> {
+  return useMutation({ mutationFn: () => archiveThesisItem(itemId) });
+}
+
+export function useThesisDeletion(itemId: string): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => deleteThesisItem(itemId) });
+}
