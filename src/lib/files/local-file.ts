@@ -1,5 +1,6 @@
 const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** File systems allow 255 bytes, and the share sheet may append an extension. */
 const MAX_NAME_BYTES = 240;

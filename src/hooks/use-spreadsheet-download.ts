@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { AxiosRequestConfig } from 'axios';
+
+import { shareFile } from '@/lib/files/device-files';
+import { XLSX_TYPE } from '@/lib/files/local-file';
+import { downloadFile, getTransferMessage } from '@/lib/files/transfer';
+import { showErrorToast } from '@/lib/toast';
+
+/** Downloads the response of `request` as `<name>.xlsx` and opens the share sheet. */
+export function useSpreadsheetDownload(
+  name: string,
+  request: (config: AxiosRequestConfig) => Promise<Blob>,
+): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () =>
+      shareFile(await downloadFile({ name: `${name}.xlsx`, type: XLSX_TYPE }, request)),
+    onError: (error) => showErrorToast('Couldn’t get the file', getTransferMessage(error)),
+  });
+}

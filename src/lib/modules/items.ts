@@ -1,0 +1,53 @@
+import type {
+  CompetencyCategory,
+  CountSource,
+  ItemCountsBySource,
+  ModuleItem,
+} from '@/lib/api/generated/api.schemas';
+import { COUNT_LABELS, COUNT_NAMES } from '@/lib/competencies/labels';
+import { containsWords } from '@/lib/text';
+import type { Tone } from '@/lib/theme/tones';
+
+export type ItemFilter = CompetencyCategory | 'all' | 'inactive';
+
+export const COUNT_SOURCE_TONES: Record<CountSource, Tone> = {
+  curriculum: 'success',
+  default: 'muted',
+  starter: 'warning',
+  college: 'primary',
+};
+
+export function filterItems(items: ModuleItem[], filter: ItemFilter): ModuleItem[] {
+  if (filter === 'all') return items;
+  return items.filter((item) =>
+    filter === 'inactive' ? !item.is_active : item.category === filter,
+  );
+}
+
+export function searchItems(items: ModuleItem[], searchText: string): ModuleItem[] {
+  return items.filter((item) => containsWords(`${item.title} ${item.code}`, searchText));
+}
+
+export function countActiveItems(items: ModuleItem[]): ItemCountsBySource {
+  const counts = { curriculum: 0, default: 0, starter: 0, college: 0 };
+  for (const item of items) {
+    if (item.is_active) counts[item.count_source] += 1;
+  }
+  return counts;
+}
+
+export function getTotalCount(counts: ItemCountsBySource): number {
+  return counts.curriculum + counts.default + counts.starter + counts.college;
+}
+
+/** Every module has a few common starter items, so only a majority marks the whole list. */
+export function isStarterList(counts: ItemCountsBySource): boolean {
+  return counts.starter * 2 > getTotalCount(counts);
+}
+
+/** Example: "Assisted 5 · Performed 10". */
+export function describeRequiredCounts(item: ModuleItem): string {
+  return COUNT_NAMES.filter((name) => item[`required_${name}`] > 0)
+    .map((name) => `${COUNT_LABELS[name]}\u00a0${item[`required_${name}`]}`)
+    .join(' · ');
+}
