@@ -4,8 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { SettingsRow } from '@/components/ui/list-row';
 import { signOut } from '@/lib/session/session-actions';
+import { formatCount } from '@/lib/text';
 
-export function SignOutRow(): ReactNode {
+function getSignOutMessage(unsyncedCount: number): string {
+  if (unsyncedCount === 0) return 'You’ll need a connection to sign in again.';
+  const count = formatCount(unsyncedCount, 'item hasn’t', 'items haven’t');
+  return `${count} synced yet. Unsynced work stays on this device, and is sent only after you sign in here again.`;
+}
+
+export function SignOutRow({ unsyncedCount = 0 }: { unsyncedCount?: number }): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
@@ -18,7 +25,7 @@ export function SignOutRow(): ReactNode {
       <ConfirmDialog
         open={isDialogOpen}
         title="Sign out?"
-        message="You’ll need a connection to sign in again."
+        message={getSignOutMessage(unsyncedCount)}
         confirmLabel="Sign out"
         onConfirm={signOut}
         onCancel={() => setIsDialogOpen(false)}

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/use-account';
+import { useCompetencies } from '@/hooks/use-competencies';
 import { usePeriods } from '@/hooks/use-periods';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
@@ -22,6 +24,7 @@ function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
 /** Keeps what the ward needs without a signal fetched, whichever screens the resident opens. */
 function OfflineDataLoader(): null {
   useQuery(OFFLINE_ENTRIES_QUERY);
+  useCompetencies();
   usePeriods();
   return null;
 }
@@ -31,6 +34,10 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const { id: userId, role } = useAccount();
   const engine = useMemo(() => new SyncEngine(userId, announceReplay), [userId]);
   useEffect(() => engine.start(), [engine]);
+  const isLoaded = useStore(engine.queue.store, (state) => state.isLoaded);
+  const hasFailed = useStore(engine.store, (state) => state.errorMessage !== null);
+  // Until the queue is read, a screen would show unsynced records as missing.
+  if (role === 'resident' && !isLoaded && !hasFailed) return null;
 
   return (
     <SyncContext value={engine}>

@@ -4,6 +4,7 @@ import { MutationCache, onlineManager, QueryClient, type Query } from '@tanstack
 import { cacheStorage } from '@/lib/storage/cache-storage';
 
 import { ApiError, createConnectionError } from './errors';
+import { serializeCache } from './serialize-cache';
 
 const STALE_TIME_MS = 15_000;
 
@@ -39,6 +40,7 @@ export const queryClient: QueryClient = new QueryClient({
 export const queryPersister = createAsyncStoragePersister({
   storage: cacheStorage,
   key: 'countersign.cache',
+  serialize: serializeCache,
 });
 
 export async function clearQueryCache(): Promise<void> {

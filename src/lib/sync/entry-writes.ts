@@ -6,7 +6,7 @@ import type { Account, Entry } from '@/lib/api/generated/api.schemas';
 import { getQueuedFiles } from './attachment-files';
 import { QueueError } from './errors';
 import { createWriteHeader, getPendingWrites, isCurrentItem, isUnsynced } from './items';
-import { applyEntrySave, buildBlankEntry, getEntryContent, hasContent } from './local-entry';
+import { applyEntrySave, buildBlankEntry, getEntryContent, isSameVersion } from './local-entry';
 import type { Queue } from './queue';
 import {
   NEW_RECORD_REVISION,
@@ -16,15 +16,23 @@ import {
   type EntryWrite,
 } from './types';
 
-const SUBMITTED_MESSAGE = 'This entry is awaiting review, so it can’t be changed.';
-
 /** `awaiting_link` is a submission that was saved as a draft, because no guide is linked. */
 export type SaveOutcome = 'saved' | 'submitted' | 'awaiting_link';
 
 type ItemChange = Pick<EntryItem, 'record' | 'writes' | 'isRemoved'>;
 
-function isSubmitted(item?: EntryItem): boolean {
-  return item?.record.status === 'submitted' && item.rejection === null;
+/**
+ * Returns the writes of `item` that a new write follows, with a queued submission taken back so
+ * that the entry stays editable. It keeps its `mutationId`: if the server has already applied it,
+ * the new write becomes a conflict.
+ */
+function getPrecedingWrites(item?: EntryItem): EntryWrite[] {
+  if (item && !isUnsynced(item) && item.record.status === 'submitted') {
+    throw new QueueError('This entry is awaiting review, so it can’t be changed.');
+  }
+  return getPendingWrites(item).map((write) =>
+    write.action === 'save' ? { ...write, submit: false } : write,
+  );
 }
 
 function enqueueChange(
@@ -63,7 +71,7 @@ function getAttachmentChange(save: EntrySave, item?: EntryItem): AttachmentChang
 function buildSaveWrites(save: EntrySave, item?: EntryItem): EntryWrite[] {
   const { content, submit } = save;
   const attachment = getAttachmentChange(save, item);
-  const writes = [...getPendingWrites(item)];
+  const writes = getPrecedingWrites(item);
   if (attachment !== 'keep') {
     writes.push({ ...createWriteHeader(), action: 'save', content, submit: false });
     if (attachment === 'remove') writes.push({ ...createWriteHeader(), action: 'detach' });
@@ -82,13 +90,10 @@ export function enqueueEntrySave(
 ): Promise<void> {
   const baseEntry = save.baseEntry ?? buildBlankEntry(save.id, resident, save.content);
   return enqueueChange(queue, baseEntry, (entry, item) => {
-    if (item && isSubmitted(item)) {
-      // A second tap on Submit repeats the same content.
-      if (hasContent(entry, save.content)) return item;
-      throw new QueueError(SUBMITTED_MESSAGE);
-    }
-    const writes = buildSaveWrites(save, item);
-    return { record: applyEntrySave(entry, save), writes, isRemoved: false };
+    const record = applyEntrySave(entry, save);
+    // A second tap on Submit changes nothing.
+    if (item && !item.rejection && isSameVersion(record, entry)) return item;
+    return { record, writes: buildSaveWrites(save, item), isRemoved: false };
   });
 }
 
@@ -99,18 +104,16 @@ export function enqueueEntryRemoval(
 ): Promise<void> {
   return enqueueChange(queue, baseEntry, (record, item) => {
     if (item?.isRemoved && !item.rejection) return item;
-    if (isSubmitted(item)) throw new QueueError(SUBMITTED_MESSAGE);
-    const writes = [...getPendingWrites(item), { ...createWriteHeader(), action }];
+    const writes = [...getPrecedingWrites(item), { ...createWriteHeader(), action }];
     return { record, writes, isRemoved: true };
   });
 }
 
-/** Replaces a conflicting item with a new draft that has its text. Returns the draft's id. */
-export async function keepAsNewDraft(queue: Queue, item: EntryItem): Promise<string> {
+/** Replaces a conflicting item with a new draft that has its text. */
+export async function keepAsNewDraft(queue: Queue, item: EntryItem): Promise<void> {
   const { record } = item;
   const save: EntrySave = {
-    // Derived from the item, so that a second tap cannot create a second draft.
-    id: item.writes[0]?.mutationId ?? item.id,
+    id: randomUUID(),
     content: getEntryContent(record),
     competencyTitle: record.competency_title,
     submit: false,
@@ -125,5 +128,4 @@ export async function keepAsNewDraft(queue: Queue, item: EntryItem): Promise<str
     writes: buildSaveWrites(save),
     rejection: null,
   });
-  return save.id;
 }

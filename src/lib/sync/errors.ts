@@ -1,3 +1,5 @@
+import { ApiError } from '@/lib/api/errors';
+
 /** A write that the queue did not accept. `message` is fit to show to the user. */
 export class QueueError extends Error {
   override name = 'QueueError';
@@ -7,4 +9,9 @@ export function createStorageError(cause: unknown): QueueError {
   return new QueueError('Couldn’t save on this device. Free some storage and try again.', {
     cause,
   });
+}
+
+/** For a user's own record, a 403 means that it no longer exists. */
+export function isRecordGone(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 403;
 }

@@ -21,9 +21,10 @@ export function getEntryContent(entry: EntryContent): EntryContent {
   };
 }
 
-export function hasContent(entry: Entry, content: EntryContent): boolean {
-  const titledContent = getEntryContent({ ...content, title: content.title || entry.title });
-  return JSON.stringify(getEntryContent(entry)) === JSON.stringify(titledContent);
+export function isSameVersion(first: Entry, second: Entry): boolean {
+  const serializeEntry = (entry: Entry): string =>
+    JSON.stringify([getEntryContent(entry), entry.status, entry.attachment_name, entry.attachment_size]);
+  return serializeEntry(first) === serializeEntry(second);
 }
 
 export function buildBlankEntry(

@@ -87,10 +87,10 @@ export class Queue {
     return this.runExclusively(() => this.removeItems([itemId]));
   }
 
-  /** Removes those of `syncedItems` that have received no write since they were listed. */
-  pruneItems(syncedItems: QueueItem[]): Promise<void> {
+  /** Removes those of `items` that are synced and have not changed since they were listed. */
+  pruneItems(items: QueueItem[]): Promise<void> {
     return this.runExclusively(async () => {
-      const revisions = new Map(syncedItems.map((item) => [item.id, item.record.revision]));
+      const revisions = new Map(items.map((item) => [item.id, item.record.revision]));
       const unchangedItems = (await readItems(this.userId)).filter(
         (item) => !isUnsynced(item) && item.record.revision === revisions.get(item.id),
       );

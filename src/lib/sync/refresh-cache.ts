@@ -1,14 +1,14 @@
 import type { Query } from '@tanstack/react-query';
 
-import { ApiError } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/query-client';
+
+import { isRecordGone } from './errors';
 
 /** Starts the key of every query that queued items are applied to. */
 export const RECORDS_KEY = 'records';
 
 function isOutdated({ state }: Query): boolean {
-  const isRecordGone = state.error instanceof ApiError && state.error.status === 403;
-  return state.isInvalidated && !isRecordGone;
+  return state.isInvalidated && !isRecordGone(state.error);
 }
 
 /** Refetches what is on screen. Returns whether every cached list now has the synced writes. */

@@ -1,6 +1,7 @@
 import { ApiError } from '@/lib/api/errors';
 import { FileError } from '@/lib/files/local-file';
 
+import { isRecordGone } from './errors';
 import { isSendable } from './items';
 import type { Queue } from './queue';
 import { sendFirstWrite } from './send-write';
@@ -23,8 +24,7 @@ function toRejection(error: unknown): Rejection | null {
   if (!(error instanceof ApiError)) return null;
   const { status, message, fields } = error;
   if (status === null || ![...CONFLICT_STATUSES, ...INVALID_STATUSES].includes(status)) return null;
-  // The queue holds only the user's own records, so a 403 means that the record is gone.
-  const reason = status === 403 ? 'This was deleted on another device.' : message;
+  const reason = isRecordGone(error) ? 'This was deleted on another device.' : message;
   return { isConflict: CONFLICT_STATUSES.includes(status), reason, fields };
 }
 

@@ -17,6 +17,7 @@ import { createRotation, deleteRotation, updateRotation } from '@/lib/api/genera
 import { uploadFile } from '@/lib/files/transfer';
 
 import { loadAttachment } from './attachment-files';
+import { isRecordGone } from './errors';
 import {
   NEW_RECORD_REVISION,
   type EntryWrite,
@@ -100,10 +101,15 @@ export async function sendFirstWrite(
   signal: AbortSignal,
 ): Promise<QueuedRecord | null> {
   if (!item.writes[0]) throw new Error(`Queue item ${item.id} has no write.`);
+  const isDeletion = item.writes[0].action === 'delete';
   // The server refused to create this record, so it has nothing to delete.
-  if (item.writes[0].action === 'delete' && item.record.revision === NEW_RECORD_REVISION)
-    return null;
-  return item.kind === 'entry'
-    ? sendEntryWrite(item.record, item.writes[0], signal)
-    : sendPeriodWrite(item.record, item.writes[0], signal);
+  if (isDeletion && item.record.revision === NEW_RECORD_REVISION) return null;
+  try {
+    return item.kind === 'entry'
+      ? await sendEntryWrite(item.record, item.writes[0], signal)
+      : await sendPeriodWrite(item.record, item.writes[0], signal);
+  } catch (error) {
+    if (isDeletion && isRecordGone(error)) return null;
+    throw error;
+  }
 }

@@ -50,16 +50,17 @@ export class SyncEngine {
     const subscriptions = [
       onlineManager.subscribe(() => this.syncIfOnline()),
       focusManager.subscribe(() => this.syncIfOnline()),
-      subscribeToOtherTabs((key) => void this.followOtherTab(key)),
+      subscribeToOtherTabs((key) => this.followOtherTab(key).catch(this.reportError)),
       warnBeforeTabCloses(() => this.queue.items.some(isUnsynced)),
       // Aborts synchronously, so that no write is sent with the next user's token.
       useSessionStore.subscribe(({ session }) => {
-        if (session?.userId !== this.queue.userId) controller.abort();
+        if (session?.userId === this.queue.userId) return;
+        controller.abort();
+        // Only unsent writes may stay on a shared device.
+        this.queue.pruneItems(this.queue.items).catch(this.reportError);
       }),
     ];
-    this.resumeQueue().catch((error: Error) =>
-      this.store.setState({ errorMessage: error.message }),
-    );
+    this.resumeQueue().catch(this.reportError);
     return () => {
       controller.abort();
       clearTimeout(this.retryTimer);
@@ -85,6 +86,17 @@ export class SyncEngine {
     this.store.setState({ isSyncing: false, errorMessage });
     this.scheduleRetry();
   }
+
+  async discardItem(itemId: string): Promise<void> {
+    await this.queue.discardItem(itemId);
+    // The server may have applied some of the item's writes.
+    this.isCacheOutdated = true;
+    this.syncIfOnline();
+  }
+
+  private readonly reportError = (error: Error): void => {
+    this.store.setState({ errorMessage: error.message });
+  };
 
   private async resumeQueue(): Promise<void> {
     await this.queue.load();

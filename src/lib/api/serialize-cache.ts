@@ -1,0 +1,17 @@
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+import { countJsonBytes, takeWithinBytes } from '@/lib/storage/json-size';
+
+/** Android gives AsyncStorage 6 MB in all, and the offline queue must have room. */
+export const MAX_CACHE_BYTES = 1_500_000;
+
+/** Leaves out the largest queries if the cache would exceed MAX_CACHE_BYTES. */
+export function serializeCache(cache: PersistedClient): string {
+  const emptyCache = { ...cache, clientState: { mutations: [], queries: [] } };
+  const smallestFirst = cache.clientState.queries
+    .map((query) => ({ query, byteCount: countJsonBytes(query) }))
+    .sort((first, second) => first.byteCount - second.byteCount)
+    .map(({ query }) => query);
+  const queries = takeWithinBytes(smallestFirst, MAX_CACHE_BYTES - countJsonBytes(emptyCache));
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
