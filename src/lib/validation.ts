@@ -1,9 +1,10 @@
 /** The checks that a form needs before, or without, an answer from the server. */
 import { z } from 'zod';
 
+import type { DrpPosting } from './api/generated/api.schemas';
 import { formatDate, getToday } from './dates';
-import { buildEntryContent, entryValuesSchema, type EntryValues } from './entries/form-values';
 import { isClinicalType } from './entries/entry-types';
+import { buildEntryContent, entryValuesSchema, type EntryValues } from './entries/form-values';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 4000;
@@ -76,4 +77,59 @@ export function createEntrySchema(admissionDate: string): z.ZodType<EntryValues,
       context.addIssue({ code: 'custom', path, message }),
     );
   });
+}
+
+const periodFieldsSchema = z.object({
+  kind: z.enum(['drp', 'rotation', 'leave']),
+  district: optionalTitleSchema,
+  facility: optionalTitleSchema,
+  supervisor_name: optionalTitleSchema,
+  unit: optionalTitleSchema,
+  start_date: createChoiceSchema('Pick the start date.'),
+  end_date: createChoiceSchema('Pick the end date.'),
+  notes: longTextSchema,
+});
+
+export type PeriodValues = z.infer<typeof periodFieldsSchema>;
+
+function findPeriodDateError(
+  { kind, start_date, end_date }: PeriodValues,
+  otherPostings: readonly DrpPosting[],
+): { path: string[]; message: string } | null {
+  if (!start_date || !end_date) return null;
+  if (end_date < start_date) {
+    return { path: ['end_date'], message: 'The end date can’t be before the start date.' };
+  }
+  const other = otherPostings.find(
+    (posting) => posting.start_date <= end_date && posting.end_date >= start_date,
+  );
+  if (kind !== 'drp' || !other) return null;
+  const dates = `${formatDate(other.start_date)} to ${formatDate(other.end_date)}`;
+  return {
+    path: [other.start_date <= start_date ? 'start_date' : 'end_date'],
+    message: `These dates overlap your posting at ${other.facility}, ${dates}.`,
+  };
+}
+
+/** Checks a DRP posting, rotation or period of leave. A posting may not overlap `otherPostings`. */
+export function createPeriodSchema(
+  otherPostings: readonly DrpPosting[],
+): typeof periodFieldsSchema {
+  return periodFieldsSchema
+    .refine(({ kind, district }) => kind !== 'drp' || district, {
+      path: ['district'],
+      error: 'Enter the district.',
+    })
+    .refine(({ kind, facility }) => kind !== 'drp' || facility, {
+      path: ['facility'],
+      error: 'Enter the facility.',
+    })
+    .refine(({ kind, unit }) => kind !== 'rotation' || unit, {
+      path: ['unit'],
+      error: 'Enter the unit.',
+    })
+    .superRefine((values, context) => {
+      const error = findPeriodDateError(values, otherPostings);
+      if (error) context.addIssue({ code: 'custom', ...error });
+    });
 }
