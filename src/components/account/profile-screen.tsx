@@ -17,6 +17,7 @@ import { GroupLabel } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
+import { useUnsyncedItems } from '@/hooks/use-sync';
 import { USER_ROLE_LABELS } from '@/lib/roles';
 import { ACCOUNT_QUERY } from '@/lib/session/account-query';
 import { useThemeStore, type ThemePreference } from '@/lib/theme/theme-store';
@@ -32,6 +33,7 @@ const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
 
 export function ProfileScreen(): ReactNode {
   const account = useAccount();
+  const unsyncedItems = useUnsyncedItems();
   const { refetch } = useQuery(ACCOUNT_QUERY);
   const { preference, setPreference } = useThemeStore();
   const profile = account.resident_profile;
@@ -84,7 +86,7 @@ export function ProfileScreen(): ReactNode {
         />
       </ListGroup>
       <ListGroup>
-        <SignOutRow />
+        <SignOutRow unsyncedCount={unsyncedItems.length} />
       </ListGroup>
     </TabScreen>
   );

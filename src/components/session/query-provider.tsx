@@ -12,9 +12,12 @@ const PERSIST_OPTIONS = {
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={PERSIST_OPTIONS}
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={PERSIST_OPTIONS}
       // The cache is stored at most once a second, so restored data can lack the last write.
- onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}>
+      onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+    >
       {children}
     </PersistQueryClientProvider>
   );

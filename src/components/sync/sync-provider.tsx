@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/use-account';
 import { useCompetencies } from '@/hooks/use-competencies';
 import { usePeriods } from '@/hooks/use-periods';
+import { useResidentDashboard } from '@/hooks/use-queued-counts';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
 import type { ReplayResult } from '@/lib/sync/replay';
@@ -24,6 +25,7 @@ function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
 /** Keeps what the ward needs without a signal fetched, whichever screens the resident opens. */
 function OfflineDataLoader(): null {
   useQuery(OFFLINE_ENTRIES_QUERY);
+  useResidentDashboard();
   useCompetencies();
   usePeriods();
   return null;

@@ -1,5 +1,6 @@
 /** Repeats the filters and order of `GET /entries` for the entries that this device holds. */
 import type { Entry, ListEntriesParams } from '@/lib/api/generated/api.schemas';
+import { containsWords } from '@/lib/text';
 
 import { applyQueuedItems } from './overlay';
 import type { EntryItem, LocalEntry } from './types';
@@ -8,8 +9,7 @@ export type EntryFilters = Omit<ListEntriesParams, 'cursor'>;
 
 function matchesSearch(entry: Entry, search: string): boolean {
   const text = [entry.title, entry.diagnosis, entry.patient_ref, entry.notes].join(' ');
-  const words = search.toLowerCase().split(/\s+/);
-  return words.every((word) => text.toLowerCase().includes(word));
+  return containsWords(text, search);
 }
 
 export function matchesFilters(entry: Entry, filters: EntryFilters): boolean {

@@ -23,7 +23,12 @@ export function getEntryContent(entry: EntryContent): EntryContent {
 
 export function isSameVersion(first: Entry, second: Entry): boolean {
   const serializeEntry = (entry: Entry): string =>
-    JSON.stringify([getEntryContent(entry), entry.status, entry.attachment_name, entry.attachment_size]);
+    JSON.stringify([
+      getEntryContent(entry),
+      entry.status,
+      entry.attachment_name,
+      entry.attachment_size,
+    ]);
   return serializeEntry(first) === serializeEntry(second);
 }
 
