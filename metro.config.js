@@ -12,9 +12,9 @@ config.resolver.blockList = ignoredDirectories.concat(config.resolver.blockList)
 // A release build inlines the API address, so a cached transform must not outlive it.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
+// Tailwind looks for its configuration in the working directory, so run Expo from this directory.
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, 'src/global.css'),
-  configPath: path.join(__dirname, 'tailwind.config.ts'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
