@@ -1,3 +1,4 @@
+import os
 import signal
 from typing import Any
 
@@ -30,7 +31,7 @@ class Command(BaseCommand):
     def handle(self, *args: Any, port: int, demo_data: bool, **options: Any) -> None:
         connect_to_server().close()
         signal.signal(signal.SIGTERM, signal.default_int_handler)
-        connection.settings_dict["TEST"]["NAME"] = f"test_countersign_{port}"
+        connection.settings_dict["TEST"]["NAME"] = f"test_countersign_{os.getpid()}"
         connection.creation.create_test_db(verbosity=0, autoclobber=True, serialize=False)
         try:
             if demo_data:
