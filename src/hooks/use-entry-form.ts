@@ -87,13 +87,12 @@ export function useEntryForm({
   async function saveValues(values: EntryValues, { submit, onSaved }: SaveOptions): Promise<void> {
     if (hasSaveStarted.current) return;
     hasSaveStarted.current = true;
-    const competencyTitle = findCompetencyTitle(values.competency_id);
     try {
       const outcome = await saveEntry({
         id: entryId,
         baseEntry,
-        content: buildEntryContent(values, competencyTitle),
-        competencyTitle,
+        content: buildEntryContent(values),
+        competencyTitle: findCompetencyTitle(values.competency_id),
         submit,
         attachment: values.attachment,
       });

@@ -1,7 +1,7 @@
 /** The checks that a form needs before, or without, an answer from the server. */
 import { z } from 'zod';
 
-import type { DrpPosting } from './api/generated/api.schemas';
+import type { DrpPosting, EntryType } from './api/generated/api.schemas';
 import { formatDate, getToday } from './dates';
 import { isClinicalType } from './entries/entry-types';
 import { buildEntryContent, entryValuesSchema, type EntryValues } from './entries/form-values';
@@ -41,41 +41,36 @@ const patientRefSchema = optionalTitleSchema
     'A number of 10 or more digits could identify the patient. Use a shorter one.',
   );
 
+function createEntryContentSchema(type: EntryType, admissionDate: string): z.ZodType {
+  const isClinical = isClinicalType(type);
+  return z.object({
+    title: createTitleSchema(
+      isClinical ? 'Enter a title or choose a competency.' : 'Enter the topic.',
+    ),
+    role: isClinical ? createChoiceSchema('Choose your role.') : z.null(),
+    activity_date: z
+      .string()
+      .refine((date) => date <= getToday(), 'The date can’t be in the future.')
+      .refine(
+        (date) => date >= admissionDate,
+        `The date can’t be before your admission on ${formatDate(admissionDate)}.`,
+      ),
+    audience: optionalTitleSchema,
+    patient_ref: patientRefSchema,
+    diagnosis: optionalTitleSchema,
+    citation: longTextSchema,
+    notes: longTextSchema,
+  });
+}
+
 /** Checks the content that would be saved, so that a field of another type cannot block it. */
 export function createEntrySchema(admissionDate: string): z.ZodType<EntryValues, EntryValues> {
-  const contentSchema = z
-    .object({
-      type: entryValuesSchema.shape.type,
-      role: entryValuesSchema.shape.role,
-      competency_id: entryValuesSchema.shape.competency_id,
-      title: optionalTitleSchema,
-      activity_date: z
-        .string()
-        .refine((date) => date <= getToday(), 'The date can’t be in the future.')
-        .refine(
-          (date) => date >= admissionDate,
-          `The date can’t be before your admission on ${formatDate(admissionDate)}.`,
-        ),
-      audience: optionalTitleSchema,
-      patient_ref: patientRefSchema,
-      diagnosis: optionalTitleSchema,
-      citation: longTextSchema,
-      notes: longTextSchema,
-    })
-    .refine(({ title, competency_id }) => title !== '' || competency_id !== null, {
-      path: ['title'],
-      message: 'Enter a title or choose a competency.',
-    })
-    .refine(({ type, role }) => !isClinicalType(type) || role !== null, {
-      path: ['role'],
-      message: 'Choose your role.',
-    });
-
   return entryValuesSchema.superRefine((values, context) => {
-    const { error } = contentSchema.safeParse(buildEntryContent(values, null));
-    error?.issues.forEach(({ path, message }) =>
-      context.addIssue({ code: 'custom', path, message }),
-    );
+    const contentSchema = createEntryContentSchema(values.type, admissionDate);
+    const { error } = contentSchema.safeParse(buildEntryContent(values));
+    for (const { path, message } of error?.issues ?? []) {
+      context.addIssue({ code: 'custom', path, message });
+    }
   });
 }
 

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
 import { EntryRole, type Competency } from '@/lib/api/generated/api.schemas';
 import { describeRequirements } from '@/lib/competencies/progress';
+import { rankByUsage } from '@/lib/competencies/suggestions';
 import { searchCompetencies } from '@/lib/competencies/filters';
 import type { EntryValues } from '@/lib/entries/form-values';
 import { createOptions, ENTRY_ROLE_LABELS } from '@/lib/entries/labels';
@@ -35,11 +36,14 @@ export function ClinicalFields({ link }: { link: CompetencyLink }): ReactNode {
   } = useController({ control, name: 'title' });
   const [isSearching, setIsSearching] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const matches = isSearching && title.trim() ? searchCompetencies(link.options, title) : [];
+  const matches =
+    isSearching && title.trim() ? rankByUsage(searchCompetencies(link.options, title)) : [];
 
   function changeTitle(text: string): void {
     // Clearing the title, or typing over it, starts a new search. Amending it keeps the link.
     if (text.length <= 1) link.setCompetency(null);
+    const namedItem = link.options.find((item) => item.title.toLowerCase() === text.toLowerCase());
+    if (namedItem) link.setCompetency(namedItem);
     setTitle(text);
     setIsSearching(true);
   }

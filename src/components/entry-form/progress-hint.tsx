@@ -13,16 +13,15 @@ interface ProgressHintProps {
 }
 
 export function ProgressHint({ competency, countName }: ProgressHintProps): ReactNode {
-  if (!countName) {
-    return <Banner icon={Target} message={`${describeRequirements(competency)} so far`} />;
-  }
+  if (!countName) return <Banner icon={Target} message={describeRequirements(competency)} />;
+
   const count = competency.counts[countName];
   const pendingText = count.pending > 0 ? `, ${count.pending} more pending` : '';
+  if (count.required > 0 && count.achieved >= count.required) {
+    const message = `Target met: ${describeCount(count, countName)}${pendingText}`;
+    return <Banner icon={Target} tone="success" message={message} />;
+  }
   return (
-    <Banner
-      icon={Target}
-      tone={count.required > 0 && count.achieved >= count.required ? 'success' : 'primary'}
-      message={`${describeCount(count, countName)} so far${pendingText}`}
-    />
+    <Banner icon={Target} message={`${describeCount(count, countName)} so far${pendingText}`} />
   );
 }

@@ -24,7 +24,7 @@ function getLastUseTime({ last_used_at }: Competency): number {
 }
 
 /** Orders the most recent items first, then the most frequent, then unused ones by category. */
-function rankByUsage(competencies: readonly Competency[]): Competency[] {
+export function rankByUsage(competencies: readonly Competency[]): Competency[] {
   const recentItems = competencies
     .filter((item) => item.use_count > 0)
     .sort((first, second) => getLastUseTime(second) - getLastUseTime(first))

@@ -61,16 +61,13 @@ export function hasNewInput(values: EntryValues, initialValues: EntryValues): bo
 }
 
 /** Blanks the fields of other types. The form keeps them in case the user switches back. */
-export function buildEntryContent(
-  values: EntryValues,
-  competencyTitle: string | null,
-): EntryContent {
+export function buildEntryContent(values: EntryValues): EntryContent {
   const { type } = values;
   const role = hasField(type, 'role') ? values.role : null;
   return {
     type,
     role,
-    title: values.title.trim() || (competencyTitle ?? ''),
+    title: values.title.trim(),
     competency_id: values.competency_id,
     activity_date: values.activity_date,
     supervision_level: role === 'performed' ? values.supervision_level : null,
