@@ -1,5 +1,9 @@
 """Routes with which end-to-end tests arrange their data. Only the temporary server has them."""
 
+import json
+from io import StringIO
+
+from django.core.management import call_command
 from django.http import HttpRequest, JsonResponse
 from django.urls import path
 from django.views.decorators.csrf import csrf_exempt
@@ -25,9 +29,19 @@ def create_college(request: HttpRequest) -> JsonResponse:
     )
 
 
+@csrf_exempt
+def run_create_college(request: HttpRequest) -> JsonResponse:
+    """Runs `manage.py create_college` with the list of arguments in the JSON body."""
+    output = StringIO()
+    with bypass_row_level_security():
+        call_command("create_college", *json.loads(request.body), stdout=output)
+    return JsonResponse({"output": output.getvalue()})
+
+
 urlpatterns = [
     *urls.urlpatterns,
     path("dev/colleges", create_college),
+    path("dev/commands/create-college", run_create_college),
     path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
 ]
 

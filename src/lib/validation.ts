@@ -20,6 +20,10 @@ export const longTextSchema = z
   .max(MAX_TEXT_LENGTH, 'Use at most 4,000 characters.');
 export const emailSchema = z.string().trim().pipe(z.email('Enter a valid email address.'));
 export const newPasswordSchema = z.string().min(8, 'Use at least 8 characters.');
+export const batchYearSchema = z
+  .string()
+  .regex(/^\d{4}$/, 'Enter the year, such as 2025.')
+  .transform(Number);
 export const codeSchema = z.string().trim().length(CODE_LENGTH, 'Enter the 6-digit code.');
 
 export function createTitleSchema(requiredMessage: string): z.ZodString {

@@ -6,6 +6,7 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
 
 import { AccountDetails } from '@/components/account/account-details';
+import { CloseAccountRow } from '@/components/account/close-account-row';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { PlainScreen } from '@/components/navigation/plain-screen';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -52,6 +53,7 @@ export default function AwaitingApprovalScreen(): ReactNode {
       <ListGroup>
         <SettingsRow icon={UserPen} title="Edit details" onPress={openProfileSetup} />
         <SignOutRow />
+        <CloseAccountRow />
       </ListGroup>
     </PlainScreen>
   );

@@ -23,6 +23,7 @@ import { ACCOUNT_QUERY } from '@/lib/session/account-query';
 import { useThemeStore, type ThemePreference } from '@/lib/theme/theme-store';
 
 import { AccountDetails } from './account-details';
+import { CloseAccountRow } from './close-account-row';
 import { SignOutRow } from './sign-out-row';
 
 const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
@@ -87,6 +88,7 @@ export function ProfileScreen(): ReactNode {
       </ListGroup>
       <ListGroup>
         <SignOutRow unsyncedCount={unsyncedItems.length} />
+        <CloseAccountRow unsyncedCount={unsyncedItems.length} />
       </ListGroup>
     </TabScreen>
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Account } from '@/lib/api/generated/api.schemas';
-import { createChoiceSchema, createTitleSchema } from '@/lib/validation';
+import { batchYearSchema, createChoiceSchema, createTitleSchema } from '@/lib/validation';
 
 const commonFields = {
   full_name: createTitleSchema('Enter your full name.'),
@@ -14,10 +14,7 @@ export const profileSetupSchema = z.discriminatedUnion('isResident', [
     ...commonFields,
     isResident: z.literal(true),
     specialty_id: createChoiceSchema('Choose your specialty.'),
-    batch_year: z
-      .string()
-      .regex(/^\d{4}$/, 'Enter the year, such as 2025.')
-      .transform(Number),
+    batch_year: batchYearSchema,
     admission_date: createChoiceSchema('Choose your admission date.'),
     registration_no: createTitleSchema('Enter your registration number.'),
   }),

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { RoleTabs } from '@/components/navigation/role-tabs';
 import { RoleGuard } from '@/components/session/role-guard';
+import { usePeopleCounts } from '@/hooks/use-people';
 
 const TABS = [
   { name: 'overview', title: 'Overview', icon: LayoutDashboard },
@@ -16,10 +17,15 @@ const TABS = [
   { name: 'admin-profile', title: 'Profile', icon: CircleUserRound },
 ];
 
+function AdminTabs(): ReactNode {
+  const badge = usePeopleCounts().data?.waiting;
+  return <RoleTabs tabs={TABS.map((tab) => (tab.name === 'people' ? { ...tab, badge } : tab))} />;
+}
+
 export default function AdminLayout(): ReactNode {
   return (
     <RoleGuard roles={['admin']}>
-      <RoleTabs tabs={TABS} />
+      <AdminTabs />
     </RoleGuard>
   );
 }

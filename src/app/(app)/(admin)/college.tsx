@@ -1,0 +1,1 @@
+export { CollegeScreen as default } from '@/components/admin/college/college-screen';

@@ -1,0 +1,48 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { usePeople, usePeopleCounts } from '@/hooks/use-people';
+import { PEOPLE_FILTERS, type PeopleFilter } from '@/lib/admin/people';
+import type { PeopleCounts, Person } from '@/lib/api/generated/api.schemas';
+
+export interface PeopleSearch {
+  text: string;
+  filter: PeopleFilter;
+  /** Empty for all departments. */
+  departmentId: string;
+  counts: PeopleCounts | undefined;
+  query: UseInfiniteQueryResult<Person[]>;
+  setText: (text: string) => void;
+  setFilter: (filter: PeopleFilter) => void;
+  setDepartmentId: (departmentId: string) => void;
+  refetch: () => Promise<unknown>;
+}
+
+/** The filters are route parameters, so that other screens can link to them. */
+export function usePeopleSearch(): PeopleSearch {
+  const params = useLocalSearchParams<{ filter?: string; departmentId?: string }>();
+  const [text, setText] = useState('');
+  const criteria = {
+    search: useDebouncedValue(text.trim()) || undefined,
+    department_id: params.departmentId || undefined,
+  };
+  const countsQuery = usePeopleCounts(criteria);
+  const defaultFilter = countsQuery.data?.waiting === 0 ? 'total' : 'waiting';
+  const filter =
+    PEOPLE_FILTERS.find(({ value }) => value === params.filter)?.value ?? defaultFilter;
+  const query = usePeople({ ...criteria, group: filter === 'total' ? undefined : filter });
+
+  return {
+    text,
+    filter,
+    departmentId: params.departmentId ?? '',
+    counts: countsQuery.data,
+    query,
+    setText,
+    setFilter: (newFilter) => router.setParams({ filter: newFilter }),
+    setDepartmentId: (departmentId) => router.setParams({ departmentId }),
+    refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]),
+  };
+}

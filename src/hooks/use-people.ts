@@ -1,0 +1,32 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  CountPeopleParams,
+  ListPeopleParams,
+  PeopleCounts,
+  Person,
+} from '@/lib/api/generated/api.schemas';
+import { countPeople, getPerson, listPeople } from '@/lib/api/generated/people';
+
+import { usePagedQuery } from './use-paged-query';
+
+export function usePeople(filters: ListPeopleParams): UseInfiniteQueryResult<Person[]> {
+  return usePagedQuery(['people', filters], (cursor) => listPeople({ ...filters, cursor }));
+}
+
+export function usePeopleCounts(filters: CountPeopleParams = {}): UseQueryResult<PeopleCounts> {
+  return useQuery({
+    queryKey: ['people', 'counts', filters],
+    queryFn: () => countPeople(filters),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function usePerson(personId: string): UseQueryResult<Person> {
+  return useQuery({ queryKey: ['people', personId], queryFn: () => getPerson(personId) });
+}
