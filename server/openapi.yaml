@@ -1420,6 +1420,175 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/export:
+    post:
+      operationId: exportLogbook
+      description: A view whose response takes seconds of CPU time, and so has a tighter
+        rate limit.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportOptionsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/exports:
+    get:
+      operationId: listExports
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLogbookExportList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/exports/{export_id}/revoke:
+    post:
+      operationId: revokeExport
+      parameters:
+      - in: path
+        name: export_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/exports/compliance-report:
+    get:
+      operationId: exportComplianceReport
+      description: A view whose response takes seconds of CPU time, and so has a tighter
+        rate limit.
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/exports/preview:
+    get:
+      operationId: getExportPreview
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/exports/records:
+    get:
+      operationId: exportRecords
+      description: A view whose response takes seconds of CPU time, and so has a tighter
+        rate limit.
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/feedback:
     get:
       operationId: listFeedback
@@ -4207,6 +4376,73 @@ components:
       - met_count
       - pace
       - requirements
+    ExportOptionsRequest:
+      type: object
+      description: The query parameter with which faculty select one resident's records.
+      properties:
+        resident_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportSection'
+          default:
+          - summary
+          - postings
+          - academic_sessions
+          - procedures
+          - teaching
+          - thesis
+          - appraisals
+          - sign_offs
+          minItems: 1
+    ExportPreview:
+      type: object
+      properties:
+        resident_name:
+          type: string
+        admission_date:
+          type: string
+          format: date
+        course_year:
+          type: integer
+        section_counts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: The number of records in each section.
+        submitted_count:
+          type: integer
+        returned_count:
+          type: integer
+        draft_count:
+          type: integer
+      required:
+      - admission_date
+      - course_year
+      - draft_count
+      - resident_name
+      - returned_count
+      - section_counts
+      - submitted_count
+    ExportSection:
+      enum:
+      - summary
+      - postings
+      - academic_sessions
+      - procedures
+      - teaching
+      - thesis
+      - appraisals
+      - sign_offs
+      type: string
     FacultyLinkRequest:
       type: object
       properties:
@@ -4450,6 +4686,58 @@ components:
       - required_count
       - shortfall
       - title
+    LogbookExport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        exporter_name:
+          type: string
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        entry_count:
+          type: integer
+          readOnly: true
+        sha256:
+          type: string
+          readOnly: true
+        authenticity_url:
+          type: string
+          readOnly: true
+        revoked_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authenticity_url
+      - created_at
+      - end_date
+      - entry_count
+      - exporter_name
+      - id
+      - revoked_at
+      - sha256
+      - start_date
+      - updated_at
     MarkAllReadRequest:
       type: object
       properties:
@@ -5132,6 +5420,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Feedback'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedLogbookExportList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LogbookExport'
         next:
           type:
           - string

@@ -91,6 +91,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "user": env.str("USER_RATE_LIMIT", default="1500/min"),
         "credential_attempt": "30/hour",
         "code_request": "8/hour",
+        "export": "20/min",
     },
     "EXCEPTION_HANDLER": "countersign.core.error_handlers.handle_api_exception",
     "NUM_PROXIES": env.int("NUM_PROXIES", default=0),

@@ -20,6 +20,7 @@ SPECTACULAR_SETTINGS = {
         "EntryWriteStatus": ["draft", "submitted"],
         "ImportOutcome": "countersign.administration.imports.reports.ImportOutcome",
         "FeedbackTarget": "countersign.reviews.models.FeedbackTarget",
+        "ExportSection": "countersign.reports.exports.serializers.SECTION_VALUES",
         "MonthAction": "countersign.logbook.models.MonthAction",
         "MonthStatus": "countersign.logbook.models.MonthStatus",
         "NotificationKind": "countersign.notifications.models.NotificationKind",

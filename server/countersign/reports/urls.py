@@ -1,10 +1,11 @@
-from django.urls import path
+from django.urls import include, path
 
 from countersign.reports.readiness.views import ExamReadinessView
 from countersign.reports.views.dashboard import DashboardView
 from countersign.reports.views.month_detail import MonthDetailView
 
 urlpatterns = [
+    path("", include("countersign.reports.exports.urls")),
     path("dashboard", DashboardView.as_view()),
     path("monthly-verifications/<uuid:month_id>", MonthDetailView.as_view()),
     path("exam-readiness", ExamReadinessView.as_view()),

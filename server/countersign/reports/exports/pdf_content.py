@@ -1,0 +1,96 @@
+"""Assembles the PDF renderer's input for a selection."""
+
+from collections import Counter
+from collections.abc import Iterable
+from datetime import date
+
+from django.utils import timezone
+
+from countersign.accounts.models import ResidentProfile
+from countersign.core.dates import get_month_start, get_today
+from countersign.logbook.models import EntryStatus, LogEntry
+from countersign.logbook.selectors.progress import SESSIONS, get_competency_progress
+from countersign.postings.models import RotationKind
+from countersign.reports.exports import pdf_records as records
+from countersign.reports.exports.selection import Selection
+from countersign.reports.pdf import logbook as pdf
+from countersign.thesis.models import CERTIFICATE_CATEGORIES
+
+
+def build_logbook(
+    selection: Selection,
+    verified_entries: list[LogEntry],
+    sections: Iterable[str],
+    authenticity_url: str,
+) -> pdf.Logbook:
+    start_date, end_date = get_printed_range(selection, verified_entries)
+    rotations = selection.get_rotations().filter(kind=RotationKind.ROTATION)
+    leaves = selection.get_rotations().filter(kind=RotationKind.LEAVE)
+    documents = selection.get_thesis_items().exclude(category__in=CERTIFICATE_CATEGORIES)
+    certificates = selection.get_thesis_items().filter(category__in=CERTIFICATE_CATEGORIES)
+    return pdf.Logbook(
+        particulars=records.load_particulars(selection.resident),
+        start_date=start_date,
+        end_date=end_date,
+        exported_at=timezone.now(),
+        authenticity_url=authenticity_url,
+        sections=frozenset(map(pdf.Section, sections)),
+        entries=list(map(records.convert_entry, verified_entries)),
+        awaiting_verification_count=selection.get_entries()
+        .filter(status=EntryStatus.SUBMITTED)
+        .count(),
+        competencies=build_competencies(selection.resident, verified_entries),
+        rotations=list(map(records.convert_rotation, rotations)),
+        leaves=list(map(records.convert_rotation, leaves)),
+        drp_postings=list(map(records.convert_drp_posting, selection.get_drp_postings())),
+        thesis_items=list(map(records.convert_thesis_item, documents)),
+        certificates=list(map(records.convert_thesis_item, certificates)),
+        appraisals=list(map(records.convert_appraisal, selection.get_appraisals())),
+        monthly_sign_offs=build_sign_offs(selection, verified_entries),
+    )
+
+
+def get_printed_range(selection: Selection, entries: list[LogEntry]) -> tuple[date, date]:
+    """Replaces each open end of the range with the extent of the course so far."""
+    resident = selection.resident
+    dates = [resident.admission_date, min(get_today(), resident.course_end_date)]
+    dates += [entry.activity_date for entry in entries]
+    start_date, end_date = selection.start_date, selection.end_date
+    return (
+        min(*dates, end_date) if start_date == date.min else start_date,
+        max(*dates, start_date) if end_date == date.max else end_date,
+    )
+
+
+def build_competencies(
+    resident: ResidentProfile, entries: list[LogEntry]
+) -> list[pdf.CompetencyProgress]:
+    """Counts `entries` only, so that the figures agree with the entries that the book lists."""
+    achieved_counts = Counter((entry.competency_id, entry.role or SESSIONS) for entry in entries)
+    return [
+        pdf.CompetencyProgress(
+            code=progress.item.code,
+            title=progress.item.title,
+            count_source=progress.item.count_source,
+            **{
+                role: pdf.Count(
+                    achieved=achieved_counts[progress.item.id, role], required=count.required
+                )
+                for role, count in progress.counts.items()
+            },
+        )
+        for progress in get_competency_progress([resident])[resident.pk]
+    ]
+
+
+def build_sign_offs(selection: Selection, entries: list[LogEntry]) -> list[pdf.MonthlySignOff]:
+    entry_counts = Counter(get_month_start(entry.activity_date) for entry in entries)
+    return [
+        pdf.MonthlySignOff(
+            month=month.month,
+            verified_entry_count=entry_counts[month.month],
+            hod=records.convert_sign_off(month.hod_name, month.done_at),
+            guide=records.convert_sign_off(month.guide_name, month.guide_signed_off_at),
+        )
+        for month in selection.get_months()
+    ]
