@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { shareFile } from '@/lib/files/device-files';
 import { XLSX_TYPE } from '@/lib/files/local-file';
-import { downloadFile, getTransferMessage } from '@/lib/files/transfer';
+import { BUILD_TIMEOUT_MS, downloadFile, getTransferMessage } from '@/lib/files/transfer';
 import { showErrorToast } from '@/lib/toast';
 
 /** Downloads the response of `request` as `<name>.xlsx` and opens the share sheet. */
@@ -12,8 +12,12 @@ export function useSpreadsheetDownload(
   request: (config: AxiosRequestConfig) => Promise<Blob>,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: async () =>
-      shareFile(await downloadFile({ name: `${name}.xlsx`, type: XLSX_TYPE }, request)),
+    mutationFn: async () => {
+      const description = { name: `${name}.xlsx`, type: XLSX_TYPE };
+      await shareFile(
+        await downloadFile(description, request, { idleTimeoutMs: BUILD_TIMEOUT_MS }),
+      );
+    },
     onError: (error) => showErrorToast('Couldn’t get the file', getTransferMessage(error)),
   });
 }

@@ -4,6 +4,7 @@
  */
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
@@ -20,6 +21,10 @@ export function getToday(): string {
 
 export function shiftDate(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), DATE_PATTERN);
+}
+
+export function shiftDateByMonths(date: string, monthCount: number): string {
+  return format(addMonths(parseISO(date), monthCount), DATE_PATTERN);
 }
 
 /** Counts the days from `startDate` to `endDate`, both inclusive. */

@@ -5,6 +5,9 @@ import { ApiError } from '@/lib/api/errors';
 import { getFileSize, saveDownload, toUploadPart } from '@/lib/files/device-files';
 import { FileError, type LocalFile } from '@/lib/files/local-file';
 
+/** The `idleTimeoutMs` of a file that the server builds before it sends the first byte. */
+export const BUILD_TIMEOUT_MS = 5 * 60_000;
+
 export interface TransferOptions {
   /** Receives the completed share, from 0 to 1. */
   onProgress?: (fraction: number) => void;
