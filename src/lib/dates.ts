@@ -9,6 +9,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
@@ -110,4 +111,13 @@ export function formatElapsedTime(timestamp: string): string {
   if (dayCount < 1) return `${hourCount} h ago`;
   if (dayCount < 7) return `${dayCount} d ago`;
   return format(parseISO(timestamp), 'd MMM yyyy', IN_INDIA);
+}
+
+export function getMonthEnd(date: string): string {
+  return format(lastDayOfMonth(parseISO(date)), DATE_PATTERN);
+}
+
+/** Example: "Dec 2026". */
+export function formatShortMonth(date: string): string {
+  return format(parseISO(date), 'MMM yyyy');
 }

@@ -132,3 +132,10 @@ export function createPeriodSchema(
       if (error) context.addIssue({ code: 'custom', ...error });
     });
 }
+
+export const feedbackSchema = z.object({
+  score: z.number().nullable(),
+  strengths: longTextSchema,
+  improvements: longTextSchema,
+  comment: longTextSchema,
+});

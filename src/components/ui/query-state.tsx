@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, isAccessDenied } from '@/lib/api/errors';
 
 import { EmptyState } from './empty-state';
 import { ListSkeleton } from './skeleton';
@@ -34,7 +34,7 @@ export function QueryState<Data>({
   const retryAction = { label: 'Retry', onPress: () => query.refetch() };
 
   // A 403 is the only error that hides cached data: the user's access has ended.
-  if (apiError?.status === 403) {
+  if (isAccessDenied(error)) {
     return (
       <EmptyState
         icon={LockKeyhole}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { openNewEntry } from '@/components/entries/new-entry-action';
 import { Banner } from '@/components/ui/banner';
+import { useAccount } from '@/hooks/use-account';
 import type { CourseWeek } from '@/lib/api/generated/api.schemas';
 import { formatWeek } from '@/lib/dates';
 
@@ -20,6 +21,7 @@ interface MissingWeeksBannerProps {
 
 /** One alert for any number of missing weeks. Add opens the form on the latest working week. */
 export function MissingWeeksBanner({ weeks, className }: MissingWeeksBannerProps): ReactNode {
+  const isResident = useAccount().role === 'resident';
   const latestWeek = weeks.find(({ status }) => status === 'missing') ?? weeks[0];
   if (!latestWeek) return null;
   const weekText = formatWeek(latestWeek.week_start);
@@ -27,12 +29,13 @@ export function MissingWeeksBanner({ weeks, className }: MissingWeeksBannerProps
     weeks.length === 1
       ? `Missing week: ${weekText}`
       : `${weeks.length} missing weeks, latest ${weekText}`;
+  const addAction = { label: 'Add', onPress: () => openNewEntry({ week: latestWeek.week_start }) };
   return (
     <Banner
       icon={CalendarX}
       tone={latestWeek.status === 'missing' ? 'destructive' : 'muted'}
       message={summary + describeLeave(weeks)}
-      action={{ label: 'Add', onPress: () => openNewEntry({ week: latestWeek.week_start }) }}
+      action={isResident ? addAction : undefined}
       className={className}
     />
   );

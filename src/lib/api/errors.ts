@@ -29,6 +29,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isAccessDenied(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 403;
+}
+
 export function createConnectionError(): ApiError {
   return new ApiError(null, {
     code: 'connection_failed',

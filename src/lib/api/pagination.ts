@@ -1,3 +1,5 @@
+export const MAX_PAGE_SIZE = 200;
+
 export interface Page<Item> {
   results: Item[];
   next: string | null;

@@ -17,7 +17,6 @@ import {
   type TestCollege,
 } from '@test/test-server';
 
-
 import { enqueueEntryRemoval, keepAsNewDraft } from './entry-writes';
 import type { Queue } from './queue';
 

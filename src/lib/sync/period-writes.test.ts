@@ -1,4 +1,3 @@
-
 import { createDrpPosting, listDrpPostings } from '@/lib/api/generated/drp-postings';
 import { listRotations } from '@/lib/api/generated/rotations';
 import { getToday, shiftDate } from '@/lib/dates';

@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { countJsonBytes } from '@/lib/storage/json-size';
 import { openQueue, saveEntry } from '@test/sync/queue';
 
-
 import { MAX_QUEUE_SIZE, type Queue } from './queue';
 import { getKeyPrefix } from './queue-storage';
 

@@ -15,7 +15,6 @@ import {
 } from '@test/sync/queue';
 import { createCollege, type TestCollege } from '@test/test-server';
 
-
 import { enqueueEntryRemoval } from './entry-writes';
 import type { Queue } from './queue';
 

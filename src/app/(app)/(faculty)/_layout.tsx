@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { RoleTabs } from '@/components/navigation/role-tabs';
 import { RoleGuard } from '@/components/session/role-guard';
+import { useQueueSummary } from '@/hooks/use-review-queue';
 import { FACULTY_ROLES } from '@/lib/roles';
 
 const TABS = [
@@ -17,10 +18,15 @@ const TABS = [
   { name: 'faculty-profile', title: 'Profile', icon: CircleUserRound },
 ];
 
+function FacultyTabs(): ReactNode {
+  const badge = useQueueSummary().data?.decision_count;
+  return <RoleTabs tabs={TABS.map((tab) => (tab.name === 'review' ? { ...tab, badge } : tab))} />;
+}
+
 export default function FacultyLayout(): ReactNode {
   return (
     <RoleGuard roles={FACULTY_ROLES}>
-      <RoleTabs tabs={TABS} />
+      <FacultyTabs />
     </RoleGuard>
   );
 }

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EntryQueue } from '@/components/reviews/entry-queue';
+import { ThesisQueue } from '@/components/reviews/thesis-queue';
+import { queueFiltersSchema } from '@/lib/reviews/filters';
+
+export default function ReviewTab(): ReactNode {
+  const params = useLocalSearchParams();
+  const filters = queueFiltersSchema.parse(params);
+  if (params.segment === 'thesis') return <ThesisQueue filters={filters} />;
+  // The key drops the selection and the open entry when a filter changes.
+  return <EntryQueue key={JSON.stringify(filters)} filters={filters} />;
+}

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactNode } from 'react';
+
+import { StackScreen } from '@/components/navigation/stack-screen';
+import { BulkVerifyBar } from '@/components/reviews/bulk-verify-bar';
+import { ChangedEntriesSheet } from '@/components/reviews/changed-entries-sheet';
+import { useEntrySelection } from '@/components/reviews/use-entry-selection';
+import { Button } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
+import { useAccount } from '@/hooks/use-account';
+import { useMonthEntries } from '@/hooks/use-months';
+import type { ChangedEntry, Entry, MonthDetail } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
+import { formatMonth } from '@/lib/dates';
+import { getReviewPath } from '@/lib/reviews/filters';
+import { canSignOff } from '@/lib/reviews/months';
+import { formatCount } from '@/lib/text';
+
+import { MonthBadge } from './month-badge';
+import { MonthEntries } from './month-entries';
+import { MonthFigures } from './month-figures';
+import { MonthSignatures } from './month-signatures';
+import { SignOffButton } from './sign-off-button';
+
+function openEntry(entry: Entry): void {
+  router.push(`/entries/${entry.id}`);
+}
+
+/** One resident's month: the HOD verifies it, the guide signs it, and anyone else reads it. */
+export function MonthContent({ detail }: { detail: MonthDetail }): ReactNode {
+  const month = detail.verification;
+  const account = useAccount();
+  const isHod = account.role === 'hod';
+  const canDecide = isHod || account.id === detail.guide?.id;
+  const query = useMonthEntries(month);
+  const submittedEntries = query.data?.filter((entry) => entry.status === 'submitted');
+  const selection = useEntrySelection(submittedEntries, { startsSelected: true });
+  const [changedEntries, setChangedEntries] = useState<ChangedEntry[]>([]);
+
+  function openReview(entry: Entry): void {
+    router.push(getReviewPath(entry.id, { residentId: month.resident_id, month: month.month }));
+  }
+
+  function renderFooter(): ReactNode {
+    if (canSignOff(month))
+      return <SignOffButton label={`Sign off ${formatMonth(month.month)}`} monthIds={[month.id]} />;
+    const firstEntry = submittedEntries?.[0];
+    if (!canDecide || !firstEntry) return null;
+    if (isHod)
+      return <BulkVerifyBar entries={selection.selectedEntries} onVerified={setChangedEntries} />;
+    return (
+      <Button
+        icon={ListChecks}
+        label={`Review ${formatCount(month.submitted_count, 'entry', 'entries')}`}
+        onPress={() => openReview(firstEntry)}
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title={formatMonth(month.month)}
+      actions={<MonthBadge month={month} />}
+      footer={renderFooter()}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <MonthFigures detail={detail} />
+      <MissingWeeksBanner weeks={detail.missing_weeks} />
+      <QueryState query={query}>
+        {(entries) => (
+          <>
+            <MonthEntries
+              title="Awaiting review"
+              entries={submittedEntries ?? []}
+              selection={isHod ? selection : undefined}
+              onOpen={canDecide ? openReview : openEntry}
+            />
+            <MonthSignatures detail={detail} />
+            <MonthEntries
+              title="Reviewed"
+              entries={entries.filter((entry) => entry.status !== 'submitted')}
+              onOpen={openEntry}
+            />
+          </>
+        )}
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="ghost"
+          label="Load more"
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      <ChangedEntriesSheet entries={changedEntries} onClose={() => setChangedEntries([])} />
+    </StackScreen>
+  );
+}

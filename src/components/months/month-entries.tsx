@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { EntryRow } from '@/components/entries/entry-row';
+import { SelectableEntryRow } from '@/components/reviews/selectable-entry-row';
+import type { EntrySelection } from '@/components/reviews/use-entry-selection';
+import { ListGroup } from '@/components/ui/list-group';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { Entry } from '@/lib/api/generated/api.schemas';
+import { describeEntry } from '@/lib/entries/labels';
+
+interface MonthEntriesProps {
+  title: string;
+  entries: readonly Entry[];
+  /** Makes the rows checkboxes. */
+  selection?: EntrySelection;
+  onOpen: (entry: Entry) => void;
+}
+
+export function MonthEntries({ title, entries, selection, onOpen }: MonthEntriesProps): ReactNode {
+  if (entries.length === 0) return null;
+  const isAllSelected = selection?.selectedEntries.length === entries.length;
+  const selectionAction = selection && {
+    label: isAllSelected ? 'Select none' : 'Select all',
+    onPress: () => selection.replaceSelection(isAllSelected ? [] : entries),
+  };
+  return (
+    <>
+      <SectionHeader title={title} action={selectionAction} />
+      <ListGroup>
+        {entries.map((entry) =>
+          selection ? (
+            <SelectableEntryRow
+              key={entry.id}
+              entry={entry}
+              subtitle={describeEntry(entry)}
+              selection={selection}
+              onOpen={() => onOpen(entry)}
+            />
+          ) : (
+            <EntryRow key={entry.id} entry={entry} onPress={() => onOpen(entry)} />
+          ),
+        )}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { RowContent } from '@/components/ui/list-row';
+import { ProgressBar } from '@/components/ui/progress';
+import { Text } from '@/components/ui/text';
+import type { MonthDetail } from '@/lib/api/generated/api.schemas';
+
+export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
+  const { verification: month, guide } = detail;
+  const reviewedCount = month.verified_count + month.returned_count;
+  const entryCount = reviewedCount + month.submitted_count;
+  const figures = {
+    Procedures: detail.clinical_count,
+    Academic: detail.academic_count,
+    Teaching: detail.teaching_count,
+    'Mean score': detail.mean_score?.toFixed(1) ?? '–',
+  };
+  return (
+    <Card className="gap-2.5">
+      <RowContent
+        title={month.resident_name}
+        subtitle={guide ? `Guide: ${guide.full_name}` : 'No guide linked'}
+        leading={<Avatar name={month.resident_name} />}
+      />
+      <View className="gap-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="strong">
+            {entryCount > 0 ? `${reviewedCount} of ${entryCount} reviewed` : 'No entries submitted'}
+          </Text>
+          {month.submitted_count > 0 && (
+            <Text variant="secondary">{`${month.submitted_count} left`}</Text>
+          )}
+        </View>
+        <ProgressBar
+          label="Reviewed entries"
+          tone="success"
+          value={reviewedCount}
+          max={entryCount}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        {Object.entries(figures).map(([label, value]) => (
+          <View key={label} accessible className="grow">
+            <Text variant="heading" className="font-extrabold">
+              {value}
+            </Text>
+            <Text variant="secondary">{label}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

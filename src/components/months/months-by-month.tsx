@@ -1,0 +1,97 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Signature from 'lucide-react-native/icons/signature';
+import { useState, type ReactNode } from 'react';
+
+import { SplitView } from '@/components/navigation/split-view';
+import { TabListScreen } from '@/components/navigation/tab-screen';
+import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { FilterChips } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { useMonths, useMonthSummary } from '@/hooks/use-months';
+import { queryClient } from '@/lib/api/query-client';
+import { formatShortMonth } from '@/lib/dates';
+import { canSignOff, describeMonthEntries } from '@/lib/reviews/months';
+
+import { MonthBadge } from './month-badge';
+import { MonthScreen } from './month-screen';
+import { SignOffBar } from './sign-off-bar';
+
+/** Every resident's record for one calendar month, or all the months that await the user. */
+export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
+  const [calendarMonth, setCalendarMonth] = useState<string | null>(null);
+  const { selectedId, openDetail } = useDetailSelection((monthId) => `/months/${monthId}`);
+  const query = useMonths(calendarMonth ? { month: calendarMonth } : { needs_my_sign_off: true });
+  const counts = useMonthSummary().data?.months ?? [];
+  const months = query.data ?? [];
+  const reviewedMonths = months.filter(canSignOff);
+  const unsignedCount = counts.reduce((sum, row) => sum + row.unsigned_count, 0);
+  const options = [
+    { value: null, label: 'To sign', count: unsignedCount || undefined },
+    ...counts.map(({ month }) => ({ value: month, label: formatShortMonth(month) })),
+  ];
+
+  return (
+    <SplitView
+      placeholder={{ icon: CalendarCheck, title: 'Choose a month' }}
+      detail={selectedId && <MonthScreen key={selectedId} monthId={selectedId} />}
+      list={
+        <TabListScreen
+          title="Monthly"
+          eyebrow="Verification and sign-off"
+          actions={<NotificationBell />}
+          header={
+            <>
+              {viewSwitch}
+              <FilterChips
+                label="Month"
+                options={options}
+                value={calendarMonth}
+                onChange={setCalendarMonth}
+              />
+            </>
+          }
+          layout="grouped"
+          items={months}
+          getKey={(month) => month.id}
+          renderItem={(month) => (
+            <ListRow
+              title={month.resident_name}
+              subtitle={`${formatShortMonth(month.month)} · ${describeMonthEntries(month)}`}
+              leading={<Avatar name={month.resident_name} />}
+              trailing={
+                canSignOff(month) ? (
+                  <Badge tone="primary" icon={Signature} label="Ready" />
+                ) : (
+                  <MonthBadge month={month} />
+                )
+              }
+              selected={month.id === selectedId}
+              onPress={() => openDetail(month.id)}
+            />
+          )}
+          empty={
+            <QueryState query={query}>
+              {() => (
+                <EmptyState
+                  icon={CheckCheck}
+                  tone="success"
+                  title="Nothing to sign off"
+                  message="Each resident’s month appears here on the 1st of the next, and again after a late entry."
+                />
+              )}
+            </QueryState>
+          }
+          pagination={query}
+          onRefresh={() => queryClient.invalidateQueries()}
+          footer={reviewedMonths.length > 0 && <SignOffBar months={reviewedMonths} />}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { SplitView } from '@/components/navigation/split-view';
+import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { getReviewPath, type QueueFilters } from '@/lib/reviews/filters';
+
+import { QueueList } from './queue-list';
+import { ReviewScreen } from './review-screen';
+
+const PLACEHOLDER = {
+  icon: ListChecks,
+  title: 'Choose an entry',
+  message: 'After each decision the next one opens here.',
+};
+
+export function EntryQueue({ filters }: { filters: QueueFilters }): ReactNode {
+  const { selectedId, openDetail, closeDetail } = useDetailSelection((entryId) =>
+    getReviewPath(entryId, filters),
+  );
+  return (
+    <SplitView
+      placeholder={PLACEHOLDER}
+      list={<QueueList filters={filters} openEntryId={selectedId} onOpenEntry={openDetail} />}
+      detail={
+        selectedId && (
+          <ReviewScreen
+            entryId={selectedId}
+            filters={filters}
+            onOpenEntry={openDetail}
+            onFinish={closeDetail}
+          />
+        )
+      }
+    />
+  );
+}

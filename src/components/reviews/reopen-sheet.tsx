@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { ControlledTextField } from '@/components/ui/controlled-fields';
+import { FormError } from '@/components/ui/form-error';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useApiForm } from '@/hooks/use-api-form';
+import type { Entry } from '@/lib/api/generated/api.schemas';
+import { reopenEntry } from '@/lib/api/generated/entries';
+import { formatMonth } from '@/lib/dates';
+import { showSuccessToast } from '@/lib/toast';
+import { longTextSchema } from '@/lib/validation';
+
+const schema = z.object({ reason: longTextSchema });
+
+export function ReopenSheet({ entry, onClose }: { entry: Entry; onClose: () => void }): ReactNode {
+  const form = useApiForm({
+    schema,
+    defaultValues: { reason: '' },
+    onSubmit: async ({ reason }) => {
+      await reopenEntry(entry.id, { revision: entry.revision, reason });
+      onClose();
+      showSuccessToast('Entry reopened');
+    },
+  });
+  return (
+    <Sheet
+      open
+      title="Reopen this entry?"
+      subtitle={entry.title}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Reopen entry" loading={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
+    >
+      <Text tone="muted">
+        It goes back to {entry.resident_name} and stops counting until it is verified again. Any
+        sign-off of {formatMonth(entry.activity_date)} is cleared.
+      </Text>
+      <ControlledTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="What needs to be corrected"
+        multiline
+      />
+    </Sheet>
+  );
+}

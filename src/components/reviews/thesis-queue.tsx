@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import type { ReactNode } from 'react';
+
+import { TabScreen } from '@/components/navigation/tab-screen';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { ThesisReviewList } from '@/components/thesis/thesis-review-list';
+import { Banner } from '@/components/ui/banner';
+import { queryClient } from '@/lib/api/query-client';
+import type { QueueFilters } from '@/lib/reviews/filters';
+
+import { QueueSwitch } from './queue-switch';
+
+const SHOW_ALL_ACTION = {
+  label: 'Show all',
+  onPress: () => router.setParams({ residentId: undefined }),
+};
+
+export function ThesisQueue({ filters }: { filters: QueueFilters }): ReactNode {
+  return (
+    <TabScreen
+      title="Review"
+      eyebrow="Thesis and research"
+      actions={<NotificationBell />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <QueueSwitch segment="thesis" filters={filters} />
+      {filters.residentId !== undefined && (
+        <Banner icon={ListFilter} message="Showing one resident" action={SHOW_ALL_ACTION} />
+      )}
+      <ThesisReviewList residentId={filters.residentId} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { useReviewSender, type Review } from '@/hooks/use-reviews';
+import { toApiError } from '@/lib/api/errors';
+import type { Entry } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
+import { feedbackDrafts } from '@/lib/reviews/drafts';
+import type { QueueFilters } from '@/lib/reviews/filters';
+import { showErrorToast, showSuccessToast } from '@/lib/toast';
+
+import { useQueuePosition, type QueuePosition } from './use-queue-position';
+
+const SUCCESS_MESSAGES = {
+  verify: 'Entry verified',
+  return: 'Entry returned',
+  feedback: 'Feedback sent',
+};
+
+export interface ReviewSessionOptions {
+  entryId: string;
+  filters: QueueFilters;
+  onOpenEntry: (entryId: string) => void;
+  /** Called when the last entry's review is saved. */
+  onFinish: () => void;
+}
+
+interface ReviewFailure {
+  entry: Entry;
+  message: string;
+}
+
+interface ReviewSession extends QueuePosition {
+  failures: ReviewFailure[];
+  /** True while the review of the open entry is being saved. */
+  isSaving: boolean;
+  submitReview: (review: Review) => Promise<void>;
+  openNextEntry: () => void;
+}
+
+/**
+ * Steps through the queue. A review opens the next entry before the server answers. If it then
+ * fails, its entry opens again with its draft, unless the reviewer has begun on another.
+ */
+export function useReviewSession({
+  entryId,
+  filters,
+  onOpenEntry,
+  onFinish,
+}: ReviewSessionOptions): ReviewSession {
+  const { mutateAsync: saveReview } = useMutation({ mutationFn: useReviewSender() });
+  const [reviewedIds, setReviewedIds] = useState<string[]>([]);
+  const [savingIds, setSavingIds] = useState<string[]>([]);
+  const [failures, setFailures] = useState<ReviewFailure[]>([]);
+  const position = useQueuePosition(entryId, filters, [...reviewedIds, ...savingIds]);
+
+  // Read when a response arrives. Null after the screen has closed.
+  const openEntryId = useRef<string | null>(null);
+  useEffect(() => {
+    openEntryId.current = entryId;
+    return () => {
+      openEntryId.current = null;
+    };
+  }, [entryId]);
+
+  function openNextEntry(): void {
+    setFailures((previous) => previous.filter(({ entry }) => entry.id !== entryId));
+    if (position.nextEntryId) onOpenEntry(position.nextEntryId);
+  }
+
+  function handleSuccess({ entry, action }: Review): void {
+    feedbackDrafts.delete(entry.id);
+    setReviewedIds((ids) => [...ids, entry.id]);
+    showSuccessToast(SUCCESS_MESSAGES[action]);
+    if (!position.nextEntryId && openEntryId.current === entry.id) onFinish();
+  }
+
+  function handleFailure({ entry }: Review, message: string): void {
+    void queryClient.invalidateQueries();
+    setFailures((others) => [...others, { entry, message }]);
+    if (openEntryId.current && !feedbackDrafts.has(openEntryId.current)) onOpenEntry(entry.id);
+    showErrorToast(`Not saved: ${entry.title}`, openEntryId.current ? undefined : message);
+  }
+
+  async function submitReview(review: Review): Promise<void> {
+    const { id } = review.entry;
+    if (savingIds.includes(id)) return;
+    setSavingIds((ids) => [...ids, id]);
+    openNextEntry();
+    try {
+      await saveReview(review);
+      handleSuccess(review);
+    } catch (error) {
+      handleFailure(review, toApiError(error).message);
+    }
+    setSavingIds((ids) => ids.filter((savingId) => savingId !== id));
+  }
+
+  return {
+    ...position,
+    failures,
+    isSaving: savingIds.includes(entryId),
+    submitReview,
+    openNextEntry,
+  };
+}

@@ -1,0 +1,15 @@
+import type { Month } from '@/lib/api/generated/api.schemas';
+
+export function canSignOff(month: Month): boolean {
+  return month.needs_my_sign_off && month.submitted_count === 0;
+}
+
+/** Examples: "5 to review", "12 verified, 1 returned", "No entries". */
+export function describeMonthEntries(month: Month): string {
+  if (month.submitted_count > 0) return `${month.submitted_count} to review`;
+  const counts = Object.entries({ verified: month.verified_count, returned: month.returned_count });
+  const parts = counts
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${count} ${label}`);
+  return parts.join(', ') || 'No entries';
+}
