@@ -16,6 +16,10 @@ export function getField(scope: Page | Locator, label: string) {
   return scope.getByRole('textbox', { name: label, exact: true });
 }
 
+export function getRadio(scope: Page | Locator, name: string) {
+  return scope.getByRole('radio', { name, exact: true });
+}
+
 export async function signIn(page: Page, { email }: { email: string }, path = '/') {
   await page.goto(path);
   await getField(page, 'Email').fill(email);

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { AttachmentPreview } from '@/components/attachments/attachment-preview';
 import { StackScreen } from '@/components/navigation/stack-screen';
+import { EntryReviewActions } from '@/components/reviews/entry-review-actions';
+import { EntryThread } from '@/components/reviews/entry-thread';
 import { RejectionBanner } from '@/components/sync/rejection-banner';
 import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
@@ -51,7 +53,7 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
 
   function renderActions(entry: LocalEntry): ReactNode {
     if (isResident) return <EntryActions entry={entry} onRemoved={onRemoved} />;
-    return null;
+    return <EntryReviewActions entry={entry} />;
   }
 
   return (
@@ -83,6 +85,7 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
             <AttachmentPreview entry={entry} />
             {entry.revision !== NEW_RECORD_REVISION && (
               <>
+                <EntryThread entryId={entry.id} />
                 <SectionHeader title="Timestamps" />
                 <EntryTimestamps entry={entry} />
               </>
