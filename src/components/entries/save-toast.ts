@@ -16,6 +16,6 @@ export function showSaveToast(outcome: SaveOutcome, entryCount = 1): void {
     showSuccessToast(`${subject} ${outcome}`);
   } else {
     const nextStep = outcome === 'submitted' ? 'Goes to your guide' : 'Syncs';
-    showSuccessToast(`${subject} saved on this device`, `${nextStep} when you’re back online.`);
+    showSuccessToast(`${subject} saved on this device`, `${nextStep} once online.`);
   }
 }

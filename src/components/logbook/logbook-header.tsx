@@ -71,7 +71,7 @@ export function LogbookHeader({ filters, dashboard, showsDrafts }: LogbookHeader
       count: option.value ? dashboard?.status_counts[option.value] : undefined,
     }),
   );
-  const isBrowsing = !status && !type && !filters.search.field;
+  const isBrowsing = !filters.isActive && !filters.search.field;
 
   return (
     <>

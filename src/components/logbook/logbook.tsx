@@ -70,7 +70,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   function renderMainAction(): ReactNode {
     if (filters.status === 'draft' && entries.length > 0)
       return <SubmitDraftsButton drafts={entries} />;
-    if (query.data?.length === 0 && !filters.isActive) return null;
+    if (query.data?.length === 0) return null;
     return (
       <FloatingButton {...NEW_ENTRY_ACTION} onPress={() => openNewEntry({ week: filters.week })} />
     );
@@ -117,6 +117,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
       list={
         isOwn ? (
           <TabListScreen
+            key={filters.search.listKey}
             {...screenProps}
             layout="plain"
             title="Logbook"
@@ -127,6 +128,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
           />
         ) : (
           <StackListScreen
+            key={filters.search.listKey}
             {...screenProps}
             layout="plain"
             title={entries[0]?.resident_name ?? 'Logbook'}

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Target from 'lucide-react-native/icons/target';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 
 import type { ListBodyProps } from '@/components/navigation/list-body';
 import { SplitView } from '@/components/navigation/split-view';
@@ -95,7 +95,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
 
   return (
     <SplitView
-      list={list}
+      list={<Fragment key={search.listKey}>{list}</Fragment>}
       placeholder={{
         icon: Target,
         title: 'Choose a competency',

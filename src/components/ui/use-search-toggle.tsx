@@ -13,6 +13,8 @@ export interface SearchToggle {
   button: ReactNode;
   /** Render this above the list. */
   field: ReactNode;
+  /** Use as the list's `key`, so that opening the search returns to the top, where the field is. */
+  listKey: string;
   close: () => void;
 }
 
@@ -22,7 +24,7 @@ export function useSearchToggle(placeholder: string): SearchToggle {
   const close = (): void => setText(null);
   if (text === null) {
     const button = <IconButton icon={Search} label="Search" onPress={() => setText('')} />;
-    return { text: '', button, field: null, close };
+    return { text: '', button, field: null, listKey: 'browse', close };
   }
   return {
     text,
@@ -36,6 +38,7 @@ export function useSearchToggle(placeholder: string): SearchToggle {
         maxLength={MAX_TITLE_LENGTH}
       />
     ),
+    listKey: 'search',
     close,
   };
 }

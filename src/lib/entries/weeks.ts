@@ -15,7 +15,7 @@ export function describeLoggedWeeks(weeks: readonly CourseWeek[]): string {
 
 export function describeWeek({ status, entry_count }: CourseWeek): string {
   const descriptions = {
-    logged: formatCount(entry_count, 'entry', 'entries'),
+    logged: `${formatCount(entry_count, 'entry', 'entries')} submitted`,
     missing: 'Missing week',
     on_leave: 'Missing week · On leave',
     open: 'Nothing submitted yet',
