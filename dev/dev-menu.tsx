@@ -10,11 +10,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { useSessionStore } from '@/lib/session/session-store';
 
 import { DemoAccountList } from './demo-account-list';
+import { PushPage } from './push-page';
 import { SentEmailList } from './sent-email-list';
 
 const PAGES = [
   { value: 'accounts', label: 'Accounts' },
   { value: 'emails', label: 'Sent emails' },
+  { value: 'push', label: 'Push' },
 ];
 
 /** Opens from the signed-out screens and from each role's Profile tab. */
@@ -39,6 +41,7 @@ export function DevMenu(): ReactNode {
         <SegmentedControl label="Page" options={PAGES} value={page} onChange={setPage} />
         {page === 'accounts' && <DemoAccountList onSignedIn={() => setPage(null)} />}
         {page === 'emails' && <SentEmailList />}
+        {page === 'push' && <PushPage />}
       </Sheet>
     </View>
   );

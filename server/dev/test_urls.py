@@ -12,6 +12,7 @@ from countersign.accounts.models import User
 from countersign.core.row_level_security import bypass_row_level_security
 from dev import urls
 from dev.month_routes import create_last_month
+from dev.reminder_routes import send_overdue_reminder
 from dev.sample_college import create_sample_college
 
 
@@ -43,6 +44,7 @@ urlpatterns = [
     path("dev/colleges", create_college),
     path("dev/commands/create-college", run_create_college),
     path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
+    path("dev/residents/<uuid:resident_id>/overdue-reminder", send_overdue_reminder),
 ]
 
 handler400 = urls.handler400

@@ -5,12 +5,13 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AppServicesContext } from '@/lib/app-services';
 import { startSession } from '@/lib/session/session-actions';
 
+import { fakePushGateway } from '../push/gateway';
 import { API_URL, createTokens, type TestUser } from '../test-server';
 
 /** Renders the app's real routes at `path`, signed in as `user` if one is given. */
 export async function renderApp({ user, path = '/' }: { user?: TestUser; path?: string } = {}) {
   if (user) await startSession(await createTokens(user));
-  const services = { apiUrl: API_URL };
+  const services = { apiUrl: API_URL, pushGateway: fakePushGateway };
   // expo-router's renderRouter enables fake timers, which would stall real requests.
   return render(
     <AppServicesContext value={services}>

@@ -8,6 +8,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { useSessionStore } from '@/lib/session/session-store';
 
 import { network } from './network';
+import { device } from '../push/notifications';
 import { API_URL } from '../test-server';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -20,6 +21,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-notifications', () => jest.requireActual('../push/notifications'));
 jest.mock('expo-secure-store', () => {
   const values = new Map<string, string>();
   return {
@@ -37,6 +39,7 @@ afterEach(async () => {
   await cleanup();
   useSessionStore.setState(useSessionStore.getInitialState());
   queryClient.clear();
+  device.reset();
   network.isOnline = true;
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

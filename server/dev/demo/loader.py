@@ -7,6 +7,7 @@ from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
 from dev.demo.months import create_demo_months
+from dev.demo.notifications import create_demo_notifications
 from dev.demo.postings import create_demo_postings
 from dev.demo.thesis import create_demo_thesis_items
 
@@ -25,3 +26,4 @@ def load_demo_data() -> None:
         create_demo_entries(resident, random)
         create_demo_postings(resident)
     create_demo_months(random)
+    create_demo_notifications(linked_residents)

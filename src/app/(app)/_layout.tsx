@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PushListener } from '@/components/notifications/push-listener';
 import { SessionGuard } from '@/components/session/session-guard';
 import { SyncProvider } from '@/components/sync/sync-provider';
 import { useAccount } from '@/hooks/use-account';
@@ -12,7 +13,12 @@ function AppStack(): ReactNode {
   if (status === 'pending_link' && role !== 'resident') {
     return <Redirect href="/awaiting-approval" />;
   }
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <PushListener />
+    </>
+  );
 }
 
 export default function AppLayout(): ReactNode {

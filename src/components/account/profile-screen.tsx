@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TabScreen } from '@/components/navigation/tab-screen';
+import { PushSettingsRow } from '@/components/notifications/push-settings-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -79,6 +80,7 @@ export function ProfileScreen(): ReactNode {
           title="Change password"
           onPress={() => router.push('/account/password')}
         />
+        <PushSettingsRow />
         <SettingsRow
           icon={ShieldCheck}
           tone="success"

@@ -3,6 +3,7 @@ import { revokeSession } from '@/lib/api/generated/auth';
 import { getAccount } from '@/lib/api/generated/me';
 import { clearQueryCache, queryClient } from '@/lib/api/query-client';
 import { clearDownloads } from '@/lib/files/device-files';
+import { dismissAllNotifications } from '@/lib/push/system-notifications';
 
 import { ACCOUNT_QUERY } from './account-query';
 import { useSessionStore } from './session-store';
@@ -25,6 +26,7 @@ export async function endSession(endReason: 'signed_out' | 'expired'): Promise<v
   useSessionStore.setState({ session: null, endReason });
   await clearQueryCache();
   clearDownloads();
+  await dismissAllNotifications();
 }
 
 export async function signOut(): Promise<void> {
