@@ -3,14 +3,13 @@ import { JPEG_BYTES, PNG_BYTES, createDeviceFile } from './sample-files';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
-async function saveAsync({ format }: { format: string }) {
+export const saveAsync = jest.fn(async ({ format }: { format: string }) => {
   const bytes = format === SaveFormat.PNG ? PNG_BYTES : JPEG_BYTES;
   return { uri: createDeviceFile(`encoded.${format}`, `image/${format}`, bytes).uri };
-}
+});
+
+export const renderAsync = jest.fn(async () => ({ saveAsync, release: jest.fn() }));
 
 export const ImageManipulator = {
-  manipulate: jest.fn(() => ({
-    renderAsync: async () => ({ saveAsync, release: jest.fn() }),
-    release: jest.fn(),
-  })),
+  manipulate: jest.fn(() => ({ renderAsync, release: jest.fn() })),
 };

@@ -21,7 +21,7 @@ export function PickedFile({ file, action }: { file: LocalFile; action?: ReactNo
         leading={<IconTile icon={isImage ? ImageIcon : FileText} tone="academic" solid />}
         trailing={action}
       />
-      {isImage && (
+      {isImage && file.type !== 'image/heic' && (
         <Image
           source={{ uri: file.uri }}
           alt="Preview"

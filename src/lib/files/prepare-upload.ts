@@ -7,12 +7,15 @@ export const PDF_TYPE = 'application/pdf';
 
 /** Some file providers and browsers report no MIME type, most often for HEIC. */
 const IMAGE_NAME_PATTERN = /\.(jpe?g|png|hei[cf])$/i;
+const HEIC_NAME_PATTERN = /\.hei[cf]$/i;
 const PDF_NAME_PATTERN = /\.pdf$/i;
 
 async function prepareImage(file: LocalFile): Promise<LocalFile> {
   try {
     return await compressImage(file);
   } catch (cause) {
+    // Most browsers and older Android phones have no HEIC decoder. The server has one.
+    if (HEIC_NAME_PATTERN.test(file.name)) return { ...file, type: 'image/heic' };
     throw new FileError('This file is damaged or isn’t really an image. Choose another.', {
       cause,
     });

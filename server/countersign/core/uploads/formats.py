@@ -19,7 +19,9 @@ class FileFormat:
 PDF = FileFormat("PDF", "application/pdf", (".pdf",))
 JPEG = FileFormat("JPG", "image/jpeg", (".jpg", ".jpeg"))
 PNG = FileFormat("PNG", "image/png", (".png",))
-FILE_FORMATS = (PDF, JPEG, PNG)
+HEIC = FileFormat("HEIC photo", "image/heic", (".heic", ".heif"))
+STORED_FORMATS = (PDF, JPEG, PNG)
+FILE_FORMATS = (*STORED_FORMATS, HEIC)
 
 
 def find_content_format(header: bytes) -> FileFormat | None:
@@ -27,6 +29,8 @@ def find_content_format(header: bytes) -> FileFormat | None:
         return JPEG
     if header.startswith(b"\x89PNG\r\n\x1a\n"):
         return PNG
+    if header[4:12] in (b"ftypheic", b"ftypheix", b"ftypmif1"):
+        return HEIC
     # PDF readers accept bytes before the signature, and some scanners write them.
     return PDF if b"%PDF-" in header else None
 
@@ -52,5 +56,10 @@ def identify_format(name: str, header: bytes) -> FileFormat:
     return content_format
 
 
-def add_missing_extension(name: str, file_format: FileFormat) -> str:
-    return name if find_named_format(name) else clean_file_name(name + file_format.extensions[0])
+def set_extension(name: str, file_format: FileFormat) -> str:
+    """Returns `name` with an extension of `file_format`. A suffix such as ".2" is no extension."""
+    named_format = find_named_format(name)
+    if named_format == file_format:
+        return name
+    stem = PurePosixPath(name).stem if named_format else name
+    return clean_file_name(stem + file_format.extensions[0])

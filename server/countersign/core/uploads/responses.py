@@ -4,13 +4,13 @@ from django.core.files.storage import default_storage
 from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
 
-from countersign.core.uploads.formats import FILE_FORMATS
+from countersign.core.uploads.formats import STORED_FORMATS
 
 BLOCK_BYTES = 64 * 1024
 
 # The `responses` of `extend_schema` for a view that returns `serve_stored_file`.
 STORED_FILE_RESPONSES = {
-    (200, file_format.content_type): OpenApiTypes.BINARY for file_format in FILE_FORMATS
+    (200, file_format.content_type): OpenApiTypes.BINARY for file_format in STORED_FORMATS
 }
 
 

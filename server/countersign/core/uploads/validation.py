@@ -5,10 +5,12 @@ from django.core.files.base import ContentFile, File
 from countersign.core.uploads.errors import DamagedFileError
 from countersign.core.uploads.formats import (
     HEADER_BYTES,
+    HEIC,
+    JPEG,
     PDF,
     FileFormat,
-    add_missing_extension,
     identify_format,
+    set_extension,
 )
 from countersign.core.uploads.images import strip_image_metadata
 
@@ -41,4 +43,5 @@ def validate_upload(file: "File[bytes]") -> Upload:
     else:
         file = ContentFile(strip_image_metadata(file))
     file.seek(0)
-    return Upload(add_missing_extension(name, file_format), file_format, file)
+    stored_format = JPEG if file_format == HEIC else file_format
+    return Upload(set_extension(name, stored_format), stored_format, file)

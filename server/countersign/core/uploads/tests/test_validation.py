@@ -1,3 +1,4 @@
+from base64 import b64decode
 from io import BytesIO
 
 import pytest
@@ -10,7 +11,18 @@ from countersign.core.uploads.validation import validate_upload
 from dev.sample_files import build_image, build_pdf
 
 PDF, JPEG, PNG = build_pdf(), build_image("JPEG"), build_image("PNG")
-FILES = {"a.pdf": PDF, "a.jpg": JPEG, "a.png": PNG}
+# 64 by 32 pixels of one colour.
+HEIC = b64decode(
+    "AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAaptZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAA"
+    "AAAAAAAAAA5waXRtAAAAAAACAAAAEGlkYXQAAAAAAEAAIAAAADhpbG9jAQAAAERAAAIAAQAAAAAAAAHOAAEAAAAAAAAA"
+    "HQACAAEAAAAAAAAAAQAAAAAAAAAIAAAAOGlpbmYAAAAAAAIAAAAVaW5mZQIAAAEAAQAAaHZjMQAAAAAVaW5mZQIAAAAA"
+    "AgAAZ3JpZAAAAADVaXBycAAAALNpcGNvAAAAc2h2Y0MBA3AAAAAAAAAAAAAe8AD8/fj4AAAPAyAAAQAYQAEMAf//A3AA"
+    "AAMAkAAAAwAAAwAeugJAIQABACdCAQEDcAAAAwCQAAADAAADAB6gIIEFlurkprmwIAAAAwAgAAADACEiAAEABkQBwXPA"
+    "iQAAABRpc3BlAAAAAAAAAEAAAABAAAAAFGlzcGUAAAAAAAAAQAAAACAAAAAQcGl4aQAAAAADCAgIAAAAGmlwbWEAAAAA"
+    "AAAAAgABAoECAAICA4QAAAAaaXJlZgAAAAAAAAAOZGltZwACAAEAAQAAACVtZGF0AAAAGSgBrxOA9SeBP//ftRX/iDav"
+    "/Hnl+efLU8A="
+)
+FILES = {"a.pdf": PDF, "a.jpg": JPEG, "a.png": PNG, "a.heic": HEIC}
 
 
 def validate_bytes(name, content):
@@ -45,10 +57,11 @@ def test_padded_pdf_is_kept_byte_for_byte():
     assert validate_bytes("a.pdf", content).content.read() == content
 
 
+@pytest.mark.parametrize("kept_share", [0.5, 0.95])
 @pytest.mark.parametrize("name", FILES)
-def test_truncated_file_is_refused(name):
+def test_truncated_file_is_refused(name, kept_share):
     with pytest.raises(InvalidFileError, match="incomplete or damaged"):
-        validate_bytes(name, FILES[name][: len(FILES[name]) // 2])
+        validate_bytes(name, FILES[name][: int(len(FILES[name]) * kept_share)])
 
 
 def test_mislabelled_file_names_both_formats():
@@ -103,6 +116,13 @@ def test_multi_picture_photo_becomes_a_plain_jpeg():
     content = build_image("MPO", save_all=True, append_images=[Image.new("RGB", (8, 8))])
 
     assert Image.open(validate_bytes("a.jpg", content).content).format == "JPEG"
+
+
+def test_heic_photo_becomes_a_jpeg():
+    upload = validate_bytes("IMG_0042.HEIC", HEIC)
+
+    assert (upload.name, upload.format.content_type) == ("IMG_0042.jpg", "image/jpeg")
+    assert Image.open(upload.content, formats=["JPEG"]).size == (64, 32)
 
 
 def test_png_keeps_its_transparency():
