@@ -62,7 +62,7 @@ def compare_item(progress: ItemProgress, elapsed_share: Fraction) -> LaggingItem
         competency_id=progress.item.id,
         title=progress.item.title,
         required_count=total.required,
-        expected_count=math.floor(total.required * elapsed_share),
+        expected_count=round(total.required * elapsed_share),
         achieved_count=total.achieved,
     )
 

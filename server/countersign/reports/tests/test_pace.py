@@ -53,6 +53,13 @@ def test_item_on_schedule_or_inactive_is_not_lagging():
     assert calculate_pace(build_resident(500), module).lagging_items == []
 
 
+@pytest.mark.parametrize(("elapsed_days", "expected_count"), [(499, 0), (501, 1)])
+def test_single_required_case_lags_from_the_middle_of_the_course(elapsed_days, expected_count):
+    pace = calculate_pace(build_resident(elapsed_days), [build_progress(1, 0)])
+
+    assert len(pace.lagging_items) == expected_count
+
+
 def test_surplus_in_one_role_does_not_hide_another():
     progress = build_progress(2, 50)
     progress.counts["assisted"] = ProgressCount(required=18, achieved=0, pending=0)
