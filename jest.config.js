@@ -35,8 +35,8 @@ function createProject(platform) {
     globalTeardown: '<rootDir>/test/jest/global-teardown.js',
     setupFilesAfterEnv: [
       'expo-router/testing-library',
-      '<rootDir>/test/jest/setup.ts',
       '<rootDir>/test/files/setup.ts',
+      '<rootDir>/test/jest/setup.ts',
     ],
     restoreMocks: true,
   };

@@ -55,7 +55,7 @@ test('a thesis is uploaded, revised, accepted and archived, and readiness follow
     await openThesisRequirement(resident, 'Revise');
     await expect(resident.getByText('Recheck the sample size.')).toBeVisible();
     await chooseFile(resident, 'Upload new version', createPdf('Corrected.pdf'));
-    await getButton(resident, 'Upload').click();
+    await getButton(resident, 'Upload version 2').click();
     await expect(getButton(resident, /^Corrected.pdf/)).toContainText('Version 2');
   });
 

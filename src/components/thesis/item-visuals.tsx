@@ -32,7 +32,7 @@ const CATEGORY_ICONS: Record<ThesisCategory, LucideIcon> = {
   drp_certificate: Award,
 };
 
-export const STATUS_BADGES = {
+const STATUS_BADGES = {
   uploaded: { label: 'Uploaded', tone: 'muted', icon: Upload },
   under_review: { label: 'Under review', tone: 'primary', icon: Clock },
   accepted: { label: 'Accepted', tone: 'success', icon: Check },

@@ -1,9 +1,10 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { FileSourceSheet } from '@/components/files/file-source-sheet';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
 import type { LocalFile } from '@/lib/files/local-file';
 import { uploadVersion, useVersionUploads } from '@/lib/thesis/version-uploads';
@@ -23,6 +24,32 @@ export function NewVersionAction({ item }: { item: ThesisItem }): ReactNode {
     void uploadVersion(item.id, file);
   }
 
+  // The confirmation is no dialog: iOS cannot present one while the source sheet is closing.
+  if (pickedFile) {
+    return (
+      <>
+        {item.status === 'accepted' && (
+          <Banner tone="warning" message="With a new version, this must be accepted again." />
+        )}
+        <PickedFile file={pickedFile} />
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label="Cancel"
+            onPress={() => setPickedFile(null)}
+            className="grow"
+          />
+          <Button
+            icon={Upload}
+            label={`Upload version ${item.version + 1}`}
+            onPress={() => startUpload(pickedFile)}
+            className="grow"
+          />
+        </View>
+      </>
+    );
+  }
+
   return (
     <>
       <Button
@@ -38,22 +65,6 @@ export function NewVersionAction({ item }: { item: ThesisItem }): ReactNode {
         onPick={setPickedFile}
         onClose={() => setIsSheetOpen(false)}
       />
-      {pickedFile && (
-        <ConfirmDialog
-          open
-          title={`Upload as version ${item.version + 1}?`}
-          message={
-            item.status === 'accepted'
-              ? 'This item is already accepted. With a new version it must be accepted again.'
-              : 'Your guide reviews this version next. Earlier versions are kept.'
-          }
-          confirmLabel="Upload"
-          onConfirm={() => startUpload(pickedFile)}
-          onCancel={() => setPickedFile(null)}
-        >
-          <PickedFile file={pickedFile} />
-        </ConfirmDialog>
-      )}
     </>
   );
 }

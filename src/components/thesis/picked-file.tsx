@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/icon';
 import { RowContent } from '@/components/ui/list-row';
 import { describeFile, isImageType, type LocalFile } from '@/lib/files/local-file';
 
-const PREVIEW_STYLE = { height: 180 };
+const PREVIEW_STYLE = { height: 140 };
 
 /** Names the file that is about to be uploaded, and previews an image. */
 export function PickedFile({ file, action }: { file: LocalFile; action?: ReactNode }): ReactNode {

@@ -1,34 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
+import { FeedbackCard } from '@/components/reviews/feedback-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { RowContent } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useThesisFeedback } from '@/hooks/use-thesis-items';
-import type { Feedback, ThesisItem } from '@/lib/api/generated/api.schemas';
-import { formatTimestamp } from '@/lib/dates';
+import type { Feedback, ThesisItem, ThesisStatus } from '@/lib/api/generated/api.schemas';
+import type { Tone } from '@/lib/theme/tones';
 
-import { STATUS_BADGES } from './item-visuals';
+const COMMENT_WORDING = { verb: 'commented on', tone: 'primary' } as const;
+const DECISION_WORDING: Partial<Record<ThesisStatus, { verb: string; tone: Tone }>> = {
+  accepted: { verb: 'accepted', tone: 'success' },
+  revise: { verb: 'asked for a revision of', tone: 'warning' },
+};
 
 function ThesisFeedbackCard({ feedback }: { feedback: Feedback }): ReactNode {
-  return (
-    <Card>
-      <RowContent
-        title={feedback.faculty_name}
-        subtitle={`${feedback.faculty_role_label} · on version ${feedback.thesis_version}`}
-        leading={<Avatar name={feedback.faculty_name} />}
-        trailing={
-          feedback.thesis_decision && <Badge {...STATUS_BADGES[feedback.thesis_decision]} />
-        }
-      />
-      {feedback.comment ? <Text selectable>{feedback.comment}</Text> : null}
-      <Text variant="caption">{formatTimestamp(feedback.created_at)}</Text>
-    </Card>
-  );
+  const { thesis_decision: decision, thesis_version: version } = feedback;
+  const { verb, tone } = (decision && DECISION_WORDING[decision]) ?? COMMENT_WORDING;
+  return <FeedbackCard feedback={feedback} verb={`${verb} version ${version}`} tone={tone} />;
 }
 
 /** The feedback of all faculty on all versions of `item`, newest first. */

@@ -15,7 +15,7 @@ import { longTextSchema } from '@/lib/validation';
 const REVIEW_FORMS = {
   comment: {
     title: 'Add a comment',
-    fieldLabel: 'Comment',
+    fieldLabel: 'Your comment',
     commentSchema: longTextSchema.min(1, 'Write a comment.'),
     getSubmitLabel: (version: number) => `Comment on version ${version}`,
     successMessage: 'Comment sent',
@@ -29,7 +29,7 @@ const REVIEW_FORMS = {
   },
   accept: {
     title: 'Accept this item',
-    fieldLabel: 'Comment',
+    fieldLabel: 'Your comment',
     commentSchema: longTextSchema,
     getSubmitLabel: (version: number) => `Accept version ${version}`,
     successMessage: 'Item accepted',

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { File } from 'expo-file-system';
 import { PermissionStatus } from 'expo';
@@ -31,6 +31,10 @@ function dropNextUploadResponse() {
   });
 }
 
+async function fetchItems() {
+  return (await act(() => listThesisItems())).results;
+}
+
 async function pickDocument(buttonName: string | RegExp, file = createDeviceFile()) {
   mockNextPick('documents', file);
   await pressButton(buttonName);
@@ -49,7 +53,7 @@ describe('a new item', () => {
     await pressButton('Upload for review');
 
     await screen.findByText('Uploaded for review');
-    expect((await listThesisItems()).results).toMatchObject([
+    expect(await fetchItems()).toMatchObject([
       { title: 'BCLS certificate', versions: [{ content_type: 'image/jpeg' }] },
     ]);
   });
@@ -84,7 +88,7 @@ describe('a new item', () => {
     await pressButton('Retry');
 
     await screen.findByText('Uploaded for review');
-    expect((await listThesisItems()).results).toMatchObject([{ title: 'BCLS provider course' }]);
+    expect(await fetchItems()).toMatchObject([{ title: 'BCLS provider course' }]);
   });
 });
 
@@ -94,11 +98,11 @@ describe('an item', () => {
     await renderApp({ user: college.resident, path: `/thesis-items/${item.id}` });
     await pickDocument('Upload new version');
     dropNextUploadResponse();
-    await pressButton('Upload');
+    await pressButton('Upload version 2');
     await pressButton('Retry upload');
 
     await screen.findByText('Version 2 uploaded');
-    expect((await listThesisItems()).results).toMatchObject([{ version: 2 }]);
+    expect(await fetchItems()).toMatchObject([{ version: 2 }]);
   });
 
   it('opens an earlier PDF version in the system’s viewer', async () => {
@@ -129,7 +133,7 @@ describe('an item', () => {
     const item = await createTestThesisItem(college);
     await renderApp({ user: college.co_guide, path: `/thesis-items/${item.id}` });
     await pressButton('Comment');
-    await fillField('Comment', 'Cite the 2024 trial.');
+    await fillField('Your comment', 'Cite the 2024 trial.');
     await pressButton('Comment on version 1');
 
     expect(await screen.findByText('Under review')).toBeOnTheScreen();
@@ -140,7 +144,7 @@ describe('an item', () => {
     const item = await createTestThesisItem(college);
     await renderApp({ user: college.guide, path: `/thesis-items/${item.id}` });
     await pressButton('Accept');
-    await fillField('Comment', 'Well argued.');
+    await fillField('Your comment', 'Well argued.');
     await createTestThesisVersion(college, item);
     await pressButton('Accept version 1');
 
