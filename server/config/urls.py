@@ -3,6 +3,7 @@ from django.urls import include, path
 urlpatterns = [
     path("api/", include("countersign.accounts.urls")),
     path("api/", include("countersign.administration.urls")),
+    path("api/", include("countersign.appraisals.urls")),
     path("api/", include("countersign.colleges.urls")),
     path("api/", include("countersign.core.urls")),
     path("api/", include("countersign.curriculum.urls")),

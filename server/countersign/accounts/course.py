@@ -2,7 +2,7 @@ from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
-from countersign.accounts.models import ResidentProfile
+from countersign.accounts.models import AccountStatus, ResidentProfile
 from countersign.core.dates import get_today
 from countersign.curriculum.models import Specialty
 
@@ -15,3 +15,8 @@ def get_course_year(resident: ResidentProfile) -> int:
     """Returns the year of the course that `resident` is in, from 1 to `course_years`."""
     elapsed_years = relativedelta(get_today(), resident.admission_date).years
     return min(max(elapsed_years, 0) + 1, resident.specialty.course_years)
+
+
+def is_enrolled(resident: ResidentProfile) -> bool:
+    """Returns whether `resident` has an active account and a course that has not ended."""
+    return resident.user.status == AccountStatus.ACTIVE and get_today() <= resident.course_end_date

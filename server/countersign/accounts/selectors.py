@@ -35,6 +35,12 @@ def get_visible_resident(user: User, resident_id: UUID | None = None) -> Residen
     return ResidentProfile.objects.select_related("user", "specialty").get(pk=visible_id)
 
 
+def get_supervised_residents(faculty: User) -> list[ResidentProfile]:
+    """Returns the residents whom `faculty` may read, by name."""
+    residents = ResidentProfile.objects.filter(pk__in=get_visible_resident_ids(faculty))
+    return list(residents.select_related("user", "specialty").order_by("user__full_name", "pk"))
+
+
 def get_supervision(faculty: User, resident_id: UUID) -> Supervision:
     supervision = faculty.supervisions.filter(resident_id=resident_id).first()
     if supervision is None:

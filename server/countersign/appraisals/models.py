@@ -2,6 +2,7 @@ from django.db import models
 from django.db.models import Q
 
 from countersign.accounts.models import ResidentProfile, User
+from countersign.appraisals.quarters import Quarter
 from countersign.core.limits import MAX_SCORE, MAX_TITLE_LENGTH, MIN_SCORE
 from countersign.core.models import BaseModel
 
@@ -46,3 +47,7 @@ class Appraisal(BaseModel):
                 name="submitted_appraisal_has_scores",
             ),
         ]
+
+    @property
+    def period(self) -> Quarter:
+        return Quarter(self.year, self.quarter)

@@ -4,6 +4,7 @@ from django.db import transaction
 
 from countersign.curriculum.dataset import load_specialties
 from dev.demo.admin_log import create_demo_admin_log
+from dev.demo.appraisals import create_demo_appraisals
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
 from dev.demo.months import create_demo_months
@@ -26,4 +27,5 @@ def load_demo_data() -> None:
         create_demo_entries(resident, random)
         create_demo_postings(resident)
     create_demo_months(random)
+    create_demo_appraisals(linked_residents, random)
     create_demo_notifications(linked_residents)

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from countersign.accounts import course, selectors
-from countersign.accounts.models import ResidentProfile, User
+from countersign.accounts.models import AccountStatus, ResidentProfile, User
 from countersign.accounts.serializers.fields import BatchYearField, MobileField
 from countersign.colleges.serializers import CollegeSerializer, DepartmentSerializer
 from countersign.core.serializers import CalendarDateField, Serializer, TitleField
@@ -15,6 +15,22 @@ class FacultyMemberSerializer(serializers.ModelSerializer[User]):
     class Meta:
         model = User
         fields = read_only_fields = ["id", "full_name", "designation"]
+
+
+class ResidentSummarySerializer(Serializer):
+    """A resident in a list. It takes no query if `user` and `specialty` are selected."""
+
+    id = serializers.UUIDField(source="pk")
+    full_name = serializers.CharField(source="user.full_name")
+    status = serializers.ChoiceField(AccountStatus.choices, source="user.status")
+    course_year = serializers.SerializerMethodField()
+    is_enrolled = serializers.SerializerMethodField()
+
+    def get_course_year(self, resident: ResidentProfile) -> int:
+        return course.get_course_year(resident)
+
+    def get_is_enrolled(self, resident: ResidentProfile) -> bool:
+        return course.is_enrolled(resident)
 
 
 class ResidentProfileSerializer(serializers.ModelSerializer[ResidentProfile]):

@@ -51,6 +51,14 @@ def get_missing_weeks(weeks: list[CourseWeek]) -> list[CourseWeek]:
     return [week for week in reversed(weeks) if week.status in flagged_statuses]
 
 
+def get_missing_weeks_between(
+    resident: ResidentProfile, start_date: date, end_date: date
+) -> list[CourseWeek]:
+    """Returns the flagged weeks that share a day with the period, most recent first."""
+    weeks = get_missing_weeks(get_course_weeks([resident])[resident.pk])
+    return [week for week in weeks if get_week_start(start_date) <= week.week_start <= end_date]
+
+
 def count_entries_by_week(resident_ids: list[UUID]) -> defaultdict[UUID, dict[date, int]]:
     rows = (
         LogEntry.objects.filter(resident_id__in=resident_ids, withdrawn_at=None)

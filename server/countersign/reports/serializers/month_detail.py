@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
 from countersign.accounts.serializers.profiles import FacultyMemberSerializer
-from countersign.core.serializers import Serializer
 from countersign.logbook.models import MonthEvent
+from countersign.reports.serializers.entry_figures import EntryFiguresSerializer
 from countersign.reports.serializers.weeks import CourseWeekSerializer
 from countersign.reviews.serializers.months import MonthSerializer
 
@@ -15,12 +15,8 @@ class MonthEventSerializer(serializers.ModelSerializer[MonthEvent]):
         fields = read_only_fields = ["id", "action", "actor_id", "actor_name", "created_at"]
 
 
-class MonthDetailSerializer(Serializer):
+class MonthDetailSerializer(EntryFiguresSerializer):
     verification = MonthSerializer()
     guide = FacultyMemberSerializer(allow_null=True, help_text="The resident's present guide.")
-    clinical_count = serializers.IntegerField()
-    academic_count = serializers.IntegerField()
-    teaching_count = serializers.IntegerField()
-    mean_score = serializers.FloatField(allow_null=True)
     missing_weeks = CourseWeekSerializer(many=True)
     history = MonthEventSerializer(many=True)

@@ -4,15 +4,22 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
-from countersign.accounts.permissions import IsResident
+from countersign.accounts.models import UserRole
+from countersign.accounts.permissions import IsFaculty, IsResident
+from countersign.reports.selectors.faculty_dashboard import get_faculty_dashboard
 from countersign.reports.selectors.resident_dashboard import get_resident_dashboard
 from countersign.reports.serializers.dashboard import DashboardSerializer
 
 
 class DashboardView(APIView):
-    permission_classes = [IsResident]
+    permission_classes = [IsResident | IsFaculty]
 
     @extend_schema(operation_id="getDashboard", responses=DashboardSerializer)
     def get(self, request: Request) -> Response:
-        dashboard = {"resident": get_resident_dashboard(get_user(request))}
+        user = get_user(request)
+        is_resident = user.role == UserRole.RESIDENT
+        dashboard = {
+            "resident": get_resident_dashboard(user) if is_resident else None,
+            "faculty": None if is_resident else get_faculty_dashboard(user),
+        }
         return Response(DashboardSerializer(dashboard).data)

@@ -1,0 +1,126 @@
+"""What each resident needs from a faculty member. No query count depends on their number."""
+
+from collections import Counter, defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count
+
+from countersign.accounts.course import is_enrolled
+from countersign.accounts.models import ResidentProfile, User, UserRole
+from countersign.accounts.selectors import get_supervised_residents
+from countersign.appraisals.due import get_due_quarters
+from countersign.appraisals.quarters import Quarter
+from countersign.logbook.models import MonthlyVerification
+from countersign.logbook.selectors.months import get_overdue_months
+from countersign.reports.readiness.selectors import get_exam_readiness, is_in_final_year
+from countersign.reports.selectors.weeks import (
+    CourseWeek,
+    WeekStatus,
+    get_course_weeks,
+    get_missing_weeks,
+)
+from countersign.reviews.selectors.queue import get_queue_entries
+from countersign.thesis.selectors import get_items_awaiting_review
+
+RECENT_WEEK_COUNT = 12
+
+
+@dataclass(frozen=True)
+class ResidentStanding:
+    faculty: User
+    resident: ResidentProfile
+    pending_entry_count: int
+    pending_thesis_count: int
+    overdue_months: list[MonthlyVerification]
+    due_quarters: list[Quarter]
+    weeks: list[CourseWeek]
+
+    @property
+    def recent_weeks(self) -> list[CourseWeek]:
+        return self.weeks[-RECENT_WEEK_COUNT:]
+
+    @property
+    def recent_missing_week_count(self) -> int:
+        return sum(week.status == WeekStatus.MISSING for week in self.recent_weeks)
+
+    @property
+    def missing_week_count(self) -> int:
+        return len(get_missing_weeks(self.weeks))
+
+    @property
+    def leave_week_count(self) -> int:
+        return [week.status for week in self.weeks].count(WeekStatus.ON_LEAVE)
+
+    @property
+    def needs_attention(self) -> bool:
+        """A due appraisal counts only for the HOD, because nobody else can write it."""
+        return bool(
+            self.overdue_months
+            or self.recent_missing_week_count
+            or self.pending_entry_count
+            or self.pending_thesis_count
+            or (self.due_quarters and self.faculty.role == UserRole.HOD)
+        )
+
+
+@dataclass(frozen=True)
+class FacultyDashboard:
+    residents: list[ResidentStanding]
+    unready_resident_ids: list[UUID] | None
+
+
+def get_faculty_dashboard(faculty: User) -> FacultyDashboard:
+    residents = get_supervised_residents(faculty)
+    # A department's former residents accumulate, so their entries are not counted.
+    enrolled_residents = [resident for resident in residents if is_enrolled(resident)]
+    standings = get_standings(faculty, residents, get_course_weeks(enrolled_residents))
+    is_hod = faculty.role == UserRole.HOD
+    return FacultyDashboard(
+        residents=sorted(standings, key=get_priority, reverse=True),
+        unready_resident_ids=find_unready_resident_ids(enrolled_residents) if is_hod else None,
+    )
+
+
+def get_standings(
+    faculty: User, residents: list[ResidentProfile], weeks: dict[UUID, list[CourseWeek]]
+) -> list[ResidentStanding]:
+    resident_ids = [resident.pk for resident in residents]
+    queue = get_queue_entries(faculty).filter(resident_id__in=resident_ids).order_by()
+    entry_counts = dict(queue.values_list("resident_id").annotate(entry_count=Count("*")))
+    thesis_items = get_items_awaiting_review(resident_ids)
+    thesis_counts = Counter(thesis_items.values_list("resident_id", flat=True))
+    overdue_months = defaultdict(list)
+    for month in get_overdue_months().filter(resident_id__in=resident_ids).order_by("month"):
+        overdue_months[month.resident_id].append(month)
+    due_quarters = get_due_quarters(residents)
+    return [
+        ResidentStanding(
+            faculty=faculty,
+            resident=resident,
+            pending_entry_count=entry_counts.get(resident.pk, 0),
+            pending_thesis_count=thesis_counts[resident.pk],
+            overdue_months=overdue_months[resident.pk],
+            due_quarters=due_quarters[resident.pk],
+            weeks=weeks.get(resident.pk, []),
+        )
+        for resident in residents
+    ]
+
+
+def get_priority(standing: ResidentStanding) -> tuple[int, ...]:
+    return (
+        standing.needs_attention,
+        len(standing.overdue_months),
+        standing.recent_missing_week_count,
+        standing.pending_entry_count + standing.pending_thesis_count,
+        is_enrolled(standing.resident),
+    )
+
+
+def find_unready_resident_ids(residents: list[ResidentProfile]) -> list[UUID]:
+    """Returns those of `residents` in their final year who have an unmet exam requirement."""
+    readiness = get_exam_readiness(
+        [resident for resident in residents if is_in_final_year(resident)]
+    )
+    return [resident_id for resident_id, checklist in readiness.items() if not checklist.is_ready]
