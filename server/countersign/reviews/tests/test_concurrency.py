@@ -1,14 +1,13 @@
 """Runs writes at the same time on separate database connections."""
 
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from threading import Barrier
 
 import pytest
-from django.db import connection
 
 from countersign.core.errors import ConflictError
-from countersign.core.row_level_security import enforce_row_level_security
+from countersign.core.tests.concurrency import run_on_new_connection, run_overlapping
 from countersign.logbook.models import EntryEvent, MonthlyVerification
 from countersign.logbook.services.entries import create_entry
 from countersign.logbook.tests.factories import EntryFactory
@@ -19,35 +18,6 @@ from countersign.reviews.services.months import sign_off_months
 from countersign.reviews.tests.requests import DECEMBER_DAY
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-POLL_INTERVAL_SECONDS = 0.01
-
-
-def run_on_new_connection(user, write, barrier=None):
-    try:
-        with enforce_row_level_security(user.id):
-            if barrier:
-                barrier.wait()
-            return write(user)
-    finally:
-        connection.close()
-
-
-def is_blocking_another_connection():
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-        return cursor.rowcount > 0
-
-
-def run_overlapping(first_user, first_write, second_user, second_write):
-    """Keeps `first_write` uncommitted until `second_write` finishes or waits for a lock."""
-    with ThreadPoolExecutor() as executor:
-        with enforce_row_level_security(first_user.id):
-            first_write(first_user)
-            future = executor.submit(run_on_new_connection, second_user, second_write)
-            while not (future.done() or is_blocking_another_connection()):
-                wait([future], timeout=POLL_INTERVAL_SECONDS)
-        return future.result()
 
 
 def build_verification(entry):
