@@ -40,6 +40,196 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/appraisals:
+    get:
+      operationId: listAppraisals
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: quarter
+        schema:
+          type: integer
+          maximum: 4
+          minimum: 1
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+      tags:
+      - appraisals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAppraisalList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAppraisal
+      tags:
+      - appraisals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAppraisalRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appraisal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/appraisals/{appraisal_id}:
+    get:
+      operationId: getAppraisal
+      parameters:
+      - in: path
+        name: appraisal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appraisals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appraisal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateAppraisal
+      parameters:
+      - in: path
+        name: appraisal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appraisals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAppraisalContentRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appraisal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/appraisals/by-quarter:
+    get:
+      operationId: getQuarterAppraisals
+      parameters:
+      - in: query
+        name: quarter
+        schema:
+          type: integer
+          maximum: 4
+          minimum: 1
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+      tags:
+      - appraisals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuarterAppraisals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/appraisals/by-resident:
+    get:
+      operationId: getResidentAppraisals
+      parameters:
+      - in: query
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - appraisals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResidentAppraisals'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/auth/change-password:
     post:
       operationId: changePassword
@@ -2729,6 +2919,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/residents/{resident_id}:
+    get:
+      operationId: getResidentOverview
+      parameters:
+      - in: path
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - residents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResidentOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/residents/{resident_id}/quarters/{year}/{quarter}:
+    get:
+      operationId: getQuarterDetail
+      parameters:
+      - in: path
+        name: quarter
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: resident_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: year
+        schema:
+          type: integer
+        required: true
+      tags:
+      - residents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuarterDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/reviews:
     get:
       operationId: listReviewQueue
@@ -3531,6 +3785,96 @@ components:
       - created_at
       - description
       - id
+    Appraisal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        resident_id:
+          type: string
+          format: uuid
+        hod_id:
+          type: string
+          format: uuid
+        hod_name:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+        quarter:
+          type: integer
+          readOnly: true
+        knowledge:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        skills:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        attitude:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        communication:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        aetcom_score:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        remarks:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AppraisalStatus'
+          readOnly: true
+        submitted_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - aetcom_score
+      - attitude
+      - communication
+      - created_at
+      - hod_id
+      - hod_name
+      - id
+      - knowledge
+      - quarter
+      - remarks
+      - resident_id
+      - skills
+      - status
+      - submitted_at
+      - updated_at
+      - year
+    AppraisalStatus:
+      enum:
+      - draft
+      - submitted
+      type: string
     ApprovalRequest:
       type: object
       properties:
@@ -3843,7 +4187,12 @@ components:
           oneOf:
           - $ref: '#/components/schemas/ResidentDashboard'
           - type: 'null'
+        faculty:
+          oneOf:
+          - $ref: '#/components/schemas/FacultyDashboard'
+          - type: 'null'
       required:
+      - faculty
       - resident
     DeclineRequest:
       type: object
@@ -4443,6 +4792,26 @@ components:
       - appraisals
       - sign_offs
       type: string
+    FacultyDashboard:
+      type: object
+      properties:
+        residents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResidentStanding'
+          description: Most urgent first.
+        unready_resident_ids:
+          type:
+          - array
+          - 'null'
+          items:
+            type: string
+            format: uuid
+          description: Final-year residents with an unmet exam requirement. Null for
+            a guide.
+      required:
+      - residents
+      - unready_resident_ids
     FacultyLinkRequest:
       type: object
       properties:
@@ -4951,9 +5320,50 @@ components:
       - guide_signed_off
       - reopened
       type: string
+    MonthActivity:
+      type: object
+      properties:
+        clinical_count:
+          type: integer
+        academic_count:
+          type: integer
+        teaching_count:
+          type: integer
+        verified_count:
+          type: integer
+        mean_score:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Of the entries with a score.
+        month:
+          type: string
+          format: date
+      required:
+      - academic_count
+      - clinical_count
+      - mean_score
+      - month
+      - teaching_count
+      - verified_count
     MonthDetail:
       type: object
       properties:
+        clinical_count:
+          type: integer
+        academic_count:
+          type: integer
+        teaching_count:
+          type: integer
+        verified_count:
+          type: integer
+        mean_score:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Of the entries with a score.
         verification:
           $ref: '#/components/schemas/Month'
         guide:
@@ -4961,17 +5371,6 @@ components:
           - $ref: '#/components/schemas/FacultyMember'
           - type: 'null'
           description: The resident's present guide.
-        clinical_count:
-          type: integer
-        academic_count:
-          type: integer
-        teaching_count:
-          type: integer
-        mean_score:
-          type:
-          - number
-          - 'null'
-          format: double
         missing_weeks:
           type: array
           items:
@@ -4989,6 +5388,7 @@ components:
       - missing_weeks
       - teaching_count
       - verification
+      - verified_count
     MonthEvent:
       type: object
       properties:
@@ -5066,6 +5466,64 @@ components:
       - months
       - next_verification_date
       - residents
+    NewAppraisalRequest:
+      type: object
+      description: A draft may lack scores. The status `submitted` needs all five,
+        and is final.
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        knowledge:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        skills:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        attitude:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        communication:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        aetcom_score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        remarks:
+          type: string
+          maxLength: 4000
+        status:
+          $ref: '#/components/schemas/AppraisalStatus'
+        resident_id:
+          type: string
+          format: uuid
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+        quarter:
+          type: integer
+          maximum: 4
+          minimum: 1
+      required:
+      - quarter
+      - resident_id
+      - year
     NewDepartmentRequest:
       type: object
       properties:
@@ -5357,6 +5815,18 @@ components:
       type: string
     'Null':
       type: 'null'
+    OverdueMonth:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          format: date
+      required:
+      - id
+      - month
     Pace:
       type: object
       properties:
@@ -5392,6 +5862,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AdminLogEntry'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedAppraisalList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appraisal'
         next:
           type:
           - string
@@ -5557,6 +6041,49 @@ components:
       - code
       - email
       - password
+    PatchedAppraisalContentRequest:
+      type: object
+      description: A draft may lack scores. The status `submitted` needs all five,
+        and is final.
+      properties:
+        mutation_id:
+          type: string
+          format: uuid
+        knowledge:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        skills:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        attitude:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        communication:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        aetcom_score:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        remarks:
+          type: string
+          maxLength: 4000
+        status:
+          $ref: '#/components/schemas/AppraisalStatus'
     PatchedDrpPostingUpdateRequest:
       type: object
       properties:
@@ -6000,6 +6527,85 @@ components:
           maxItems: 20
       required:
       - notification_ids
+    Quarter:
+      type: object
+      properties:
+        year:
+          type: integer
+        number:
+          type: integer
+        display_name:
+          type: string
+      required:
+      - display_name
+      - number
+      - year
+    QuarterAppraisals:
+      type: object
+      properties:
+        quarter:
+          $ref: '#/components/schemas/Quarter'
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuarterOption'
+          description: Every begun quarter, latest first.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResidentQuarter'
+      required:
+      - options
+      - quarter
+      - results
+    QuarterDetail:
+      type: object
+      properties:
+        clinical_count:
+          type: integer
+        academic_count:
+          type: integer
+        teaching_count:
+          type: integer
+        verified_count:
+          type: integer
+        mean_score:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Of the entries with a score.
+        resident_quarter:
+          $ref: '#/components/schemas/ResidentQuarter'
+        previous_appraisal:
+          oneOf:
+          - $ref: '#/components/schemas/Appraisal'
+          - type: 'null'
+          description: The latest submitted appraisal of an earlier quarter.
+        missing_weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseWeek'
+          description: Most recent first.
+      required:
+      - academic_count
+      - clinical_count
+      - mean_score
+      - missing_weeks
+      - previous_appraisal
+      - resident_quarter
+      - teaching_count
+      - verified_count
+    QuarterOption:
+      type: object
+      properties:
+        quarter:
+          $ref: '#/components/schemas/Quarter'
+        due_count:
+          type: integer
+      required:
+      - due_count
+      - quarter
     QueueMonth:
       type: object
       properties:
@@ -6141,6 +6747,19 @@ components:
       - in_progress
       - not_started
       type: string
+    ResidentAppraisals:
+      type: object
+      properties:
+        resident:
+          $ref: '#/components/schemas/ResidentSummary'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResidentQuarter'
+          description: Latest first.
+      required:
+      - resident
+      - results
     ResidentDashboard:
       type: object
       properties:
@@ -6201,6 +6820,60 @@ components:
           format: uuid
       required:
       - successor_id
+    ResidentOverview:
+      type: object
+      properties:
+        clinical_count:
+          type: integer
+        academic_count:
+          type: integer
+        teaching_count:
+          type: integer
+        verified_count:
+          type: integer
+        mean_score:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Of the entries with a score.
+        standing:
+          $ref: '#/components/schemas/ResidentStanding'
+        profile:
+          $ref: '#/components/schemas/ResidentProfile'
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseWeek'
+          description: Oldest first.
+        activity:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthActivity'
+          description: Oldest first.
+        verified_month_count:
+          type: integer
+        submitted_appraisal_count:
+          type: integer
+        thesis_item_count:
+          type: integer
+        drp_day_count:
+          type: integer
+          description: Days of DRP served so far.
+      required:
+      - academic_count
+      - activity
+      - clinical_count
+      - drp_day_count
+      - mean_score
+      - profile
+      - standing
+      - submitted_appraisal_count
+      - teaching_count
+      - thesis_item_count
+      - verified_count
+      - verified_month_count
+      - weeks
     ResidentProfile:
       type: object
       description: One resident's course. It queries the HOD and co-guides, so it
@@ -6253,6 +6926,91 @@ components:
       - hod
       - registration_no
       - specialty
+    ResidentQuarter:
+      type: object
+      properties:
+        resident:
+          $ref: '#/components/schemas/ResidentSummary'
+        quarter:
+          $ref: '#/components/schemas/Quarter'
+        appraisal:
+          oneOf:
+          - $ref: '#/components/schemas/Appraisal'
+          - type: 'null'
+          description: Only the HOD receives a draft.
+        is_due:
+          type: boolean
+      required:
+      - appraisal
+      - is_due
+      - quarter
+      - resident
+    ResidentStanding:
+      type: object
+      properties:
+        resident:
+          $ref: '#/components/schemas/ResidentSummary'
+        needs_attention:
+          type: boolean
+        pending_entry_count:
+          type: integer
+          description: Entries in the user's review queue.
+        pending_thesis_count:
+          type: integer
+        overdue_months:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverdueMonth'
+          description: Oldest first.
+        due_quarters:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quarter'
+          description: Oldest first.
+        missing_week_count:
+          type: integer
+          description: In the whole course, leave included.
+        leave_week_count:
+          type: integer
+        recent_weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseWeek'
+          description: Up to 12, oldest first.
+      required:
+      - due_quarters
+      - leave_week_count
+      - missing_week_count
+      - needs_attention
+      - overdue_months
+      - pending_entry_count
+      - pending_thesis_count
+      - recent_weeks
+      - resident
+    ResidentSummary:
+      type: object
+      description: A resident in a list. It takes no query if `user` and `specialty`
+        are selected.
+      properties:
+        id:
+          type: string
+          format: uuid
+        full_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/AccountStatus'
+        course_year:
+          type: integer
+          readOnly: true
+        is_enrolled:
+          type: boolean
+          readOnly: true
+      required:
+      - course_year
+      - full_name
+      - id
+      - is_enrolled
+      - status
     ReviewItem:
       type: object
       properties:

@@ -81,6 +81,11 @@ export function formatDay(date: string): string {
   return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
+/** Example: "Dec". */
+export function formatMonthName(date: string): string {
+  return format(parseISO(date), 'MMM');
+}
+
 /** Example: "December 2026". */
 export function formatMonth(date: string): string {
   return format(parseISO(date), 'MMMM yyyy');

@@ -1,7 +1,8 @@
 /** The checks that a form needs before, or without, an answer from the server. */
 import { z } from 'zod';
 
-import type { DrpPosting, EntryType } from './api/generated/api.schemas';
+import { AppraisalStatus, type DrpPosting, type EntryType } from './api/generated/api.schemas';
+import { SCORE_NAMES } from './appraisals/scores';
 import { formatDate, getToday } from './dates';
 import { isClinicalType } from './entries/entry-types';
 import { buildEntryContent, entryValuesSchema, type EntryValues } from './entries/form-values';
@@ -139,3 +140,24 @@ export const feedbackSchema = z.object({
   improvements: longTextSchema,
   comment: longTextSchema,
 });
+
+const appraisalScoreSchema = z.number().nullable();
+
+export const appraisalSchema = z
+  .object({
+    status: z.enum(AppraisalStatus),
+    knowledge: appraisalScoreSchema,
+    skills: appraisalScoreSchema,
+    attitude: appraisalScoreSchema,
+    communication: appraisalScoreSchema,
+    aetcom_score: appraisalScoreSchema,
+    remarks: longTextSchema,
+  })
+  .superRefine((values, context) => {
+    if (values.status === 'draft') return;
+    for (const name of SCORE_NAMES.filter((scoreName) => values[scoreName] === null)) {
+      context.addIssue({ code: 'custom', path: [name], message: 'Choose a score from 1 to 5.' });
+    }
+  });
+
+export type AppraisalValues = z.infer<typeof appraisalSchema>;

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import { useState, type ReactNode } from 'react';
+
+import { AppraisalRow } from '@/components/appraisals/appraisal-row';
+import { AppraisalScreen } from '@/components/appraisals/appraisal-screen';
+import { QuarterPicker } from '@/components/appraisals/quarter-picker';
+import { QuarterProgress } from '@/components/appraisals/quarter-progress';
+import { StaleDataBanner } from '@/components/dashboard/stale-data-banner';
+import { SplitView } from '@/components/navigation/split-view';
+import { TabListScreen } from '@/components/navigation/tab-screen';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryState } from '@/components/ui/query-state';
+import { useAccount } from '@/hooks/use-account';
+import { useQuarterAppraisals } from '@/hooks/use-appraisals';
+import { useWideLayout } from '@/hooks/use-wide-layout';
+import type { Quarter, ResidentQuarter } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
+import { canWriteAppraisal, getAppraisalPath } from '@/lib/appraisals/quarters';
+
+function getRowPath({ resident, quarter }: ResidentQuarter): string {
+  return getAppraisalPath(resident.id, quarter);
+}
+
+export default function AppraisalsTab(): ReactNode {
+  const { role } = useAccount();
+  const isWide = useWideLayout();
+  const [quarter, setQuarter] = useState<Quarter>();
+  const [selectedPath, setSelectedPath] = useState<string>();
+  const query = useQuarterAppraisals(quarter);
+  const rows = query.data?.results ?? [];
+  const selectedRow = rows.find((row) => isWide && getRowPath(row) === selectedPath);
+
+  function openRow(row: ResidentQuarter): void {
+    // The form is always a route, where leaving it with unsaved input asks first.
+    if (isWide && !canWriteAppraisal(role, row)) setSelectedPath(getRowPath(row));
+    else router.push(getRowPath(row));
+  }
+
+  return (
+    <SplitView
+      placeholder={{ icon: ClipboardPen, title: 'Choose a resident' }}
+      detail={
+        selectedRow && (
+          <AppraisalScreen
+            key={selectedPath}
+            residentId={selectedRow.resident.id}
+            quarter={selectedRow.quarter}
+          />
+        )
+      }
+      list={
+        <TabListScreen
+          title="Appraisals"
+          eyebrow={role === 'hod' ? 'Quarterly and AETCOM scores' : 'By the head of department'}
+          actions={<NotificationBell />}
+          header={
+            <>
+              {query.data && <StaleDataBanner query={query} />}
+              <QuarterPicker quarter={quarter} onChange={setQuarter} />
+              {query.data && rows.length > 0 && <QuarterProgress appraisals={query.data} />}
+            </>
+          }
+          layout="grouped"
+          items={rows}
+          getKey={getRowPath}
+          renderItem={(row) => (
+            <AppraisalRow row={row} selected={row === selectedRow} onPress={() => openRow(row)} />
+          )}
+          empty={
+            <QueryState query={query}>
+              {() => (
+                <EmptyState
+                  icon={ClipboardPen}
+                  tone="warning"
+                  title="Nobody to appraise yet"
+                  message="A resident appears here once the college admin has linked them and their course has begun."
+                />
+              )}
+            </QueryState>
+          }
+          onRefresh={() => queryClient.invalidateQueries()}
+        />
+      }
+    />
+  );
+}

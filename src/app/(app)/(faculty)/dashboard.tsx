@@ -1,0 +1,78 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { DashboardSkeleton } from '@/components/dashboard/dashboard-skeleton';
+import { DashboardTiles } from '@/components/dashboard/dashboard-tiles';
+import { NoResidentsState } from '@/components/dashboard/no-residents-state';
+import { NoMatchState, ResidentFilters } from '@/components/dashboard/resident-filters';
+import { StaleDataBanner } from '@/components/dashboard/stale-data-banner';
+import { StandingRow } from '@/components/dashboard/standing-row';
+import { useResidentFilter } from '@/components/dashboard/use-resident-filter';
+import { SplitView } from '@/components/navigation/split-view';
+import { TabListScreen } from '@/components/navigation/tab-screen';
+import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { ResidentScreen } from '@/components/residents/resident-screen';
+import { QueryState } from '@/components/ui/query-state';
+import { useAccount } from '@/hooks/use-account';
+import { useFacultyDashboard } from '@/hooks/use-residents';
+import { queryClient } from '@/lib/api/query-client';
+
+export default function DashboardTab(): ReactNode {
+  const { full_name: fullName, role, department } = useAccount();
+  const query = useFacultyDashboard();
+  const filterState = useResidentFilter(query.data);
+  const opensAtReadiness = filterState.filter === 'notReady';
+  const { selectedId, openDetail } = useDetailSelection(
+    (id) => `/residents/${id}${opensAtReadiness ? '?segment=readiness' : ''}`,
+  );
+  const standings = query.data?.residents ?? [];
+  const hasResidents = standings.length > 0;
+
+  return (
+    <SplitView
+      placeholder={{ icon: UserRound, title: 'Choose a resident' }}
+      detail={
+        selectedId && (
+          <ResidentScreen
+            key={selectedId}
+            residentId={selectedId}
+            opensAtReadiness={opensAtReadiness}
+          />
+        )
+      }
+      list={
+        <TabListScreen
+          title={fullName}
+          eyebrow={[role === 'hod' ? 'Head' : 'Guide', department?.name].join(' · ')}
+          actions={<NotificationBell />}
+          header={
+            hasResidents && (
+              <>
+                <StaleDataBanner query={query} />
+                <DashboardTiles standings={standings} />
+                <ResidentFilters state={filterState} />
+              </>
+            )
+          }
+          layout="grouped"
+          items={filterState.selectedGroup?.standings ?? []}
+          getKey={({ resident }) => resident.id}
+          renderItem={(standing) => (
+            <StandingRow
+              standing={standing}
+              selected={standing.resident.id === selectedId}
+              onPress={() => openDetail(standing.resident.id)}
+            />
+          )}
+          empty={
+            <QueryState query={query} skeleton={<DashboardSkeleton />}>
+              {() => (hasResidents ? <NoMatchState state={filterState} /> : <NoResidentsState />)}
+            </QueryState>
+          }
+          onRefresh={() => queryClient.invalidateQueries()}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import type { MonthActivity } from '@/lib/api/generated/api.schemas';
+
+/** A period's entries by kind, and their mean score. */
+export function FigureRow({ figures }: { figures: Omit<MonthActivity, 'month'> }): ReactNode {
+  const valuesByLabel = {
+    Procedures: figures.clinical_count,
+    Academic: figures.academic_count,
+    Teaching: figures.teaching_count,
+    'Mean score': figures.mean_score?.toFixed(1) ?? '–',
+  };
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+      {Object.entries(valuesByLabel).map(([label, value]) => (
+        <View key={label} accessible className="grow">
+          <Text variant="heading" className="font-extrabold">
+            {value}
+          </Text>
+          <Text variant="secondary">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState, type ReactNode } from 'react';
+
+import { FigureRow } from '@/components/entries/figure-row';
+import { StackScreen } from '@/components/navigation/stack-screen';
+import { ExamReadiness } from '@/components/readiness/exam-readiness';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { RowContent } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { useResidentOverview } from '@/hooks/use-residents';
+import type { ResidentOverview } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
+import { describeEnrolment } from '@/lib/residents/standing';
+
+import { OpenWorkList } from './open-work-list';
+import { ResidentActivity } from './resident-activity';
+import { ResidentProgress } from './resident-progress';
+import { ResidentRecords } from './resident-records';
+
+const SEGMENT_OPTIONS = [
+  { value: 'activity', label: 'Activity' },
+  { value: 'progress', label: 'Progress' },
+  { value: 'records', label: 'Records' },
+  { value: 'readiness', label: 'Exam' },
+] as const;
+
+type Segment = (typeof SEGMENT_OPTIONS)[number]['value'];
+
+function ResidentCard({ overview }: { overview: ResidentOverview }): ReactNode {
+  const { resident } = overview.standing;
+  const { guide } = overview.profile;
+  const guideText = guide ? `Guide: ${guide.full_name}` : 'No guide linked';
+  return (
+    <Card className="gap-2.5">
+      <RowContent
+        title={resident.full_name}
+        subtitle={`${describeEnrolment(resident)} · ${guideText}`}
+        leading={<Avatar name={resident.full_name} />}
+      />
+      <FigureRow figures={overview} />
+    </Card>
+  );
+}
+
+interface ResidentScreenProps {
+  residentId: string;
+  opensAtReadiness: boolean;
+}
+
+/** The faculty's page for one resident. */
+export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenProps): ReactNode {
+  const query = useResidentOverview(residentId);
+  const [segment, setSegment] = useState<Segment>(opensAtReadiness ? 'readiness' : 'activity');
+  return (
+    <StackScreen
+      title="Resident"
+      actions={
+        query.data && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={FileDown}
+            label="Export"
+            onPress={() => router.push(`/export?residentId=${residentId}`)}
+          />
+        )
+      }
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+        {(overview) => (
+          <>
+            <ResidentCard overview={overview} />
+            <OpenWorkList standing={overview.standing} />
+            <SegmentedControl
+              label="Section"
+              options={SEGMENT_OPTIONS}
+              value={segment}
+              onChange={setSegment}
+            />
+            {segment === 'activity' && <ResidentActivity overview={overview} />}
+            {segment === 'progress' && <ResidentProgress residentId={residentId} />}
+            {segment === 'records' && <ResidentRecords overview={overview} />}
+            {segment === 'readiness' && <ExamReadiness residentId={residentId} />}
+          </>
+        )}
+      </QueryState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { FacultyDashboard, ResidentStanding } from '@/lib/api/generated/api.schemas';
+import { containsWords } from '@/lib/text';
+
+export type ResidentFilter =
+  'attention' | 'all' | 'pending' | 'overdue' | 'missingWeeks' | 'appraisalDue' | 'notReady';
+
+interface FilterDefinition {
+  value: ResidentFilter;
+  label: string;
+  emptyTitle: string;
+  matches: (standing: ResidentStanding) => boolean;
+}
+
+export interface ResidentGroup extends FilterDefinition {
+  standings: ResidentStanding[];
+  count: number;
+}
+
+const COMMON_FILTERS: FilterDefinition[] = [
+  {
+    value: 'attention',
+    label: 'Needs attention',
+    emptyTitle: 'Everyone is up to date',
+    matches: (standing) => standing.needs_attention,
+  },
+  { value: 'all', label: 'All', emptyTitle: 'No residents', matches: () => true },
+  {
+    value: 'pending',
+    label: 'Pending',
+    emptyTitle: 'Nobody is waiting for a review',
+    matches: (standing) => standing.pending_entry_count + standing.pending_thesis_count > 0,
+  },
+  {
+    value: 'overdue',
+    label: 'Overdue',
+    emptyTitle: 'No month is overdue',
+    matches: (standing) => standing.overdue_months.length > 0,
+  },
+  {
+    value: 'missingWeeks',
+    label: 'Missing weeks',
+    emptyTitle: 'Nobody has a missing week',
+    matches: (standing) => standing.missing_week_count > 0,
+  },
+  {
+    value: 'appraisalDue',
+    label: 'Appraisal due',
+    emptyTitle: 'No appraisal is due',
+    matches: (standing) => standing.due_quarters.length > 0,
+  },
+];
+
+function listFilters({ unready_resident_ids: unreadyIds }: FacultyDashboard): FilterDefinition[] {
+  if (!unreadyIds) return COMMON_FILTERS;
+  return [
+    ...COMMON_FILTERS,
+    {
+      value: 'notReady',
+      label: 'Final year, not ready',
+      emptyTitle: 'No final-year resident is behind',
+      matches: ({ resident }) => unreadyIds.includes(resident.id),
+    },
+  ];
+}
+
+/** Applies each of the user's filters to the residents whose name matches `searchText`. */
+export function groupResidents(dashboard: FacultyDashboard, searchText: string): ResidentGroup[] {
+  const namedStandings = dashboard.residents.filter(({ resident }) =>
+    containsWords(resident.full_name, searchText),
+  );
+  return listFilters(dashboard).map((filter) => {
+    const standings = namedStandings.filter(filter.matches);
+    return { ...filter, standings, count: standings.length };
+  });
+}
