@@ -1,12 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View, type PressableProps, type ViewProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  View,
+  type PressableProps,
+  type ScrollViewInstance,
+  type ViewProps,
+} from 'react-native';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { Icon } from './icon';
 import { Text } from './text';
+
+/** Leaves the chip before the selected one in view. */
+const SELECTED_CHIP_INSET = 120;
 
 interface ChipProps extends Omit<PressableProps, 'children' | 'className'> {
   label: string;
@@ -45,10 +55,11 @@ export function Chip({ label, icon, selected, ...props }: ChipProps): ReactNode 
 interface ChipRowProps extends Omit<ViewProps, 'className'> {
   /** Scrolls sideways to the screen's edges on a phone, instead of wrapping. */
   scrollable?: boolean;
+  scrollViewRef?: Ref<ScrollViewInstance>;
 }
 
 /** Lays out chips in rows that wrap. */
-export function ChipRow({ scrollable, ...props }: ChipRowProps): ReactNode {
+export function ChipRow({ scrollable, scrollViewRef, ...props }: ChipRowProps): ReactNode {
   const isWide = useWideLayout();
   // A mouse cannot drag a row sideways.
   if (!scrollable || isWide)
@@ -56,6 +67,7 @@ export function ChipRow({ scrollable, ...props }: ChipRowProps): ReactNode {
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -81,14 +93,26 @@ export function FilterChips<Value extends string | number | null>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [chipOffsets, setChipOffsets] = useState<ReadonlyMap<Value, number>>(new Map());
+  const selectedOffset = chipOffsets.get(value) ?? 0;
+
+  // A link can select a chip that is off the screen.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
+  }, [selectedOffset]);
+
   return (
-    <ChipRow scrollable role="radiogroup" aria-label={label}>
+    <ChipRow scrollable scrollViewRef={scrollViewRef} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
+          }
         />
       ))}
     </ChipRow>
