@@ -12,7 +12,7 @@ import { useApiForm } from '@/hooks/use-api-form';
 import type { Account, UserRole } from '@/lib/api/generated/api.schemas';
 import { closeAccount } from '@/lib/api/generated/me';
 import { endSession } from '@/lib/session/session-actions';
-import { eraseQueue } from '@/lib/sync/erase-queue';
+import { eraseDeviceData } from '@/lib/sync/erase-device-data';
 import { formatCount } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -47,7 +47,7 @@ function CloseAccountDialog({ unsyncedCount, onCancel }: CloseAccountDialogProps
     onSubmit: async (values) => {
       const closure = await closeAccount(values);
       await endSession('signed_out');
-      if (closure.is_erased) await eraseQueue(account.id);
+      if (closure.is_erased) await eraseDeviceData(account.id);
       showSuccessToast(closure.is_erased ? 'Account erased' : 'Account closed');
     },
   });
