@@ -13,9 +13,14 @@ import { getDepartment, listDepartmentDetails } from '@/lib/api/generated/depart
 import { listSpecialties } from '@/lib/api/generated/specialties';
 
 import { usePagedQuery } from './use-paged-query';
+import { SIGN_UP_POLL_INTERVAL_MS } from './use-people';
 
 export function useCollegeOverview(): UseQueryResult<CollegeOverview> {
-  return useQuery({ queryKey: ['college', 'overview'], queryFn: () => getCollegeOverview() });
+  return useQuery({
+    queryKey: ['college', 'overview'],
+    queryFn: () => getCollegeOverview(),
+    refetchInterval: SIGN_UP_POLL_INTERVAL_MS,
+  });
 }
 
 export function useDepartmentDetails(): UseQueryResult<DepartmentDetail[]> {

@@ -15,6 +15,9 @@ import { countPeople, getPerson, listPeople } from '@/lib/api/generated/people';
 
 import { usePagedQuery } from './use-paged-query';
 
+/** An office keeps these screens open while people sign up. */
+export const SIGN_UP_POLL_INTERVAL_MS = 60_000;
+
 export function usePeople(filters: ListPeopleParams): UseInfiniteQueryResult<Person[]> {
   return usePagedQuery(['people', filters], (cursor) => listPeople({ ...filters, cursor }));
 }
@@ -24,6 +27,7 @@ export function usePeopleCounts(filters: CountPeopleParams = {}): UseQueryResult
     queryKey: ['people', 'counts', filters],
     queryFn: () => countPeople(filters),
     placeholderData: keepPreviousData,
+    refetchInterval: SIGN_UP_POLL_INTERVAL_MS,
   });
 }
 

@@ -109,6 +109,11 @@ REMINDER_END_HOUR = env.int("REMINDER_END_HOUR", default=20)
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "send-admin-reminders": {
+        "task": "countersign.administration.tasks.send_admin_reminders",
+        "schedule": crontab(minute=30),
+        "options": {"expires": 60 * 60},
+    },
     "send-queued-emails": {
         "task": "countersign.notifications.tasks.send_queued_emails",
         "schedule": timedelta(minutes=1),

@@ -16,10 +16,8 @@ export const PEOPLE_FILTERS: { value: PeopleFilter; label: string; isAlwaysShown
   { value: 'disabled', label: 'Disabled' },
 ];
 
-/** Examples: "Resident · Paediatrics · 2026 batch", "Professor · Anaesthesiology", "Admin". */
+/** Examples: "Paediatrics · 2026 batch", "Professor · Anaesthesiology", "Admin". */
 export function describePerson({ role, designation, department, course }: Person): string {
-  const batch = course && `${course.batch_year}\u00a0batch`;
-  return [designation || USER_ROLE_LABELS[role], department?.name, batch]
-    .filter(Boolean)
-    .join(' · ');
+  if (course) return `${department?.name} · ${course.batch_year}\u00a0batch`;
+  return [designation || USER_ROLE_LABELS[role], department?.name].filter(Boolean).join(' · ');
 }

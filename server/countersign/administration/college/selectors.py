@@ -11,7 +11,7 @@ from countersign.administration.people.selectors import (
     PeopleGroup,
     count_groups,
     filter_people,
-    load_details,
+    list_people,
     sort_people,
 )
 from countersign.colleges.models import College, Department
@@ -38,6 +38,11 @@ def get_departments(college_id: UUID) -> QuerySet[Department]:
     )
 
 
+def get_departments_without_hod(college_id: UUID) -> QuerySet[Department]:
+    departments = Department.objects.filter(college_id=college_id)
+    return departments.exclude(users__role=UserRole.HOD).order_by(Lower("name"))
+
+
 def search_admin_log(college_id: UUID, search: str = "") -> QuerySet[AdminLogEntry]:
     entries = AdminLogEntry.objects.filter(college_id=college_id)
     for term in search.split():
@@ -47,11 +52,11 @@ def search_admin_log(college_id: UUID, search: str = "") -> QuerySet[AdminLogEnt
 
 def build_overview(college_id: UUID) -> dict[str, Any]:
     counts = count_groups(filter_people(college_id))
-    departments = Department.objects.filter(college_id=college_id).order_by(Lower("name"))
+    departments = Department.objects.filter(college_id=college_id)
     department_count = departments.count()
-    departments_without_hod = list(departments.exclude(users__role=UserRole.HOD))
-    waiting_people = load_details(filter_people(college_id, PeopleGroup.WAITING))
-    unlinked_residents = load_details(filter_people(college_id, PeopleGroup.WITHOUT_GUIDE))
+    departments_without_hod = list(get_departments_without_hod(college_id))
+    waiting_people = list_people(college_id, PeopleGroup.WAITING)
+    unlinked_residents = list_people(college_id, PeopleGroup.WITHOUT_GUIDE)
     return {
         "setup": {
             "has_specialty": departments.filter(offerings__isnull=False).exists(),

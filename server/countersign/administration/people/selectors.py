@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
@@ -86,6 +87,12 @@ def load_details(people: QuerySet[User]) -> QuerySet[User]:
         .select_related("department", "resident_profile__specialty", "resident_profile__guide")
         .prefetch_related(Prefetch("resident_profile__co_guide_links", co_guide_links))
     )
+
+
+def list_people(college_id: UUID, group: str | None = None, **filters: Any) -> QuerySet[User]:
+    people = load_details(filter_people(college_id, group, **filters))
+    # A new sign-up goes last, so that it does not move an Approve button that is about to be used.
+    return people.order_by("updated_at", "id") if group == PeopleGroup.WAITING else people
 
 
 def get_person(college_id: UUID, person_id: UUID) -> User:

@@ -32,7 +32,7 @@ class PersonListView(AdminView, ListAPIView[User]):
 
     def get_queryset(self) -> QuerySet[User]:
         query = validate_input(PeopleQuerySerializer, self.request.query_params)
-        return selectors.load_details(selectors.filter_people(self.college_id, **query))
+        return selectors.list_people(self.college_id, **query)
 
 
 class PeopleCountsView(AdminView):

@@ -66,6 +66,13 @@ def test_pages_are_sorted_by_name_without_its_title(admin_api):
     assert names == ["Ramesh Kulkarni", "Dr. Sana Khan", "Dr. Vivek Iyer"]
 
 
+def test_newest_applicant_is_last(college, admin_api):
+    revoke_approval(college.unlinked_guide)
+    revoke_approval(college.unlinked_resident)
+
+    assert list_names(admin_api, group="waiting") == ["Dr. Vivek Iyer", "Dr. Sana Khan"]
+
+
 def test_new_college_has_no_setup_step_done(create_client):
     college = College.objects.create(name="Godavari Medical College", state="Telangana")
     admin = create_admin(college, full_name="Sunita Pawar", email="sunita@example.edu")

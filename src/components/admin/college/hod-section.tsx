@@ -20,7 +20,7 @@ export function HodSection({ department }: { department: DepartmentDetail }): Re
           icon={Landmark}
           tone={hod ? 'academic' : 'warning'}
           title={hod?.full_name ?? 'Appoint a head'}
-          subtitle={hod?.designation ?? 'Monthly verification and appraisals need one'}
+          subtitle={hod?.designation ?? 'Months and appraisals need one'}
           value={hod ? 'Replace' : undefined}
           onPress={() => setIsAppointing(true)}
         />

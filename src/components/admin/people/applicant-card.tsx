@@ -13,23 +13,25 @@ import { PersonAvatar } from './person-row';
 
 interface ApplicantCardProps {
   person: Person;
+  /** The person is open beside the list, where the same form is shown. */
+  selected: boolean;
   onPress: () => void;
 }
 
 /** Shows the email because anyone can sign up under any name, and only the email is verified. */
-export function ApplicantCard({ person, onPress }: ApplicantCardProps): ReactNode {
+export function ApplicantCard({ person, selected, onPress }: ApplicantCardProps): ReactNode {
   const departmentId = person.department?.id;
   return (
-    <Card>
+    <Card selected={selected}>
       <Pressable role="button" onPress={onPress} className="min-h-11 active:opacity-70">
         <RowContent
           title={person.full_name}
-          subtitle={`${describePerson(person)}\n${person.email}`}
+          subtitle={`${person.course ? 'Resident · ' : ''}${describePerson(person)}\n${person.email}`}
           leading={<PersonAvatar person={person} />}
           trailing={<Icon icon={ChevronRight} tone="muted" size={18} />}
         />
       </Pressable>
-      {departmentId && (
+      {departmentId && !selected && (
         <ApprovalForm key={departmentId} person={person} departmentId={departmentId} />
       )}
     </Card>

@@ -36,9 +36,13 @@ export function PeopleScreen(): ReactNode {
         <SelectableResidentRow resident={person} selection={selection} onChange={setSelection} />
       );
     }
-    const props = { person, onPress: () => openDetail(person.id) };
+    const props = {
+      person,
+      selected: person.id === selectedId,
+      onPress: () => openDetail(person.id),
+    };
     if (search.filter === 'waiting') return <ApplicantCard key={person.id} {...props} />;
-    return <PersonRow {...props} selected={person.id === selectedId} />;
+    return <PersonRow {...props} />;
   }
 
   const list = (

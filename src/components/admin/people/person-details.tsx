@@ -5,7 +5,6 @@ import { DetailRow } from '@/components/ui/list-row';
 import { GroupLabel } from '@/components/ui/section-header';
 import type { Person } from '@/lib/api/generated/api.schemas';
 import { formatDate, formatTimestamp } from '@/lib/dates';
-import { USER_ROLE_LABELS } from '@/lib/roles';
 
 export function PersonDetails({ person }: { person: Person }): ReactNode {
   const { course } = person;
@@ -24,7 +23,6 @@ export function PersonDetails({ person }: { person: Person }): ReactNode {
       )}
       <GroupLabel title="Account" />
       <ListGroup>
-        <DetailRow label="Role" value={USER_ROLE_LABELS[person.role]} />
         <DetailRow label="Email" value={person.email} />
         <DetailRow label="Mobile" value={person.mobile || 'Not given'} />
         <DetailRow

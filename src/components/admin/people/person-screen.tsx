@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { usePerson } from '@/hooks/use-people';
 import { describePerson } from '@/lib/admin/people';
 import type { Person } from '@/lib/api/generated/api.schemas';
+import { USER_ROLE_LABELS } from '@/lib/roles';
 
 import { AccountActions } from './account-actions';
 import { ApprovalForm } from './approval-form';
@@ -42,7 +43,7 @@ function PersonHeader({ person }: { person: Person }): ReactNode {
         <Banner tone="warning" message={`Declined: “${person.decline_reason}”`} />
       ) : null}
       {!person.has_password && person.status === 'active' && (
-        <Banner icon={Mail} message="Invited by email. They haven’t set a password yet." />
+        <Banner icon={Mail} message="They haven’t set a password yet." />
       )}
     </>
   );
@@ -67,7 +68,7 @@ export function PersonScreen({ personId, onOpenPerson }: PersonScreenProps): Rea
 
   return (
     <StackScreen
-      title="Person"
+      title={query.data ? USER_ROLE_LABELS[query.data.role] : 'Profile'}
       onRefresh={query.refetch}
       actions={
         query.data && (

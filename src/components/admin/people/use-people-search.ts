@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { usePeople, usePeopleCounts } from '@/hooks/use-people';
@@ -29,10 +29,17 @@ export function usePeopleSearch(): PeopleSearch {
     department_id: params.departmentId || undefined,
   };
   const countsQuery = usePeopleCounts(criteria);
-  const defaultFilter = countsQuery.data?.waiting === 0 ? 'total' : 'waiting';
+  const waitingCount = countsQuery.data?.waiting;
+  const defaultFilter = waitingCount === 0 ? 'total' : 'waiting';
   const filter =
     PEOPLE_FILTERS.find(({ value }) => value === params.filter)?.value ?? defaultFilter;
   const query = usePeople({ ...criteria, group: filter === 'total' ? undefined : filter });
+  const { refetch: refetchPeople } = query;
+
+  // Only the counts are polled. The list follows when they show a new sign-up.
+  useEffect(() => {
+    void refetchPeople({ cancelRefetch: false });
+  }, [refetchPeople, waitingCount]);
 
   return {
     text,
@@ -43,6 +50,6 @@ export function usePeopleSearch(): PeopleSearch {
     setText,
     setFilter: (newFilter) => router.setParams({ filter: newFilter }),
     setDepartmentId: (departmentId) => router.setParams({ departmentId }),
-    refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]),
+    refetch: () => Promise.all([refetchPeople(), countsQuery.refetch()]),
   };
 }

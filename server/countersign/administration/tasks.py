@@ -1,0 +1,51 @@
+from calendar import MONDAY
+from uuid import UUID
+
+from celery import shared_task
+from django.conf import settings
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from countersign.administration.college.selectors import get_departments_without_hod
+from countersign.administration.notices import send_notice
+from countersign.administration.people.selectors import PeopleGroup, count_groups, filter_people
+from countersign.colleges.models import College
+from countersign.core.dates import get_today
+from countersign.core.locks import acquire_locks
+from countersign.core.text import format_count
+from countersign.notifications.models import Notification
+
+REMINDER_TITLE = "Your college needs your attention"
+
+
+@shared_task
+def send_admin_reminders() -> None:
+    if settings.REMINDER_START_HOUR <= timezone.localtime().hour < settings.REMINDER_END_HOUR:
+        for college_id in College.objects.values_list("id", flat=True):
+            remind_college_admins(college_id)
+
+
+@transaction.atomic
+def remind_college_admins(college_id: UUID) -> None:
+    """Sends once a day while someone waits for approval, and on Mondays for a vacancy alone."""
+    acquire_locks([f"admin-reminder:{college_id}"])
+    counts = count_groups(filter_people(college_id))
+    if counts[PeopleGroup.WAITING] == 0 and get_today().weekday() != MONDAY:
+        return
+    department_count = get_departments_without_hod(college_id).count()
+    sentences = [
+        f"{format_count(count, singular, plural)} {predicate}."
+        for count, singular, plural, predicate in [
+            (counts[PeopleGroup.WAITING], "person is", "people are", "waiting for approval"),
+            (counts[PeopleGroup.WITHOUT_GUIDE], "resident has", "residents have", "no guide"),
+            (department_count, "department has", "departments have", "no head"),
+        ]
+        if count
+    ]
+    sent_today = Notification.objects.filter(
+        user=OuterRef("id"), title=REMINDER_TITLE, created_at__date=get_today()
+    )
+    admins = filter_people(college_id, PeopleGroup.ADMINS).exclude(Exists(sent_today))
+    if sentences and admins:
+        send_notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview")
