@@ -11,9 +11,9 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
 import { EntryRole, type Competency } from '@/lib/api/generated/api.schemas';
+import { searchCompetencies } from '@/lib/competencies/filters';
 import { describeRequirements } from '@/lib/competencies/progress';
 import { rankByUsage } from '@/lib/competencies/suggestions';
-import { searchCompetencies } from '@/lib/competencies/filters';
 import type { EntryValues } from '@/lib/entries/form-values';
 import { createOptions, ENTRY_ROLE_LABELS } from '@/lib/entries/labels';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { useLocalCompetencies } from '@/hooks/use-queued-counts';
 import { useEntryAutosave } from '@/hooks/use-entry-autosave';
+import { useLocalCompetencies } from '@/hooks/use-queued-counts';
 import type { Autosave } from '@/lib/entries/autosave';
 import { ACADEMIC_TYPES, isClinicalType } from '@/lib/entries/entry-types';
 import { createEntryValues, type EntryValues } from '@/lib/entries/form-values';

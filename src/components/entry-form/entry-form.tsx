@@ -1,8 +1,8 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { showSaveToast } from '@/components/entries/save-toast';
 import { goBack } from '@/components/navigation/go-back';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { Banner } from '@/components/ui/banner';
@@ -11,12 +11,12 @@ import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useEntryForm, type EntryFormOptions } from '@/hooks/use-entry-form';
 import type { EntryValues } from '@/lib/entries/form-values';
 import { isReturnedEntry } from '@/lib/entries/status';
-import { showSaveToast } from '@/components/entries/save-toast';
 
 import { ActivityFields } from './activity-fields';
 import { DetailFields } from './detail-fields';
 import { EditNotice } from './edit-notice';
 import { EntryDateField } from './entry-date-field';
+import { RestoredBanner } from './restored-banner';
 import type { ModuleProps } from './use-competency-link';
 
 interface EntryFormProps extends EntryFormOptions, ModuleProps {
@@ -58,11 +58,13 @@ export function EntryForm({
       title={baseEntry ? 'Edit entry' : 'New entry'}
       backButton="close"
       actions={
-        <Button
-          variant="link"
-          label={isReturned ? 'Save for later' : 'Save draft'}
-          onPress={() => saveAndContinue(false, closeForm)}
-        />
+        baseEntry?.status !== 'submitted' && (
+          <Button
+            variant="link"
+            label={isReturned ? 'Save for later' : 'Save draft'}
+            onPress={() => saveAndContinue(false, closeForm)}
+          />
+        )
       }
       footer={
         <>
@@ -85,13 +87,7 @@ export function EntryForm({
         </>
       }
     >
-      {autosave && (
-        <Banner
-          icon={History}
-          message="Restored what you were writing"
-          action={{ label: 'Start over', onPress: () => discardAutosave().then(onStartOver) }}
-        />
-      )}
+      {autosave && <RestoredBanner onDiscard={() => discardAutosave().then(onStartOver)} />}
       {hasAutosaveFailed && (
         <Banner tone="warning" message="Couldn’t autosave. Keep this screen open until you save." />
       )}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { FirstEntryState } from '@/components/entries/first-entry-state';
 import { StatTile } from '@/components/ui/stat-tile';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
+import { useResidentProfile } from '@/hooks/use-account';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { formatDayAndMonth } from '@/lib/dates';
 import { sumStatusCounts } from '@/lib/entries/status';
@@ -18,7 +19,17 @@ import { WeekCard } from './week-card';
 /** The week, the counts and the alerts that need action, or the invitation to a first entry. */
 export function HomeSummary({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
   const { status_counts: counts, next_verification_date: verificationDate } = dashboard;
-  if (sumStatusCounts(counts) === 0) return <FirstEntryState />;
+  const { can_submit } = useResidentProfile();
+  const missingWeeks = dashboard.weeks.filter(isMissingWeek).reverse();
+
+  if (sumStatusCounts(counts) === 0) {
+    return (
+      <>
+        <FirstEntryState />
+        {can_submit && <MissingWeeksBanner weeks={missingWeeks} />}
+      </>
+    );
+  }
   return (
     <>
       <WeekCard dayCounts={dashboard.day_counts} />
@@ -38,7 +49,7 @@ export function HomeSummary({ dashboard }: { dashboard: ResidentDashboard }): Re
         />
       </View>
       {counts.returned > 0 && <ReturnedEntriesAlert entryCount={counts.returned} />}
-      <MissingWeeksBanner weeks={dashboard.weeks.filter(isMissingWeek).reverse()} />
+      <MissingWeeksBanner weeks={missingWeeks} />
       <DraftsAlert entryCount={counts.draft} />
     </>
   );

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { formatShortDay, formatWeek, getToday, getWeekStart, shiftDate } from '@/lib/dates';
+import { createResidentApplicant } from '@test/applicants';
 import { setOnline } from '@test/jest/network';
-import { pressButton, pressRadio, renderApp } from '@test/jest/render-app';
-import { createCollege, createTestEntry } from '@test/test-server';
+import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
+import { createApiClient, createCollege, createTestEntry } from '@test/test-server';
 
 function getPastWeekStart(weekCount: number) {
   return shiftDate(getWeekStart(getToday()), -7 * weekCount);
@@ -43,4 +44,31 @@ it('tells a resident without a guide that they can save drafts', async () => {
   expect(
     await screen.findByText('Awaiting faculty link. You can save drafts meanwhile.'),
   ).toBeOnTheScreen();
+});
+
+it('leads from the reason for a declined profile to its form', async () => {
+  const college = await createCollege();
+  const applicant = await createResidentApplicant(college);
+  const adminApi = await createApiClient(college.admin);
+  await adminApi.post(`/people/${applicant.id}/decline`, { reason: 'Wrong department.' });
+  await renderApp({ user: applicant, path: '/home' });
+  await screen.findByText('Your college declined your profile: “Wrong department.”');
+
+  await pressButton('Edit profile');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Dr. Nisha Verma');
+});
+
+it('resubmits a returned entry from a form that quotes the guide', async () => {
+  const college = await createCollege();
+  const { id, revision } = await createTestEntry(college);
+  const guideApi = await createApiClient(college.guide);
+  await guideApi.post(`/entries/${id}/return`, { revision, comment: 'Add the findings.' });
+  await renderApp({ user: college.resident, path: `/entries/${id}/edit` });
+  await screen.findByText('Dr. Anil Rao: “Add the findings.”');
+  await fillField('Notes', 'Perforated tip');
+
+  await pressButton('Resubmit');
+
+  expect(await screen.findByRole('button', { name: 'Unverified: 1' })).toBeOnTheScreen();
 });

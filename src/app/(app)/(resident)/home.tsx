@@ -14,7 +14,6 @@ import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useAccount, useResidentProfile } from '@/hooks/use-account';
-import { useCompetencies } from '@/hooks/use-competencies';
 import { useResidentDashboard } from '@/hooks/use-queued-counts';
 import { queryClient } from '@/lib/api/query-client';
 
@@ -22,8 +21,6 @@ export default function HomeScreen(): ReactNode {
   const account = useAccount();
   const { specialty, course_year } = useResidentProfile();
   const query = useResidentDashboard();
-  // Loaded here, so that the entry form has the module when the signal is gone.
-  useCompetencies();
 
   return (
     <TabScreen
