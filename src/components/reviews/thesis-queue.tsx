@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ThesisReviewList } from '@/components/thesis/thesis-review-list';
+import { ThesisSplitView } from '@/components/thesis/thesis-split-view';
 import { Banner } from '@/components/ui/banner';
 import { queryClient } from '@/lib/api/query-client';
 import type { QueueFilters } from '@/lib/reviews/filters';
@@ -18,17 +19,21 @@ const SHOW_ALL_ACTION = {
 
 export function ThesisQueue({ filters }: { filters: QueueFilters }): ReactNode {
   return (
-    <TabScreen
-      title="Review"
-      eyebrow="Thesis and research"
-      actions={<NotificationBell />}
-      onRefresh={() => queryClient.invalidateQueries()}
-    >
-      <QueueSwitch segment="thesis" filters={filters} />
-      {filters.residentId !== undefined && (
-        <Banner icon={ListFilter} message="Showing one resident" action={SHOW_ALL_ACTION} />
+    <ThesisSplitView>
+      {(selection) => (
+        <TabScreen
+          title="Review"
+          eyebrow="Thesis and research"
+          actions={<NotificationBell />}
+          onRefresh={() => queryClient.invalidateQueries()}
+        >
+          <QueueSwitch segment="thesis" filters={filters} />
+          {filters.residentId !== undefined && (
+            <Banner icon={ListFilter} message="Showing one resident" action={SHOW_ALL_ACTION} />
+          )}
+          <ThesisReviewList residentId={filters.residentId} {...selection} />
+        </TabScreen>
       )}
-      <ThesisReviewList residentId={filters.residentId} />
-    </TabScreen>
+    </ThesisSplitView>
   );
 }

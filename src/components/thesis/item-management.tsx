@@ -9,7 +9,6 @@ import { SettingsRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useThesisArchival, useThesisDeletion } from '@/hooks/use-thesis-items';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
 import { useVersionUploads } from '@/lib/thesis/version-uploads';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -86,7 +85,7 @@ export function ItemManagement({ item, onDeleted }: ItemManagementProps): ReactN
         destructive
         open={openDialog === 'delete'}
         title={item.status === 'accepted' ? 'Delete this accepted item?' : 'Delete this item?'}
-        message={`Its ${formatCount(item.versions.length, 'version')} and all feedback are deleted with it. This can’t be undone.`}
+        message="Every version and all feedback are deleted with it. This can’t be undone."
         confirmLabel="Delete"
         loading={deletion.isPending}
         error={deletion.error?.message}

@@ -1,13 +1,10 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
-import { SplitView } from '@/components/navigation/split-view';
-import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { QueryState, type QueryResult } from '@/components/ui/query-state';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
 
-import { ThesisItemScreen } from './thesis-item-screen';
 import { ThesisItemSections } from './thesis-item-sections';
+import { ThesisSplitView, type ItemSelection } from './thesis-split-view';
 
 interface ThesisItemBrowserProps {
   query: QueryResult<ThesisItem[]>;
@@ -23,27 +20,18 @@ export function ThesisItemBrowser({
   empty,
   renderScreen,
 }: ThesisItemBrowserProps): ReactNode {
-  const { selectedId, openDetail, closeDetail } = useDetailSelection((id) => `/thesis-items/${id}`);
-
-  function renderItems(allItems: ThesisItem[]): ReactNode {
+  function renderItems(allItems: ThesisItem[], selection: ItemSelection): ReactNode {
     const items = isListed ? allItems.filter(isListed) : allItems;
-    if (items.length === 0) return empty;
-    return <ThesisItemSections items={items} selectedId={selectedId} onOpen={openDetail} />;
+    return items.length > 0 ? <ThesisItemSections items={items} {...selection} /> : empty;
   }
 
   return (
-    <SplitView
-      placeholder={{
-        icon: FileText,
-        title: 'Choose an item',
-        message: 'Its versions and feedback appear here.',
-      }}
-      list={renderScreen(<QueryState query={query}>{renderItems}</QueryState>)}
-      detail={
-        selectedId && (
-          <ThesisItemScreen key={selectedId} itemId={selectedId} onDeleted={closeDetail} />
+    <ThesisSplitView>
+      {(selection) =>
+        renderScreen(
+          <QueryState query={query}>{(items) => renderItems(items, selection)}</QueryState>,
         )
       }
-    />
+    </ThesisSplitView>
   );
 }

@@ -12,7 +12,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useThesisItem } from '@/hooks/use-thesis-items';
 import { ApiError } from '@/lib/api/errors';
 import type { ThesisItemDetail } from '@/lib/api/generated/api.schemas';
-import { THESIS_CATEGORIES } from '@/lib/thesis/categories';
+import { isCertificate, THESIS_CATEGORIES } from '@/lib/thesis/categories';
 
 import { ItemManagement } from './item-management';
 import { ThesisStatusBadge } from './item-visuals';
@@ -42,7 +42,7 @@ export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): 
 
   return (
     <StackScreen
-      title={loadedItem ? THESIS_CATEGORIES[loadedItem.category].label : 'Thesis item'}
+      title={isCertificate(loadedItem?.category) ? 'Certificate' : 'Thesis item'}
       actions={loadedItem && <ThesisStatusBadge item={loadedItem} />}
       footer={loadedItem && renderFooter(loadedItem)}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: ['thesis-item', itemId] })}
@@ -51,11 +51,10 @@ export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): 
         {(item) => (
           <>
             <Text variant="title">{item.title}</Text>
-            {!isResident && (
-              <Text tone="muted" className="-mt-2">
-                {item.resident_name}
-              </Text>
-            )}
+            <Text tone="muted" className="-mt-2">
+              {isResident ? '' : `${item.resident_name} · `}
+              {THESIS_CATEGORIES[item.category].label}
+            </Text>
             {item.archived && (
               <Banner
                 tone="academic"

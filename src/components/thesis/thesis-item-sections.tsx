@@ -12,12 +12,8 @@ import { groupBySection } from '@/lib/thesis/categories';
 import { useVersionUploads } from '@/lib/thesis/version-uploads';
 
 import { CategoryTile, ThesisStatusBadge } from './item-visuals';
+import type { ItemSelection } from './thesis-split-view';
 import { VersionUploadStatus } from './version-upload-status';
-
-interface SelectionProps {
-  selectedId: string | null;
-  onOpen: (itemId: string) => void;
-}
 
 function describeVersion({ number, content_type: type, size }: ThesisVersion): string {
   return `Version ${number} · ${describeFile({ type, size })}`;
@@ -27,7 +23,7 @@ function ThesisItemRow({
   item,
   selectedId,
   onOpen,
-}: SelectionProps & { item: ThesisItem }): ReactNode {
+}: ItemSelection & { item: ThesisItem }): ReactNode {
   const upload = useVersionUploads((uploads) => uploads[item.id]);
   return (
     <>
@@ -58,7 +54,7 @@ function ThesisItemRow({
 export function ThesisItemSections({
   items,
   ...selection
-}: SelectionProps & { items: ThesisItem[] }): ReactNode {
+}: ItemSelection & { items: ThesisItem[] }): ReactNode {
   return groupBySection(items).map((section) => (
     <Fragment key={section.title}>
       <GroupLabel title={section.title} className="pt-1" />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,14 +7,20 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
+import { Text } from '@/components/ui/text';
 import { useThesisReviewQueue } from '@/hooks/use-thesis-items';
 import { formatElapsedTime } from '@/lib/dates';
 import { THESIS_CATEGORIES } from '@/lib/thesis/categories';
 
 import { CategoryTile, ThesisStatusBadge } from './item-visuals';
+import type { ItemSelection } from './thesis-split-view';
 
 /** The items that await a decision, longest waiting first. It does not scroll by itself. */
-export function ThesisReviewList({ residentId }: { residentId?: string }): ReactNode {
+export function ThesisReviewList({
+  residentId,
+  selectedId,
+  onOpen,
+}: ItemSelection & { residentId?: string }): ReactNode {
   const query = useThesisReviewQueue(residentId);
   return (
     <QueryState query={query}>
@@ -34,11 +39,18 @@ export function ThesisReviewList({ residentId }: { residentId?: string }): React
                 <ListRow
                   key={item.id}
                   title={item.title}
-                  subtitle={`${item.resident_name}\n${THESIS_CATEGORIES[item.category].label} · ${formatElapsedTime(item.uploaded_at)}`}
+                  subtitle={`${item.resident_name} · ${THESIS_CATEGORIES[item.category].label}`}
                   leading={<CategoryTile category={item.category} />}
-                  trailing={<ThesisStatusBadge item={item} />}
-                  onPress={() => router.push(`/thesis-items/${item.id}`)}
-                />
+                  selected={item.id === selectedId}
+                  onPress={() => onOpen(item.id)}
+                >
+                  <View className="flex-row flex-wrap items-center justify-between gap-2">
+                    <ThesisStatusBadge item={item} />
+                    <Text variant="secondary">
+                      Version {item.version} · {formatElapsedTime(item.uploaded_at)}
+                    </Text>
+                  </View>
+                </ListRow>
               ))}
             </ListGroup>
             {query.hasNextPage && (

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { File } from 'expo-file-system';
 import { PermissionStatus } from 'expo';
+import { File } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { listThesisItems } from '@/lib/api/generated/thesis-items';

@@ -25,10 +25,13 @@ export const CATEGORY_OPTIONS = Object.values(ThesisCategory).map((value) => ({
   label: THESIS_CATEGORIES[value].label,
 }));
 
+export function isCertificate(category: ThesisCategory | undefined): boolean {
+  return category !== undefined && THESIS_CATEGORIES[category].section === CERTIFICATES;
+}
+
 /** A certificate is named by its category. Other items need a title of their own. */
 export function getDefaultTitle(category: ThesisCategory | undefined): string {
-  const names = category && THESIS_CATEGORIES[category];
-  return names?.section === CERTIFICATES ? names.label : '';
+  return category && isCertificate(category) ? THESIS_CATEGORIES[category].label : '';
 }
 
 /** Returns the sections that have an item, in the order of the categories. */
