@@ -1,20 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-const path = require('node:path');
+const createMetroConfig = require('./metro.base');
 
-const config = getDefaultConfig(__dirname);
-
-const ignoredDirectories = ['server', '.output'].map(
-  (name) => new RegExp(`^${RegExp.escape(path.join(__dirname, name))}([\\\\/]|$)`),
-);
-config.resolver.blockList = ignoredDirectories.concat(config.resolver.blockList);
-
-// A release build inlines the API address, so a cached transform must not outlive it.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
-
-// Tailwind looks for its configuration in the working directory, so run Expo from this directory.
-module.exports = withNativeWind(config, {
-  input: path.join(__dirname, 'src/global.css'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = createMetroConfig(__dirname);

@@ -1,7 +1,3 @@
-const appConfig = require('../metro.config');
+const createMetroConfig = require('../metro.base');
 
-module.exports = {
-  ...appConfig,
-  projectRoot: __dirname,
-  watchFolders: [appConfig.projectRoot],
-};
+module.exports = createMetroConfig(__dirname);
