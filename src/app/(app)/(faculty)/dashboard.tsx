@@ -8,6 +8,7 @@ import { NoMatchState, ResidentFilters } from '@/components/dashboard/resident-f
 import { StaleDataBanner } from '@/components/dashboard/stale-data-banner';
 import { StandingRow } from '@/components/dashboard/standing-row';
 import { useResidentFilter } from '@/components/dashboard/use-resident-filter';
+import { ComplianceReportButton } from '@/components/exports/compliance-report-button';
 import { SplitView } from '@/components/navigation/split-view';
 import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
@@ -45,7 +46,12 @@ export default function DashboardTab(): ReactNode {
         <TabListScreen
           title={fullName}
           eyebrow={[role === 'hod' ? 'Head' : 'Guide', department?.name].join(' · ')}
-          actions={<NotificationBell />}
+          actions={
+            <>
+              {role === 'hod' && <ComplianceReportButton />}
+              <NotificationBell />
+            </>
+          }
           header={
             hasResidents && (
               <>

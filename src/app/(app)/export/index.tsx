@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { ExportActions } from '@/components/exports/export-actions';
 import { RangeFields } from '@/components/exports/range-fields';
+import { RecordsButton } from '@/components/exports/records-button';
 import { ALL_SECTIONS, ContentSummary, SectionList } from '@/components/exports/section-list';
-import { RecordsButton } from '@/components/exports/spreadsheet-buttons';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { Button } from '@/components/ui/button';
