@@ -5,6 +5,7 @@ from django.db import transaction
 from countersign.curriculum.dataset import load_specialties
 from dev.demo.admin_log import create_demo_admin_log
 from dev.demo.appraisals import create_demo_appraisals
+from dev.demo.attachments import create_demo_attachment
 from dev.demo.college import create_demo_college
 from dev.demo.entries import create_demo_entries
 from dev.demo.months import create_demo_months
@@ -26,6 +27,7 @@ def load_demo_data() -> None:
     for resident in linked_residents:
         create_demo_entries(resident, random)
         create_demo_postings(resident)
+    create_demo_attachment(linked_residents[0])
     create_demo_months(random)
     create_demo_appraisals(linked_residents, random)
     create_demo_notifications(linked_residents)
