@@ -1,14 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { useSessionStore } from '@/lib/session/session-store';
-
 import { deleteAbandonedFiles } from './attachment-files';
+import { scheduleBackgroundSync } from './background-sync';
 import { isSendable, isUnsynced } from './items';
 import { Queue } from './queue';
 import { getKeyPrefix } from './queue-storage';
 import { refreshCache } from './refresh-cache';
 import { replayQueue, type ReplayResult } from './replay';
+import { subscribeToSessionEnd } from './session-end';
 import { subscribeToOtherTabs, warnBeforeTabCloses } from './tabs';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -49,12 +49,13 @@ export class SyncEngine {
     this.controller = controller;
     const subscriptions = [
       onlineManager.subscribe(() => this.syncIfOnline()),
-      focusManager.subscribe(() => this.syncIfOnline()),
+      focusManager.subscribe((isFocused) => {
+        if (!isFocused && this.queue.items.some(isSendable)) scheduleBackgroundSync();
+        this.syncIfOnline();
+      }),
       subscribeToOtherTabs((key) => this.followOtherTab(key).catch(this.reportError)),
       warnBeforeTabCloses(() => this.queue.items.some(isUnsynced)),
-      // Aborts synchronously, so that no write is sent with the next user's token.
-      useSessionStore.subscribe(({ session }) => {
-        if (session?.userId === this.queue.userId) return;
+      subscribeToSessionEnd(this.queue.userId, () => {
         controller.abort();
         // Only unsent writes may stay on a shared device.
         this.queue.pruneItems(this.queue.items).catch(this.reportError);
