@@ -1,4 +1,5 @@
 import { keepAsNewDraft } from '@/lib/sync/entry-writes';
+import { QueueError } from '@/lib/sync/errors';
 import { createPeriodHeader } from '@/lib/sync/period-writes';
 import type { PeriodItem, QueueItem } from '@/lib/sync/types';
 
@@ -32,6 +33,8 @@ export function useQueueActions(): QueueActions {
     async retryItem(item) {
       if (item.rejection) await queue.replaceItem(item, { ...item, rejection: null });
       await engine.syncNow();
+      const { errorMessage, isSyncing } = engine.store.getState();
+      if (errorMessage && !isSyncing) throw new QueueError(errorMessage);
     },
     discardItem: (item) => engine.discardItem(item.id),
     async keepItem(item) {

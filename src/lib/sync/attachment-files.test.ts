@@ -73,6 +73,28 @@ it('removes an attachment from the server', async () => {
   expect(await fetchEntries(college.resident)).toMatchObject([{ attachment_name: null }]);
 });
 
+it('never uploads a file that was removed before it synced', async () => {
+  const baseEntry = await saveEntry(queue, 'Chest drain', { attachment, submit: true });
+  await saveEntry(queue, 'Chest drain', { baseEntry, attachment: 'remove', submit: true });
+  expect(await listStoredFileIds()).not.toContain(attachment.id);
+
+  await sendQueue(queue);
+
+  expect(await fetchEntries(college.guide)).toMatchObject([{ attachment_name: null }]);
+});
+
+it('replaces a file whose upload succeeded without a response', async () => {
+  const baseEntry = await saveEntry(queue, 'Chest drain', { attachment, submit: true });
+  injectFaults(sendToServer, FAULTS.lostResponse);
+  await sendQueue(queue);
+
+  const replacement = await storeAttachment(queue.userId, createDeviceFile('Redacted.pdf'));
+  await saveEntry(queue, 'Chest drain', { baseEntry, attachment: replacement, submit: true });
+  await sendQueue(queue);
+
+  expect(await fetchEntries(college.guide)).toMatchObject([{ attachment_name: 'Redacted.pdf' }]);
+});
+
 it.each([
   ['uploaded', () => sendQueue(queue)],
   ['discarded', () => queue.discardItem(queue.items[0].id)],

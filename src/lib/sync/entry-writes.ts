@@ -22,17 +22,22 @@ export type SaveOutcome = 'saved' | 'submitted' | 'awaiting_link';
 type ItemChange = Pick<EntryItem, 'record' | 'writes' | 'isRemoved'>;
 
 /**
- * Returns the writes of `item` that a new write follows, with a queued submission taken back so
- * that the entry stays editable. It keeps its `mutationId`: if the server has already applied it,
- * the new write becomes a conflict.
+ * Returns the writes of `item` that a new write follows. A queued submission is taken back, so that
+ * the entry stays editable; with `dropsUploads`, so is a queued upload. Each keeps its `mutationId`,
+ * because the server may have applied it already: the replay then learns the resulting revision.
  */
-function getPrecedingWrites(item?: EntryItem): EntryWrite[] {
+function getPrecedingWrites(
+  item: EntryItem | undefined,
+  { dropsUploads }: { dropsUploads: boolean },
+): EntryWrite[] {
   if (item && !isUnsynced(item) && item.record.status === 'submitted') {
     throw new QueueError('This entry is awaiting review, so it can’t be changed.');
   }
-  return getPendingWrites(item).map((write) =>
-    write.action === 'save' ? { ...write, submit: false } : write,
-  );
+  return getPendingWrites(item).map((write) => {
+    const { action, mutationId, queuedAt } = write;
+    if (action === 'save') return { ...write, submit: false };
+    return action === 'attach' && dropsUploads ? { mutationId, queuedAt, action: 'detach' } : write;
+  });
 }
 
 function enqueueChange(
@@ -71,7 +76,7 @@ function getAttachmentChange(save: EntrySave, item?: EntryItem): AttachmentChang
 function buildSaveWrites(save: EntrySave, item?: EntryItem): EntryWrite[] {
   const { content, submit } = save;
   const attachment = getAttachmentChange(save, item);
-  const writes = getPrecedingWrites(item);
+  const writes = getPrecedingWrites(item, { dropsUploads: attachment !== 'keep' });
   if (attachment !== 'keep') {
     writes.push({ ...createWriteHeader(), action: 'save', content, submit: false });
     if (attachment === 'remove') writes.push({ ...createWriteHeader(), action: 'detach' });
@@ -104,7 +109,10 @@ export function enqueueEntryRemoval(
 ): Promise<void> {
   return enqueueChange(queue, baseEntry, (record, item) => {
     if (item?.isRemoved && !item.rejection) return item;
-    const writes = [...getPrecedingWrites(item), { ...createWriteHeader(), action }];
+    const writes = [
+      ...getPrecedingWrites(item, { dropsUploads: true }),
+      { ...createWriteHeader(), action },
+    ];
     return { record, writes, isRemoved: true };
   });
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '@/lib/api/errors';
 
-/** A write that the queue did not accept. `message` is fit to show to the user. */
+/** A write that the queue could not store or send. `message` is fit to show to the user. */
 export class QueueError extends Error {
   override name = 'QueueError';
 }

@@ -75,7 +75,10 @@ export class Queue {
   }
 
   rejectWrite(sentItem: QueueItem, rejection: Rejection): Promise<void> {
-    return this.settleWrite(sentItem, (item) => ({ ...item, rejection }));
+    // An upload that was taken back while in flight is sent again as its replacement.
+    return this.settleWrite(sentItem, (item) =>
+      item.writes[0]?.action === sentItem.writes[0]?.action ? { ...item, rejection } : item,
+    );
   }
 
   /** Stores `replacement`, which has the `id` of `rejectedItem`, in a single storage write. */

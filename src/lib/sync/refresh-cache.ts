@@ -16,6 +16,7 @@ export async function refreshCache(): Promise<boolean> {
   const queryKey = [RECORDS_KEY];
   // A request that began before a write was confirmed would pass for fresh data.
   await queryClient.cancelQueries({ type: 'active', predicate: (query) => !query.isStatic() });
+  await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries();
   const mountedQueries = queryClient.getQueryCache().findAll({ queryKey, type: 'active' });
   if (mountedQueries.some(isOutdated)) return false;
