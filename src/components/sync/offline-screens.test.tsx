@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient, queryPersister } from '@/lib/api/query-client';
+import { network, setOnline } from '@test/jest/network';
+import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
+import { FAULTS, sendToServer } from '@test/sync/faults';
+import { countUnsynced, fetchEntries, fetchTitles, openQueue, saveEntry } from '@test/sync/queue';
+import {
+  createApiClient,
+  createCollege,
+  createTestEntry,
+  verifyTestEntry,
+  type TestCollege,
+} from '@test/test-server';
+
+let college: TestCollege;
+
+beforeEach(async () => {
+  college = await createCollege();
+});
+
+/** Stops the app once it has stored `cachedText`, and starts it again without a connection. */
+async function restartOffline(cachedText: string, path: string) {
+  await waitFor(async () =>
+    expect(JSON.stringify(await queryPersister.restoreClient())).toContain(cachedText),
+  );
+  await screen.unmount();
+  queryClient.clear();
+  await setOnline(false);
+  await renderApp({ path });
+}
+
+it('lists, filters and opens entries after a restart without a connection', async () => {
+  await createTestEntry(college, { title: 'Chest drain', status: 'draft', notes: 'Left side.' });
+  await createTestEntry(college, { title: 'Hernioplasty' });
+  await renderApp({ user: college.resident, path: '/profile' });
+
+  await restartOffline('Left side.', '/logbook');
+  expect(await screen.findByText('Hernioplasty')).toBeOnTheScreen();
+  await pressRadio(/^Drafts/);
+  await waitFor(() => expect(screen.queryByText('Hernioplasty')).toBeNull());
+  await pressButton(/^Chest drain/);
+
+  expect(await screen.findByText('Left side.')).toBeOnTheScreen();
+});
+
+it('keeps a synced entry in the list while the refetch fails', async () => {
+  await saveEntry(await openQueue(college.resident), 'Chest drain', { submit: true });
+  jest
+    .spyOn(network, 'sendRequest')
+    .mockImplementation((config) =>
+      config.method === 'get' && config.url === '/api/entries'
+        ? FAULTS.serverError(config)
+        : sendToServer(config),
+    );
+
+  await renderApp({ user: college.resident, path: '/logbook' });
+  await waitFor(async () => expect(countUnsynced(await openQueue(college.resident))).toBe(0));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(await screen.findByRole('button', { name: /^Chest drain.*Submitted/ })).toBeOnTheScreen();
+});
+
+it('tells the resident that a verification won, and keeps their text as a new draft', async () => {
+  const baseEntry = await createTestEntry(college, { status: 'draft' });
+  await saveEntry(await openQueue(college.resident), 'My late edit', { baseEntry });
+  const otherDevice = await createApiClient(college.resident);
+  await verifyTestEntry(
+    college,
+    (await otherDevice.post(`/entries/${baseEntry.id}/submit`, {})).data,
+  );
+
+  await renderApp({ user: college.resident, path: '/logbook' });
+  await pressButton(/^1 unsynced.*1 needs attention/);
+  expect(await screen.findAllByText(/^Dr. Anil Rao has verified this entry/)).not.toEqual([]);
+  await pressButton('Keep as new draft');
+  await screen.findByText('Everything is synced');
+
+  expect(await fetchEntries(college.resident)).toMatchObject([
+    { title: 'Open appendicectomy', status: 'verified' },
+    { title: 'My late edit', status: 'draft' },
+  ]);
+});
+
+it('submits a refused entry after the resident corrects it', async () => {
+  const queue = await openQueue(college.resident);
+  await saveEntry(queue, 'Chest drain', { patient_ref: '9876543210', submit: true });
+  await renderApp({ user: college.resident, path: '/unsynced' });
+  await screen.findByText('Not accepted');
+
+  await pressButton('Edit');
+  await fillField('Patient reference', 'Case 12');
+  await pressButton('Submit');
+  await screen.findByText('Everything is synced');
+
+  expect(await fetchTitles(college.guide)).toEqual(['Chest drain']);
+});
+
+it('discards an item after a confirmation', async () => {
+  await saveEntry(await openQueue(college.resident), 'Chest drain', { patient_ref: '9876543210' });
+  await renderApp({ user: college.resident, path: '/unsynced' });
+
+  await pressButton('Discard');
+  await pressButton('Discard change');
+  await screen.findByText('Everything is synced');
+
+  expect((await openQueue(college.resident)).items).toEqual([]);
+});
+
+it('warns of unsynced items at sign-out', async () => {
+  await saveEntry(await openQueue(college.resident), 'Chest drain', { patient_ref: '9876543210' });
+  await renderApp({ user: college.resident, path: '/profile' });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 item hasn’t synced yet/)).toBeOnTheScreen();
+});
