@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { formatMonth } from '@/lib/dates';
-import { sendOverdueReminder } from '@test/reminders';
-import { readLatestEmail } from '@test/test-server';
+import { findEmailLink, sendOverdueReminder } from '@test/reminders';
 
 import { expect, getButton, signIn, test } from './support/fixtures';
 
@@ -46,10 +45,11 @@ test('a month pending for 7 days sends the HOD a push and an inbox item', async 
 });
 
 test('the link in a reminder email opens its screen after sign-in', async ({ college, page }) => {
-  const { id } = await sendOverdueReminder(college);
-  const link = new URL(String((await readLatestEmail(college.hod.email)).match(/http\S+/)));
+  const { id, month } = await sendOverdueReminder(college);
+  await expect.poll(() => findEmailLink(college.hod, OVERDUE_TITLE)).toBeDefined();
 
-  await signIn(page, college.hod, link.pathname);
+  await signIn(page, college.hod, await findEmailLink(college.hod, OVERDUE_TITLE));
 
   await expect(page).toHaveURL(`/months/${id}`);
+  await expect(page.getByRole('heading', { name: formatMonth(month) })).toBeVisible();
 });

@@ -24,3 +24,10 @@ export async function listInbox(user: TestUser) {
   const api = await createApiClient(user);
   return (await api.get<{ results: Notification[] }>('/notifications')).data.results;
 }
+
+export async function findEmailLink({ email: recipient }: TestUser, subject: string) {
+  const response = await serverClient.get<{ subject: string; body: string }[]>('/dev/emails', {
+    params: { recipient },
+  });
+  return response.data.find((email) => email.subject === subject)?.body.match(/http\S+/)?.[0];
+}

@@ -124,6 +124,12 @@ def test_password_change_deletes_every_token(college, create_client, phone, pass
     assert not DeviceToken.objects.exists()
 
 
+def test_disabling_the_account_deletes_its_token(college, create_client, phone):
+    create_client(college.admin).post(f"/api/people/{college.resident.id}/disable")
+
+    assert not DeviceToken.objects.exists()
+
+
 def test_sender_error_keeps_the_inbox_item(college, phone, send_alert, monkeypatch):
     def raise_error(sender, messages):
         raise ConnectionError

@@ -34,8 +34,10 @@ def get_latest_reminder_day(quarter: Quarter, today: date) -> date:
 def build_reminder(
     hod: User, residents: list[ResidentProfile], quarter: Quarter, today: date
 ) -> Notification:
-    verb = "ends" if today <= quarter.end_date else "ended"
-    summary = f"{quarter.label} {verb} on {format_date(quarter.end_date)}."
+    if today <= quarter.end_date:
+        summary = f"{quarter.label} ends on {format_date(quarter.end_date)}."
+    else:
+        summary = f"{quarter.label} has ended."
     return Notification(
         user=hod,
         kind=NotificationKind.APPRAISAL_DUE,

@@ -1,7 +1,7 @@
 """Reminds a resident on Saturday that the week has no submitted entry."""
 
 from calendar import SATURDAY
-from collections import Counter, defaultdict
+from collections import Counter
 from collections.abc import Iterator
 from datetime import date, timedelta
 
@@ -11,10 +11,9 @@ from countersign.core.dates import format_date, get_week_start
 from countersign.core.text import format_count
 from countersign.logbook.models import EntryStatus, LogEntry
 from countersign.notifications.models import Notification, NotificationKind
-from countersign.postings.models import Rotation, RotationKind
 from countersign.reminders.builders.weeks import get_week_by_resident
 from countersign.reminders.scope import ReminderScope
-from countersign.reports.selectors.weeks import is_week_of_leave
+from countersign.reports.selectors.weeks import WeekStatus
 
 
 def build_empty_week_reminders(scope: ReminderScope) -> Iterator[Notification]:
@@ -24,19 +23,13 @@ def build_empty_week_reminders(scope: ReminderScope) -> Iterator[Notification]:
     week_start = get_week_start(saturday)
     residents = [resident for resident in scope.residents if can_submit(resident)]
     weeks = get_week_by_resident(residents, week_start)
-    leaves = defaultdict(list)
-    for leave in Rotation.objects.filter(
-        resident__in=residents, kind=RotationKind.LEAVE, end_date__gte=week_start
-    ):
-        leaves[leave.resident_id].append(leave)
     drafts = LogEntry.objects.filter(
         resident__in=residents, week_start=week_start, status=EntryStatus.DRAFT
     )
     draft_counts = Counter(drafts.values_list("resident_id", flat=True))
 
     for resident in residents:
-        is_empty = resident.pk in weeks and weeks[resident.pk].entry_count == 0
-        if is_empty and not is_week_of_leave(resident, week_start, leaves[resident.pk]):
+        if resident.pk in weeks and weeks[resident.pk].status == WeekStatus.MISSING:
             yield build_reminder(resident.user, week_start, draft_counts[resident.pk], scope.today)
 
 

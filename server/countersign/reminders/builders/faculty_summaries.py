@@ -53,7 +53,7 @@ def build_summary(
     pending_count = sum(activity.pending_count for activity in activities)
     summary = (
         f"{format_count(entry_count, 'entry', 'entries')} in the week of"
-        f" {format_date(week_start)}. {pending_count:,} awaiting review in all."
+        f" {format_date(week_start)}. Awaiting review: {pending_count:,}."
     )
     return Notification(
         user=faculty,

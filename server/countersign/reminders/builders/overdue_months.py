@@ -50,6 +50,6 @@ def build_reminder(
         user=hod,
         kind=NotificationKind.MONTH_OVERDUE,
         title=f"{count} overdue",
-        body="\n".join([f"Waiting for you for {OVERDUE_AFTER_DAYS} days or more.", *lines]),
+        body="\n".join([f"Pending for {OVERDUE_AFTER_DAYS} days or more.", *lines]),
         path=f"/months/{all_months[0].id}" if len(all_months) == 1 else "/monthly",
     )

@@ -1,19 +1,12 @@
 import pytest
 
-from countersign.appraisals.models import SCORE_FIELDS, Appraisal
+from countersign.appraisals.tests.factories import AppraisalFactory
 from countersign.notifications.models import Notification
 
 
 @pytest.fixture
 def kind():
     return "appraisal_due"
-
-
-def submit_first_quarter(college, user):
-    scores = dict.fromkeys(SCORE_FIELDS, 4)
-    Appraisal.objects.create(
-        resident_id=user.id, hod=college.hod, year=2027, quarter=1, status="submitted", **scores
-    )
 
 
 def test_hod_is_reminded_14_days_before_and_7_days_after_a_year_end(
@@ -61,18 +54,18 @@ def test_one_reminder_lists_every_resident(college, send_on, kind):
 
 
 def test_appraised_resident_is_not_listed(college, send_on, list_reminders):
-    submit_first_quarter(college, college.resident)
+    AppraisalFactory(user=college.resident, year=2027, quarter=1)
 
     send_on("2027-04-01")
 
     [reminder] = list_reminders(college.hod)
-    assert reminder.body == "Q1 2027 · Jan–Mar ended on 31 Mar 2027.\nDr. Sana Khan"
+    assert reminder.body == "Q1 2027 · Jan–Mar has ended.\nDr. Sana Khan"
 
 
 def test_reminders_stop_when_every_appraisal_is_submitted(college, send_on, list_reminder_days):
     send_on("2027-04-01")
-    submit_first_quarter(college, college.resident)
-    submit_first_quarter(college, college.unlinked_resident)
+    AppraisalFactory(user=college.resident, year=2027, quarter=1)
+    AppraisalFactory(user=college.unlinked_resident, year=2027, quarter=1)
 
     send_on("2027-04-02")
 

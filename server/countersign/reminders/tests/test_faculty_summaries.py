@@ -34,7 +34,7 @@ def test_summary_counts_last_week_and_the_review_backlog(college, send_on, list_
     send_on("2027-01-11")
 
     assert list_reminders(college.hod)[0].body.splitlines() == [
-        "3 entries in the week of 4 Jan 2027. 2 awaiting review in all.",
+        "3 entries in the week of 4 Jan 2027. Awaiting review: 2.",
         "Dr. Meera Nair: 3 entries, 2 to review",
         "Dr. Sana Khan: missing week",
     ]

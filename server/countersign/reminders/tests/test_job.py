@@ -41,7 +41,7 @@ def test_overdue_month_reaches_inbox_push_and_email(
     assert email.to == [college.hod.email]
     assert email.body == (
         "Dear Dr. Kavita Shah,\n\n"
-        "Waiting for you for 7 days or more.\n\n"
+        "Pending for 7 days or more.\n\n"
         "- Dr. Meera Nair: December 2026\n\n"
         f"Open in Countersign:\n{settings.APP_URL}/months/{month.id}"
     )
