@@ -6,6 +6,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { Competency } from '@/lib/api/generated/api.schemas';
 import { getAutosaveKey, writeAutosave, type Autosave } from '@/lib/entries/autosave';
 import { buildEntryContent, hasNewInput, type EntryValues } from '@/lib/entries/form-values';
+import { releaseFiles } from '@/lib/sync/attachment-files';
 import type { SaveOutcome } from '@/lib/sync/entry-writes';
 import { QueueError } from '@/lib/sync/errors';
 import type { LocalEntry } from '@/lib/sync/types';
@@ -13,6 +14,7 @@ import { createEntrySchema } from '@/lib/validation';
 
 import { useAccount, useResidentProfile } from './use-account';
 import { useEntryWrites } from './use-entry-writes';
+import { useSyncEngine } from './use-sync';
 
 export interface EntryFormOptions {
   initialValues: EntryValues;
@@ -34,7 +36,7 @@ interface EntryFormState {
   hasAutosaveFailed: boolean;
   saveError: string | null;
   saveForm: (options: SaveOptions) => Promise<void>;
-  discardAutosave: () => Promise<void>;
+  discardForm: () => Promise<void>;
 }
 
 /** The state of one entry's form. It autosaves every change and saves at most once. */
@@ -47,6 +49,7 @@ export function useEntryForm({
   const autosaveKey = getAutosaveKey(useAccount().id, baseEntry?.id);
   const { admission_date } = useResidentProfile();
   const { saveEntry } = useEntryWrites();
+  const { queue } = useSyncEngine();
   const [entryId] = useState(() => baseEntry?.id ?? autosave?.entryId ?? randomUUID());
   const [saveError, setSaveError] = useState<string | null>(null);
   const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
@@ -75,8 +78,14 @@ export function useEntryForm({
     [form, autosaveKey, entryId, initialValues],
   );
 
-  function discardAutosave(): Promise<void> {
+  function removeAutosave(): Promise<void> {
     return writeAutosave(autosaveKey, null).catch(() => setHasAutosaveFailed(true));
+  }
+
+  function discardForm(): Promise<void> {
+    const attachment = form.getValues('attachment');
+    if (typeof attachment === 'object') releaseFiles([attachment.id], queue.items);
+    return removeAutosave();
   }
 
   function findCompetencyTitle(competencyId: string | null): string | null {
@@ -96,7 +105,7 @@ export function useEntryForm({
         submit,
         attachment: values.attachment,
       });
-      await discardAutosave();
+      await removeAutosave();
       onSaved(outcome, values);
     } catch (error) {
       hasSaveStarted.current = false;
@@ -111,6 +120,6 @@ export function useEntryForm({
     hasAutosaveFailed,
     saveError,
     saveForm: (options) => form.handleSubmit((values) => saveValues(values, options))(),
-    discardAutosave,
+    discardForm,
   };
 }

@@ -33,9 +33,9 @@ export function EntryForm({
   ...options
 }: EntryFormProps): ReactNode {
   const { autosave, baseEntry, competencies } = options;
-  const { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardAutosave } =
+  const { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardForm } =
     useEntryForm(options);
-  const { discardDialog, disableGuard } = useDiscardGuard(hasInput, discardAutosave);
+  const { discardDialog, disableGuard } = useDiscardGuard(hasInput, discardForm);
   const isReturned = baseEntry && isReturnedEntry(baseEntry);
 
   function saveAndContinue(submit: boolean, onContinue: (values: EntryValues) => void): void {
@@ -87,7 +87,7 @@ export function EntryForm({
         </>
       }
     >
-      {autosave && <RestoredBanner onDiscard={() => discardAutosave().then(onStartOver)} />}
+      {autosave && <RestoredBanner onDiscard={() => discardForm().then(onStartOver)} />}
       {hasAutosaveFailed && (
         <Banner tone="warning" message="Couldn’t autosave. Keep this screen open until you save." />
       )}
