@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
-from countersign.appraisals.models import SCORE_FIELDS, Appraisal
+from countersign.appraisals.tests.factories import AppraisalFactory
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 from countersign.postings.tests.factories import DrpPostingFactory
@@ -34,19 +34,6 @@ def get_requirement(resident, key):
 
 def sign_month(resident, month):
     MonthFactory(user=resident.user, month=month, status="done", guide_signed_off_at=timezone.now())
-
-
-def create_appraisal(college, status):
-    scores = dict.fromkeys(SCORE_FIELDS, 4)
-    Appraisal.objects.create(
-        resident_id=college.resident.id,
-        hod=college.hod,
-        year=2026,
-        quarter=4,
-        status=status,
-        submitted_at=timezone.now() if status == "submitted" else None,
-        **scores,
-    )
 
 
 def create_posting(resident, start_date, end_date):
@@ -117,8 +104,8 @@ def test_nothing_falls_due_after_the_course(resident):
     assert get_requirement(resident, "appraisals").evidence == "0 of 12 quarters appraised"
 
 
-def test_draft_appraisal_does_not_count(college, resident):
-    create_appraisal(college, "draft")
+def test_draft_appraisal_does_not_count(resident):
+    AppraisalFactory(user=resident.user, status="draft")
 
     assert get_requirement(resident, "appraisals").evidence == "0 of 1 quarter appraised"
 
@@ -129,7 +116,7 @@ def test_resident_is_ready_once_the_last_requirement_is_met(college, resident):
     create_posting(resident, date(2026, 10, 1), date(2026, 12, 31))
     sign_month(resident, NOVEMBER)
     sign_month(resident, DECEMBER)
-    create_appraisal(college, "submitted")
+    AppraisalFactory(user=resident.user, status="submitted")
     EntryFactory(user=resident.user, competency=college.competency, status="verified")
     assert not get_readiness(resident).is_ready
 
