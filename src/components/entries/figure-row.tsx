@@ -13,7 +13,7 @@ export function FigureRow({ figures }: { figures: Omit<MonthActivity, 'month'> }
     'Mean score': figures.mean_score?.toFixed(1) ?? '–',
   };
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-1.5 gap-y-1">
       {Object.entries(valuesByLabel).map(([label, value]) => (
         <View key={label} accessible className="grow">
           <Text variant="heading" className="font-extrabold">

@@ -6,6 +6,7 @@ import type { EntrySelection } from '@/components/reviews/use-entry-selection';
 import { ListGroup } from '@/components/ui/list-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Entry } from '@/lib/api/generated/api.schemas';
+import { formatDayAndMonth } from '@/lib/dates';
 import { describeEntry } from '@/lib/entries/labels';
 
 interface MonthEntriesProps {
@@ -32,12 +33,17 @@ export function MonthEntries({ title, entries, selection, onOpen }: MonthEntries
             <SelectableEntryRow
               key={entry.id}
               entry={entry}
-              subtitle={describeEntry(entry)}
+              subtitle={describeEntry(entry, formatDayAndMonth)}
               selection={selection}
               onOpen={() => onOpen(entry)}
             />
           ) : (
-            <EntryRow key={entry.id} entry={entry} onPress={() => onOpen(entry)} />
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              subtitle={describeEntry(entry, formatDayAndMonth)}
+              onPress={() => onOpen(entry)}
+            />
           ),
         )}
       </ListGroup>

@@ -9,16 +9,16 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
-import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
-import { useMonths, useMonthSummary } from '@/hooks/use-months';
+import { useMonths } from '@/hooks/use-months';
 import { queryClient } from '@/lib/api/query-client';
 import { formatShortMonth } from '@/lib/dates';
 import { canSignOff, describeMonthEntries } from '@/lib/reviews/months';
 
 import { MonthBadge } from './month-badge';
+import { MonthChips } from './month-chips';
 import { MonthScreen } from './month-screen';
 import { SignOffBar } from './sign-off-bar';
 
@@ -27,14 +27,8 @@ export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
   const [calendarMonth, setCalendarMonth] = useState<string | null>(null);
   const { selectedId, openDetail } = useDetailSelection((monthId) => `/months/${monthId}`);
   const query = useMonths(calendarMonth ? { month: calendarMonth } : { needs_my_sign_off: true });
-  const counts = useMonthSummary().data?.months ?? [];
   const months = query.data ?? [];
   const reviewedMonths = months.filter(canSignOff);
-  const unsignedCount = counts.reduce((sum, row) => sum + row.unsigned_count, 0);
-  const options = [
-    { value: null, label: 'To sign', count: unsignedCount || undefined },
-    ...counts.map(({ month }) => ({ value: month, label: formatShortMonth(month) })),
-  ];
 
   return (
     <SplitView
@@ -48,12 +42,7 @@ export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
           header={
             <>
               {viewSwitch}
-              <FilterChips
-                label="Month"
-                options={options}
-                value={calendarMonth}
-                onChange={setCalendarMonth}
-              />
+              <MonthChips value={calendarMonth} onChange={setCalendarMonth} />
             </>
           }
           layout="grouped"

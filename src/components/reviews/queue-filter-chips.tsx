@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { SelectSheet } from '@/components/ui/select-sheet';
+import { ChipRow } from '@/components/ui/chip';
+import { SelectChip } from '@/components/ui/select-chip';
 import { useQueueSummary } from '@/hooks/use-review-queue';
 import { formatShortMonth } from '@/lib/dates';
 import { ENTRY_TYPE_LABELS } from '@/lib/entries/labels';
@@ -22,34 +21,22 @@ interface FilterChipProps {
 }
 
 function FilterChip({ title, options, value, valueLabel, onChange }: FilterChipProps): ReactNode {
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <Chip
-        role="button"
-        aria-checked={undefined}
-        icon={ChevronDown}
-        label={valueLabel ?? title}
-        selected={value !== undefined}
-        onPress={() => setOpen(true)}
-      />
-      <SelectSheet
-        open={isOpen}
-        title={title}
-        options={[
-          { value: NO_FILTER, label: `All ${title.toLowerCase()}s` },
-          ...options.map(({ count, ...option }) => ({
-            ...option,
-            description: formatCount(count, 'entry', 'entries'),
-          })),
-        ]}
-        value={value ?? NO_FILTER}
-        onChange={(selectedValue) =>
-          onChange(selectedValue === NO_FILTER ? undefined : selectedValue)
-        }
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <SelectChip
+      title={title}
+      options={[
+        { value: NO_FILTER, label: `All ${title.toLowerCase()}s` },
+        ...options.map(({ count, ...option }) => ({
+          ...option,
+          description: formatCount(count, 'entry', 'entries'),
+        })),
+      ]}
+      value={value ?? NO_FILTER}
+      valueLabel={valueLabel}
+      onChange={(selectedValue) =>
+        onChange(selectedValue === NO_FILTER ? undefined : selectedValue)
+      }
+    />
   );
 }
 

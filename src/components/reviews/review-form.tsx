@@ -28,6 +28,8 @@ interface ReviewFormProps {
   hasNextEntry: boolean;
   isSaving: boolean;
   headerActions: ReactNode;
+  /** Shown above the buttons. */
+  notice: ReactNode;
   onSubmit: (review: Review) => Promise<void>;
   /** Shown above the entry. */
   children: ReactNode;
@@ -40,6 +42,7 @@ export function ReviewForm({
   hasNextEntry,
   isSaving,
   headerActions,
+  notice,
   onSubmit,
   children,
 }: ReviewFormProps): ReactNode {
@@ -102,7 +105,7 @@ export function ReviewForm({
       actions={headerActions}
       footer={
         <>
-          <OfflineNotice />
+          {isOnline ? notice : <OfflineNotice />}
           {canDecide ? decisionButtons : feedbackButton}
         </>
       }

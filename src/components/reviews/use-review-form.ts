@@ -12,7 +12,7 @@ interface ReviewForm {
   control: Control<FeedbackValues>;
   setScore: (score: number) => void;
   /** Calls `onSubmit`, or shows the error of the field that `action` needs. */
-  submitAction: (action: Review['action']) => Promise<void>;
+  submitAction: (action: Review['action']) => void;
 }
 
 /** The feedback form of one entry. Its values are kept in `feedbackDrafts`. */
@@ -54,11 +54,13 @@ export function useReviewForm(
     return onSubmit({ entry, action, values });
   }
 
-  async function submitAction(action: Review['action']): Promise<void> {
+  function submitAction(action: Review['action']): void {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
-    await handleSubmit((values) => submitValues(action, values))();
-    isSubmitting.current = false;
+    const submitForm = handleSubmit((values) => submitValues(action, values));
+    void submitForm().finally(() => {
+      isSubmitting.current = false;
+    });
   }
 
   return {

@@ -7,7 +7,7 @@ import type { Entry } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
 import { feedbackDrafts } from '@/lib/reviews/drafts';
 import type { QueueFilters } from '@/lib/reviews/filters';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
+import { playErrorHaptic, playSuccessHaptic, showErrorToast, showSuccessToast } from '@/lib/toast';
 
 import { useQueuePosition, type QueuePosition } from './use-queue-position';
 
@@ -25,13 +25,15 @@ export interface ReviewSessionOptions {
   onFinish: () => void;
 }
 
-interface ReviewFailure {
+export interface ReviewFailure {
   entry: Entry;
   message: string;
 }
 
 interface ReviewSession extends QueuePosition {
-  failures: ReviewFailure[];
+  savedCount: number;
+  /** The open entry's failed review, or else the earliest other one. */
+  failure: ReviewFailure | undefined;
   /** True while the review of the open entry is being saved. */
   isSaving: boolean;
   submitReview: (review: Review) => Promise<void>;
@@ -54,32 +56,41 @@ export function useReviewSession({
   const [failures, setFailures] = useState<ReviewFailure[]>([]);
   const position = useQueuePosition(entryId, filters, [...reviewedIds, ...savingIds]);
 
-  // Read when a response arrives. Null after the screen has closed.
-  const openEntryId = useRef<string | null>(null);
+  const nextEntryId =
+    position.nextEntryId ?? failures.find(({ entry }) => entry.id !== entryId)?.entry.id;
+
+  // What the screen shows when a response arrives. Null after the screen has closed.
+  const screenState = useRef<{ entryId: string; nextEntryId?: string } | null>(null);
   useEffect(() => {
-    openEntryId.current = entryId;
+    screenState.current = { entryId, nextEntryId };
     return () => {
-      openEntryId.current = null;
+      screenState.current = null;
     };
-  }, [entryId]);
+  }, [entryId, nextEntryId]);
 
   function openNextEntry(): void {
     setFailures((previous) => previous.filter(({ entry }) => entry.id !== entryId));
-    if (position.nextEntryId) onOpenEntry(position.nextEntryId);
+    if (nextEntryId) onOpenEntry(nextEntryId);
   }
 
   function handleSuccess({ entry, action }: Review): void {
     feedbackDrafts.delete(entry.id);
     setReviewedIds((ids) => [...ids, entry.id]);
+    const screen = screenState.current;
+    // A toast would cover the next entry's resident; the header's count acknowledges it instead.
+    if (screen && screen.entryId !== entry.id) return playSuccessHaptic();
     showSuccessToast(SUCCESS_MESSAGES[action]);
-    if (!position.nextEntryId && openEntryId.current === entry.id) onFinish();
+    if (screen?.nextEntryId) onOpenEntry(screen.nextEntryId);
+    else if (screen) onFinish();
   }
 
   function handleFailure({ entry }: Review, message: string): void {
     void queryClient.invalidateQueries();
+    const screen = screenState.current;
+    if (!screen) return showErrorToast(`Not saved: ${entry.title}`, message);
+    playErrorHaptic();
     setFailures((others) => [...others, { entry, message }]);
-    if (openEntryId.current && !feedbackDrafts.has(openEntryId.current)) onOpenEntry(entry.id);
-    showErrorToast(`Not saved: ${entry.title}`, openEntryId.current ? undefined : message);
+    if (screen.entryId === entry.id || !feedbackDrafts.has(screen.entryId)) onOpenEntry(entry.id);
   }
 
   async function submitReview(review: Review): Promise<void> {
@@ -98,7 +109,9 @@ export function useReviewSession({
 
   return {
     ...position,
-    failures,
+    nextEntryId,
+    savedCount: reviewedIds.length,
+    failure: failures.find(({ entry }) => entry.id === entryId) ?? failures[0],
     isSaving: savingIds.includes(entryId),
     submitReview,
     openNextEntry,

@@ -34,9 +34,12 @@ export const PARTICIPATION_LABELS: Record<ParticipationType, string> = {
 };
 
 /** Examples: "Performed · Today", "Journal club · Thu 7 Jan". */
-export function describeEntry(entry: Pick<Entry, 'role' | 'type' | 'activity_date'>): string {
+export function describeEntry(
+  entry: Pick<Entry, 'role' | 'type' | 'activity_date'>,
+  formatActivityDate = formatDay,
+): string {
   const activity = entry.role ? ENTRY_ROLE_LABELS[entry.role] : ENTRY_TYPE_LABELS[entry.type];
-  return `${activity} · ${formatDay(entry.activity_date)}`;
+  return `${activity} · ${formatActivityDate(entry.activity_date)}`;
 }
 
 export function createOptions<Value extends string>(
