@@ -11,9 +11,9 @@ export function AppraisalBadge({ row }: { row: ResidentQuarter }): ReactNode {
   if (row.appraisal?.status === 'submitted') {
     return <Badge tone="success" icon={BadgeCheck} label="Submitted" />;
   }
-  if (row.appraisal) {
-    return <Badge tone={row.is_due ? 'warning' : 'muted'} icon={Pencil} label="Draft" />;
-  }
+  if (row.appraisal && row.is_due)
+    return <Badge tone="warning" icon={Pencil} label="Draft · due" />;
+  if (row.appraisal) return <Badge icon={Pencil} label="Draft" />;
   if (row.is_due) return <Badge tone="warning" icon={Clock} label="Due" />;
   return <Badge icon={CircleDashed} label="Open" />;
 }

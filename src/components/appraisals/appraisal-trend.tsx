@@ -22,13 +22,13 @@ export function AppraisalTrend({ appraisals }: { appraisals: readonly Appraisal[
       <View className="flex-row gap-3">
         <StatTile
           icon={TrendingUp}
-          label="Latest mean"
+          label={`Q${latest.quarter} mean`}
           value={`${calculateDomainMean(latest)?.toFixed(1)} of 5`}
         />
         <StatTile
           icon={HeartHandshake}
           tone="academic"
-          label="Latest AETCOM"
+          label={`Q${latest.quarter} AETCOM`}
           value={`${latest.aetcom_score} of 5`}
         />
       </View>

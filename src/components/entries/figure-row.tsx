@@ -17,9 +17,9 @@ export function FigureRow({ figures }: { figures: Omit<MonthActivity, 'month'> }
       {Object.entries(valuesByLabel).map(([label, value]) => (
         <View key={label} accessible className="grow">
           <Text variant="heading" className="font-extrabold">
-            {value}
+            {value.toLocaleString('en-IN')}
           </Text>
-          <Text variant="secondary">{label}</Text>
+          <Text variant="caption">{label}</Text>
         </View>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FigureRow } from '@/components/entries/figure-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { RowContent } from '@/components/ui/list-row';
@@ -12,12 +13,6 @@ export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
   const { verification: month, guide } = detail;
   const reviewedCount = month.verified_count + month.returned_count;
   const entryCount = reviewedCount + month.submitted_count;
-  const figures = {
-    Procedures: detail.clinical_count,
-    Academic: detail.academic_count,
-    Teaching: detail.teaching_count,
-    'Mean score': detail.mean_score?.toFixed(1) ?? '–',
-  };
   return (
     <Card className="gap-2.5">
       <RowContent
@@ -41,16 +36,7 @@ export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
           max={entryCount}
         />
       </View>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        {Object.entries(figures).map(([label, value]) => (
-          <View key={label} accessible className="grow">
-            <Text variant="heading" className="font-extrabold">
-              {value}
-            </Text>
-            <Text variant="secondary">{label}</Text>
-          </View>
-        ))}
-      </View>
+      <FigureRow figures={detail} />
     </Card>
   );
 }

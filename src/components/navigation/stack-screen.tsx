@@ -44,7 +44,7 @@ function StackHeader({
         variant="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {title}
       </Text>

@@ -60,7 +60,6 @@ export function ResidentRecords({ overview }: { overview: ResidentOverview }): R
       </ListGroup>
       <SectionHeader title="Course" />
       <ListGroup>
-        <DetailRow label="Specialty" value={profile.specialty.display_name} />
         <DetailRow label="Batch" value={profile.batch_year} />
         <DetailRow label="Admission" value={formatDate(profile.admission_date)} />
         <DetailRow label="Course end" value={formatDate(profile.course_end_date)} />

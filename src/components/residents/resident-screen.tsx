@@ -33,13 +33,12 @@ type Segment = (typeof SEGMENT_OPTIONS)[number]['value'];
 
 function ResidentCard({ overview }: { overview: ResidentOverview }): ReactNode {
   const { resident } = overview.standing;
-  const { guide } = overview.profile;
-  const guideText = guide ? `Guide: ${guide.full_name}` : 'No guide linked';
+  const { guide, specialty } = overview.profile;
   return (
     <Card className="gap-2.5">
       <RowContent
-        title={resident.full_name}
-        subtitle={`${describeEnrolment(resident)} · ${guideText}`}
+        title={`${specialty.display_name} · ${describeEnrolment(resident)}`}
+        subtitle={guide ? `Guide: ${guide.full_name}` : 'No guide linked'}
         leading={<Avatar name={resident.full_name} />}
       />
       <FigureRow figures={overview} />
@@ -58,7 +57,7 @@ export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenP
   const [segment, setSegment] = useState<Segment>(opensAtReadiness ? 'readiness' : 'activity');
   return (
     <StackScreen
-      title="Resident"
+      title={query.data?.standing.resident.full_name ?? 'Resident'}
       actions={
         query.data && (
           <Button

@@ -56,7 +56,8 @@ export default function DashboardTab(): ReactNode {
             hasResidents && (
               <>
                 <StaleDataBanner query={query} />
-                <DashboardTiles standings={standings} />
+                {/* Without the tiles, search results fit above a phone's keyboard. */}
+                {filterState.searchText === '' && <DashboardTiles standings={standings} />}
                 <ResidentFilters state={filterState} />
               </>
             )

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
+import { createCollege, createTestEntry, verifyTestEntry } from '@test/test-server';
+
+it('filters to the residents with pending entries', async () => {
+  const college = await createCollege();
+  await createTestEntry(college);
+  await renderApp({ user: college.hod, path: '/dashboard' });
+
+  await pressRadio('Pending 1');
+
+  expect(await screen.findByRole('button', { name: /Meera Nair.*1 pending/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Dr. Sana Khan')).toBeNull();
+});
+
+it('searches residents by name', async () => {
+  const college = await createCollege();
+  await renderApp({ user: college.hod, path: '/dashboard' });
+
+  await fillField('Search residents', 'khan SANA');
+
+  expect(await screen.findByText('Dr. Sana Khan')).toBeOnTheScreen();
+  expect(screen.queryByText('Dr. Meera Nair')).toBeNull();
+});
+
+it('opens the review queue from its tile', async () => {
+  const college = await createCollege();
+  await createTestEntry(college);
+  await renderApp({ user: college.guide, path: '/dashboard' });
+
+  await pressButton('To review: 1');
+
+  expect(await screen.findByText('Open appendicectomy')).toBeOnTheScreen();
+});
+
+it('tells a guide without residents whom to ask', async () => {
+  const college = await createCollege();
+
+  await renderApp({ user: college.unlinked_guide, path: '/dashboard' });
+
+  expect(await screen.findByText(/Ask your college admin to link/)).toBeOnTheScreen();
+});
+
+it('draws a score trend point only for a month with a score', async () => {
+  const college = await createCollege();
+  await verifyTestEntry(college, await createTestEntry(college));
+  await renderApp({ user: college.guide, path: '/dashboard' });
+  await pressButton(/Meera Nair/);
+  const chart = await screen.findByLabelText(/^Mean score of verified entries: 4 in/);
+
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } });
+
+  expect(chart.queryAll(({ type }) => type === 'RNSVGCircle')).toHaveLength(1);
+});
