@@ -604,6 +604,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/dashboard/unready-residents:
+    get:
+      operationId: getUnreadyResidents
+      description: Final-year residents who are not ready. It counts competencies,
+        so the dashboard omits it.
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadyResidents'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/departments:
     get:
       operationId: listDepartmentDetails
@@ -4800,18 +4822,8 @@ components:
           items:
             $ref: '#/components/schemas/ResidentStanding'
           description: Most urgent first.
-        unready_resident_ids:
-          type:
-          - array
-          - 'null'
-          items:
-            type: string
-            format: uuid
-          description: Final-year residents with an unmet exam requirement. Null for
-            a guide.
       required:
       - residents
-      - unready_resident_ids
     FacultyLinkRequest:
       type: object
       properties:
@@ -7505,6 +7517,16 @@ components:
           type: integer
       required:
       - unread_count
+    UnreadyResidents:
+      type: object
+      properties:
+        resident_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - resident_ids
     UnreviewedMonth:
       type: object
       properties:

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { FacultyDashboard, ResidentOverview } from '@/lib/api/generated/api.schemas';
-import { getDashboard } from '@/lib/api/generated/dashboard';
+import { getDashboard, getUnreadyResidents } from '@/lib/api/generated/dashboard';
 import { getResidentOverview } from '@/lib/api/generated/residents';
 
 export function useFacultyDashboard(): UseQueryResult<FacultyDashboard | undefined> {
@@ -9,6 +9,14 @@ export function useFacultyDashboard(): UseQueryResult<FacultyDashboard | undefin
     queryKey: ['dashboard'],
     queryFn: () => getDashboard(),
     select: ({ faculty }) => faculty ?? undefined,
+  });
+}
+
+export function useUnreadyResidentIds(enabled: boolean): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: ['unready-residents'],
+    queryFn: async () => (await getUnreadyResidents()).resident_ids,
+    enabled,
   });
 }
 

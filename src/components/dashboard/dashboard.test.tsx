@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getToday, shiftDate } from '@/lib/dates';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
-import { createCollege, createTestEntry, verifyTestEntry } from '@test/test-server';
+import {
+  createApiClient,
+  createCollege,
+  createTestEntry,
+  verifyTestEntry,
+} from '@test/test-server';
 
 it('filters to the residents with pending entries', async () => {
   const college = await createCollege();
@@ -12,6 +18,21 @@ it('filters to the residents with pending entries', async () => {
 
   expect(await screen.findByRole('button', { name: /Meera Nair.*1 pending/ })).toBeOnTheScreen();
   expect(screen.queryByText('Dr. Sana Khan')).toBeNull();
+});
+
+it('opens the checklist of a final-year resident who is not ready', async () => {
+  const college = await createCollege();
+  const adminApi = await createApiClient(college.admin);
+  await adminApi.patch(`/people/${college.resident.id}`, {
+    course_end_date: shiftDate(getToday(), 90),
+  });
+  await renderApp({ user: college.hod, path: '/dashboard' });
+
+  await pressRadio('Final year, not ready');
+  await screen.findByRole('radio', { name: 'Final year, not ready 1' });
+  await pressButton(/Meera Nair/);
+
+  expect(await screen.findByText('0 of 11 requirements met')).toBeOnTheScreen();
 });
 
 it('searches residents by name', async () => {

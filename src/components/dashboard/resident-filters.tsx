@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 
@@ -34,7 +35,7 @@ export function ResidentFilters({ state }: { state: ResidentFilterState }): Reac
   );
 }
 
-export function NoMatchState({ state }: { state: ResidentFilterState }): ReactNode {
+function NoMatchState({ state }: { state: ResidentFilterState }): ReactNode {
   const action = {
     label: 'Show all residents',
     onPress: () => {
@@ -55,4 +56,11 @@ export function NoMatchState({ state }: { state: ResidentFilterState }): ReactNo
       action={action}
     />
   );
+}
+
+/** Explains why the selected filter shows no resident. */
+export function EmptyFilterState({ state }: { state: ResidentFilterState }): ReactNode {
+  const noMatchState = <NoMatchState state={state} />;
+  if (!state.readinessQuery) return noMatchState;
+  return <QueryState query={state.readinessQuery}>{() => noMatchState}</QueryState>;
 }

@@ -1,7 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { FacultyDashboard } from '@/lib/api/generated/api.schemas';
-import { groupResidents, type ResidentFilter, type ResidentGroup } from '@/lib/residents/filters';
+import { useAccount } from '@/hooks/use-account';
+import { useUnreadyResidentIds } from '@/hooks/use-residents';
+import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
+import {
+  COMMON_FILTERS,
+  createReadinessFilter,
+  groupResidents,
+  type ResidentFilter,
+  type ResidentGroup,
+} from '@/lib/residents/filters';
 
 export interface ResidentFilterState {
   searchText: string;
@@ -10,15 +19,23 @@ export interface ResidentFilterState {
   setFilter: (filter: ResidentFilter) => void;
   groups: ResidentGroup[];
   selectedGroup: ResidentGroup | undefined;
+  /** Null unless the readiness filter is selected, because only that filter loads it. */
+  readinessQuery: UseQueryResult | null;
 }
 
 /** Until the user chooses a filter, it shows those who need attention, and searches everyone. */
-export function useResidentFilter(dashboard: FacultyDashboard | undefined): ResidentFilterState {
+export function useResidentFilter(standings: readonly ResidentStanding[]): ResidentFilterState {
+  const { role } = useAccount();
   const [searchText, setSearchText] = useState('');
   const [chosenFilter, setFilter] = useState<ResidentFilter | null>(null);
-  const isAttentionNeeded = dashboard?.residents.some((standing) => standing.needs_attention);
+  const isAttentionNeeded = standings.some((standing) => standing.needs_attention);
   const filter = chosenFilter ?? (isAttentionNeeded && !searchText ? 'attention' : 'all');
-  const groups = dashboard ? groupResidents(dashboard, searchText) : [];
+
+  const unreadyIdsQuery = useUnreadyResidentIds(filter === 'notReady');
+  const readinessQuery = unreadyIdsQuery.isEnabled ? unreadyIdsQuery : null;
+  const hodFilters = role === 'hod' ? [createReadinessFilter(readinessQuery?.data)] : [];
+
+  const groups = groupResidents(standings, [...COMMON_FILTERS, ...hodFilters], searchText);
   const selectedGroup = groups.find(({ value }) => value === filter);
-  return { searchText, setSearchText, filter, setFilter, groups, selectedGroup };
+  return { searchText, setSearchText, filter, setFilter, groups, selectedGroup, readinessQuery };
 }

@@ -1,4 +1,4 @@
-import type { FacultyDashboard, ResidentStanding } from '@/lib/api/generated/api.schemas';
+import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
 import { containsWords } from '@/lib/text';
 
 export type ResidentFilter =
@@ -8,15 +8,16 @@ interface FilterDefinition {
   value: ResidentFilter;
   label: string;
   emptyTitle: string;
-  matches: (standing: ResidentStanding) => boolean;
+  /** Undefined until the filter's own data has loaded. */
+  matches?: (standing: ResidentStanding) => boolean;
 }
 
 export interface ResidentGroup extends FilterDefinition {
   standings: ResidentStanding[];
-  count: number;
+  count?: number;
 }
 
-const COMMON_FILTERS: FilterDefinition[] = [
+export const COMMON_FILTERS: FilterDefinition[] = [
   {
     value: 'attention',
     label: 'Needs attention',
@@ -50,26 +51,26 @@ const COMMON_FILTERS: FilterDefinition[] = [
   },
 ];
 
-function listFilters({ unready_resident_ids: unreadyIds }: FacultyDashboard): FilterDefinition[] {
-  if (!unreadyIds) return COMMON_FILTERS;
-  return [
-    ...COMMON_FILTERS,
-    {
-      value: 'notReady',
-      label: 'Final year, not ready',
-      emptyTitle: 'No final-year resident is behind',
-      matches: ({ resident }) => unreadyIds.includes(resident.id),
-    },
-  ];
+export function createReadinessFilter(unreadyIds: string[] | undefined): FilterDefinition {
+  return {
+    value: 'notReady',
+    label: 'Final year, not ready',
+    emptyTitle: 'No final-year resident is behind',
+    matches: unreadyIds && (({ resident }) => unreadyIds.includes(resident.id)),
+  };
 }
 
-/** Applies each of the user's filters to the residents whose name matches `searchText`. */
-export function groupResidents(dashboard: FacultyDashboard, searchText: string): ResidentGroup[] {
-  const namedStandings = dashboard.residents.filter(({ resident }) =>
+/** Applies each of `filters` to the residents whose name matches `searchText`. */
+export function groupResidents(
+  allStandings: readonly ResidentStanding[],
+  filters: readonly FilterDefinition[],
+  searchText: string,
+): ResidentGroup[] {
+  const namedStandings = allStandings.filter(({ resident }) =>
     containsWords(resident.full_name, searchText),
   );
-  return listFilters(dashboard).map((filter) => {
-    const standings = namedStandings.filter(filter.matches);
-    return { ...filter, standings, count: standings.length };
+  return filters.map((filter) => {
+    const standings = filter.matches && namedStandings.filter(filter.matches);
+    return { ...filter, standings: standings ?? [], count: standings?.length };
   });
 }

@@ -1,6 +1,6 @@
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
 
-import { groupResidents } from './filters';
+import { COMMON_FILTERS, createReadinessFilter, groupResidents } from './filters';
 import { describeMissingWeeks, listOpenWork } from './standing';
 
 const NOVEMBER = { id: 'month-id', month: '2026-11-01' };
@@ -38,16 +38,20 @@ it.each([
     buildStanding('unready'),
   ];
 
-  const groups = groupResidents({ residents, unready_resident_ids: ['unready'] }, '');
+  const groups = groupResidents(
+    residents,
+    [...COMMON_FILTERS, createReadinessFilter(['unready'])],
+    '',
+  );
 
   const standings = groups.find((group) => group.label === label)?.standings;
   expect(standings?.map(({ resident }) => resident.id)).toEqual(expectedIds);
 });
 
-it('omits the readiness filter without readiness data', () => {
-  const groups = groupResidents({ residents: [], unready_resident_ids: null }, '');
+it('gives the readiness filter no count until its data has loaded', () => {
+  const [group] = groupResidents([buildStanding('id')], [createReadinessFilter(undefined)], '');
 
-  expect(groups.map(({ value }) => value)).not.toContain('notReady');
+  expect(group.count).toBeUndefined();
 });
 
 it('lists open work by urgency', () => {

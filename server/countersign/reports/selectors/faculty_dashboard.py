@@ -67,7 +67,6 @@ class ResidentStanding:
 @dataclass(frozen=True)
 class FacultyDashboard:
     residents: list[ResidentStanding]
-    unready_resident_ids: list[UUID] | None
 
 
 def get_faculty_dashboard(faculty: User) -> FacultyDashboard:
@@ -75,11 +74,7 @@ def get_faculty_dashboard(faculty: User) -> FacultyDashboard:
     # A department's former residents accumulate, so their entries are not counted.
     enrolled_residents = [resident for resident in residents if is_enrolled(resident)]
     standings = get_standings(faculty, residents, get_course_weeks(enrolled_residents))
-    is_hod = faculty.role == UserRole.HOD
-    return FacultyDashboard(
-        residents=sorted(standings, key=get_priority, reverse=True),
-        unready_resident_ids=find_unready_resident_ids(enrolled_residents) if is_hod else None,
-    )
+    return FacultyDashboard(residents=sorted(standings, key=get_priority, reverse=True))
 
 
 def get_standings(
@@ -118,9 +113,12 @@ def get_priority(standing: ResidentStanding) -> tuple[int, ...]:
     )
 
 
-def find_unready_resident_ids(residents: list[ResidentProfile]) -> list[UUID]:
-    """Returns those of `residents` in their final year who have an unmet exam requirement."""
-    readiness = get_exam_readiness(
-        [resident for resident in residents if is_in_final_year(resident)]
-    )
-    return [resident_id for resident_id, checklist in readiness.items() if not checklist.is_ready]
+def find_unready_resident_ids(hod: User) -> list[UUID]:
+    """Returns the enrolled final-year residents of `hod` who have an unmet exam requirement."""
+    residents = [
+        resident
+        for resident in get_supervised_residents(hod)
+        if is_enrolled(resident) and is_in_final_year(resident)
+    ]
+    readiness = get_exam_readiness(residents)
+    return [resident.pk for resident in residents if not readiness[resident.pk].is_ready]

@@ -25,8 +25,7 @@ class ResidentStandingSerializer(Serializer):
 
 class FacultyDashboardSerializer(Serializer):
     residents = ResidentStandingSerializer(many=True, help_text="Most urgent first.")
-    unready_resident_ids = serializers.ListField(
-        child=serializers.UUIDField(),
-        allow_null=True,
-        help_text="Final-year residents with an unmet exam requirement. Null for a guide.",
-    )
+
+
+class UnreadyResidentsSerializer(Serializer):
+    resident_ids = serializers.ListField(child=serializers.UUIDField())

@@ -1,18 +1,21 @@
 from datetime import date
 
 import pytest
+from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile, User
 from countersign.appraisals.tests.factories import AppraisalFactory
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
-from countersign.postings.tests.factories import RotationFactory
+from countersign.postings.tests.factories import DrpPostingFactory, RotationFactory
+from countersign.thesis.models import ThesisCategory
 from countersign.thesis.tests.factories import ThesisItemFactory
 from dev.month_routes import copy_resident
 
 CURRENT_WEEK_START = date(2027, 1, 4)
 PREVIOUS_WEEK_START = date(2026, 12, 28)
 FINAL_YEAR_END_DATE = date(2027, 6, 30)
+UNREADY_PATH = "/api/dashboard/unready-residents"
 
 
 @pytest.fixture
@@ -135,24 +138,50 @@ def test_former_resident_has_pending_work_but_no_weeks(college, get_standing):
     assert (standing["pending_entry_count"], standing["recent_weeks"]) == (1, [])
 
 
-def test_only_final_year_residents_are_unready(college, get_dashboard):
-    ResidentProfile.objects.filter(pk=college.resident.id).update(
-        course_end_date=FINAL_YEAR_END_DATE
+@pytest.mark.parametrize(
+    ("course_end_date", "is_listed"),
+    [("2027-01-07", False), ("2027-01-08", True), ("2028-01-07", True), ("2028-01-08", False)],
+)
+def test_only_final_year_residents_are_unready(college, create_client, course_end_date, is_listed):
+    ResidentProfile.objects.filter(pk=college.resident.id).update(course_end_date=course_end_date)
+
+    resident_ids = create_client(college.hod).get(UNREADY_PATH).data["resident_ids"]
+
+    assert resident_ids == ([str(college.resident.id)] if is_listed else [])
+
+
+def test_final_year_resident_who_meets_every_requirement_is_omitted(college, create_client):
+    admission_date = date(2026, 10, 1)
+    ResidentProfile.objects.update(
+        admission_date=admission_date, course_end_date=FINAL_YEAR_END_DATE
     )
+    user = college.resident
+    for category in ThesisCategory:
+        ThesisItemFactory(user=user, category=category, status="accepted")
+    for month in (10, 11, 12):
+        MonthFactory(
+            user=user, month=date(2026, month, 1), status="done", guide_signed_off_at=timezone.now()
+        )
+    DrpPostingFactory(user=user, start_date=admission_date, end_date=date(2026, 12, 31))
+    AppraisalFactory(user=user)
+    EntryFactory.create_batch(2, user=user, competency=college.competency, status="verified")
 
-    assert get_dashboard()["unready_resident_ids"] == [str(college.resident.id)]
+    resident_ids = create_client(college.hod).get(UNREADY_PATH).data["resident_ids"]
+
+    assert resident_ids == [str(college.unlinked_resident.id)]
 
 
-def test_guide_gets_no_readiness(college, get_dashboard):
-    assert get_dashboard(college.guide)["unready_resident_ids"] is None
+def test_guide_cannot_list_unready_residents(college, create_client):
+    assert create_client(college.guide).get(UNREADY_PATH).status_code == 403
 
 
-def test_query_count_does_not_grow(college, create_client, count_queries):
+@pytest.mark.parametrize("path", ["/api/dashboard", UNREADY_PATH])
+def test_query_count_does_not_grow(college, create_client, count_queries, path):
     ResidentProfile.objects.update(course_end_date=FINAL_YEAR_END_DATE)
     client = create_client(college.hod)
-    initial_query_count = count_queries(client, "/api/dashboard")
+    initial_query_count = count_queries(client, path)
     for colleague in create_colleagues(college, 3):
         for create_record in (EntryFactory, MonthFactory, ThesisItemFactory, AppraisalFactory):
             create_record(user=colleague)
 
-    assert count_queries(client, "/api/dashboard") == initial_query_count
+    assert count_queries(client, path) == initial_query_count

@@ -5,10 +5,14 @@ from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.models import UserRole
-from countersign.accounts.permissions import IsFaculty, IsResident
-from countersign.reports.selectors.faculty_dashboard import get_faculty_dashboard
+from countersign.accounts.permissions import IsFaculty, IsHod, IsResident
+from countersign.reports.selectors.faculty_dashboard import (
+    find_unready_resident_ids,
+    get_faculty_dashboard,
+)
 from countersign.reports.selectors.resident_dashboard import get_resident_dashboard
 from countersign.reports.serializers.dashboard import DashboardSerializer
+from countersign.reports.serializers.faculty_dashboard import UnreadyResidentsSerializer
 
 
 class DashboardView(APIView):
@@ -23,3 +27,14 @@ class DashboardView(APIView):
             "faculty": None if is_resident else get_faculty_dashboard(user),
         }
         return Response(DashboardSerializer(dashboard).data)
+
+
+class UnreadyResidentsView(APIView):
+    """Final-year residents who are not ready. It counts competencies, so the dashboard omits it."""
+
+    permission_classes = [IsHod]
+
+    @extend_schema(operation_id="getUnreadyResidents", responses=UnreadyResidentsSerializer)
+    def get(self, request: Request) -> Response:
+        resident_ids = find_unready_resident_ids(get_user(request))
+        return Response(UnreadyResidentsSerializer({"resident_ids": resident_ids}).data)

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DashboardSkeleton } from '@/components/dashboard/dashboard-skeleton';
 import { DashboardTiles } from '@/components/dashboard/dashboard-tiles';
 import { NoResidentsState } from '@/components/dashboard/no-residents-state';
-import { NoMatchState, ResidentFilters } from '@/components/dashboard/resident-filters';
+import { EmptyFilterState, ResidentFilters } from '@/components/dashboard/resident-filters';
 import { StaleDataBanner } from '@/components/dashboard/stale-data-banner';
 import { StandingRow } from '@/components/dashboard/standing-row';
 import { useResidentFilter } from '@/components/dashboard/use-resident-filter';
@@ -22,12 +22,12 @@ import { queryClient } from '@/lib/api/query-client';
 export default function DashboardTab(): ReactNode {
   const { full_name: fullName, role, department } = useAccount();
   const query = useFacultyDashboard();
-  const filterState = useResidentFilter(query.data);
+  const standings = query.data?.residents ?? [];
+  const filterState = useResidentFilter(standings);
   const opensAtReadiness = filterState.filter === 'notReady';
   const { selectedId, openDetail } = useDetailSelection(
     (id) => `/residents/${id}${opensAtReadiness ? '?segment=readiness' : ''}`,
   );
-  const standings = query.data?.residents ?? [];
   const hasResidents = standings.length > 0;
 
   return (
@@ -74,7 +74,9 @@ export default function DashboardTab(): ReactNode {
           )}
           empty={
             <QueryState query={query} skeleton={<DashboardSkeleton />}>
-              {() => (hasResidents ? <NoMatchState state={filterState} /> : <NoResidentsState />)}
+              {() =>
+                hasResidents ? <EmptyFilterState state={filterState} /> : <NoResidentsState />
+              }
             </QueryState>
           }
           onRefresh={() => queryClient.invalidateQueries()}
