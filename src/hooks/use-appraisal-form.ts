@@ -7,11 +7,18 @@ import { appraisalSchema, type AppraisalValues } from '@/lib/validation';
 import { useApiForm, type FormSubmission } from './use-api-form';
 import { useMutationIds } from './use-mutation-ids';
 
-/** Creates the quarter's appraisal, or updates its draft. The value `status` makes it a submission. */
-export function useAppraisalForm(
-  { resident, quarter, appraisal }: ResidentQuarter,
-  onSaved: (appraisal: Appraisal) => void,
-): UseFormReturn<AppraisalValues, unknown, AppraisalValues> & FormSubmission {
+interface AppraisalFormOptions {
+  row: ResidentQuarter;
+  onSaved: (appraisal: Appraisal) => void;
+}
+
+/** Creates the quarter's appraisal or updates its draft, with the form's `status` value. */
+export function useAppraisalForm({
+  row,
+  onSaved,
+}: AppraisalFormOptions): UseFormReturn<AppraisalValues, unknown, AppraisalValues> &
+  FormSubmission {
+  const { resident, quarter, appraisal } = row;
   const getMutationId = useMutationIds();
 
   function saveAppraisal(values: AppraisalValues): Promise<Appraisal> {

@@ -30,11 +30,14 @@ interface AppraisalFormProps {
 export function AppraisalForm({ detail, onDuplicate }: AppraisalFormProps): ReactNode {
   const { resident_quarter: row, previous_appraisal: previous } = detail;
   const [unconfirmedScores, setUnconfirmedScores] = useState<AppraisalScores | null>(null);
-  const form = useAppraisalForm(row, (appraisal) => {
-    const message = appraisal.status === 'draft' ? 'Draft saved' : 'Appraisal submitted';
-    showSuccessToast(message, row.resident.full_name);
-    disableGuard();
-    goBack();
+  const form = useAppraisalForm({
+    row,
+    onSaved: (appraisal) => {
+      const message = appraisal.status === 'draft' ? 'Draft saved' : 'Appraisal submitted';
+      showSuccessToast(message, row.resident.full_name);
+      disableGuard();
+      goBack();
+    },
   });
   const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
   const status = useWatch({ control: form.control, name: 'status' });

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ScoreChart } from '@/components/charts/score-chart';
 import { Card } from '@/components/ui/card';
