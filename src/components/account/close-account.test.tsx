@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getKeyPrefix } from '@/lib/sync/queue-storage';
+import { getAutosaveKey } from '@/lib/entries/autosave';
 import { createFacultyApplicant } from '@test/applicants';
 import { fillField, pressButton, renderApp } from '@test/jest/render-app';
 import { createCollege, createTokens, PASSWORD, type TestUser } from '@test/test-server';
@@ -25,11 +25,11 @@ it('erases an account that is waiting for approval', async () => {
   );
 });
 
-it('deletes only the erased account’s queue from the device', async () => {
+it('deletes only the erased account’s data from the device', async () => {
   const college = await createCollege();
   const applicant = await createFacultyApplicant(college);
-  const ownKey = `${getKeyPrefix(applicant.id)}item`;
-  const otherKey = `${getKeyPrefix(college.resident.id)}item`;
+  const ownKey = getAutosaveKey(applicant.id);
+  const otherKey = getAutosaveKey(college.resident.id);
   await AsyncStorage.multiSet([ownKey, otherKey].map((key) => [key, '{}']));
 
   await eraseAccount(applicant);

@@ -1,9 +1,11 @@
-"""Tables come from the catalogue and rows from the demo data, so later tables are covered too."""
+"""The tables come from the catalogue and each gets a row, so that a new table is covered too."""
 
 import json
 import math
+import uuid
 
 import pytest
+from django.apps import apps
 from django.db import DatabaseError, connection, transaction
 from psycopg.errors import InsufficientPrivilege
 
@@ -11,6 +13,7 @@ from countersign.accounts.models import User
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.people.access import create_admin
 from countersign.colleges.models import College
+from countersign.core.models import TimestampedModel
 from countersign.core.row_level_security import enforce_row_level_security
 from dev.demo.loader import load_demo_data
 
@@ -39,6 +42,28 @@ STATEMENTS = {
     "update": "UPDATE {table} SET updated_at = now()",
     "delete": "DELETE FROM {table}",
 }
+MAX_INSERT_SAMPLES = 20
+VALUES_BY_FIELD_TYPE = {
+    "ArrayField": [],
+    "DateField": "2027-01-01",
+    "DateTimeField": "2027-01-01T12:00Z",
+    "UUIDField": uuid.uuid4(),
+}
+
+
+def get_or_create_row(model):
+    """Returns a row of `model`. A created row belongs to a resident of the demo college."""
+    rows = model.objects.filter(role="resident") if model is User else model.objects.all()
+    if row := rows.first():
+        return row
+    values = {
+        field.name: get_or_create_row(field.related_model)
+        if field.is_relation
+        else VALUES_BY_FIELD_TYPE.get(field.get_internal_type(), 1)
+        for field in model._meta.fields
+        if not (field.null or field.has_default())
+    }
+    return model.objects.create(**values)
 
 
 def fetch_values(statement):
@@ -65,14 +90,13 @@ def get_permitted_commands(admin):
     for table in fetch_values(SELECT_TABLES):
         rows = fetch_values(f"SELECT to_json(record) FROM {table} record")
         other_rows = [row for row in rows if row.get("user_id", row.get("id")) != str(admin.id)]
-        if not other_rows:
-            continue
         with connection.cursor() as cursor:
             cursor.execute(f"ALTER TABLE {table} DISABLE TRIGGER USER")
         for command, statement in STATEMENTS.items():
             own_row_count = 0 if command == "insert" else len(rows) - len(other_rows)
-            row_count = count_permitted_rows(admin, statement.format(table=table), other_rows[0])
-            if row_count > own_row_count:
+            samples = other_rows[: MAX_INSERT_SAMPLES if command == "insert" else 1]
+            sql = statement.format(table=table)
+            if max(count_permitted_rows(admin, sql, row) for row in samples) > own_row_count:
                 commands_by_table.setdefault(table, []).append(command)
     return commands_by_table
 
@@ -80,6 +104,9 @@ def get_permitted_commands(admin):
 @pytest.fixture
 def demo_admin(db):
     load_demo_data()
+    for model in apps.get_models():
+        if issubclass(model, TimestampedModel):
+            get_or_create_row(model)
     return User.objects.filter(role="admin").earliest("created_at")
 
 
