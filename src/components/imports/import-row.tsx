@@ -36,11 +36,11 @@ export function ImportResultRow({ row }: { row: ImportRow }): ReactNode {
           {row.detail}
         </Text>
       ) : null}
-      {row.messages.length > 0 && (
-        <Text variant="label" tone={badge.tone} className="font-semibold">
-          {row.messages.join('\n')}
+      {row.messages.map((message) => (
+        <Text key={message} variant="label" tone={badge.tone} className="-mt-1 font-semibold">
+          {message}
         </Text>
-      )}
+      ))}
     </ListRow>
   );
 }

@@ -49,7 +49,9 @@ export function ImportNotices({ report }: { report: ImportReport }): ReactNode {
           message={`${errorText} left out. Correct the file and import it again; nothing is added twice.`}
         />
       )}
-      {report.notices.length > 0 && <Banner message={report.notices.join('\n')} />}
+      {report.notices.map((notice) => (
+        <Banner key={notice} message={notice} />
+      ))}
     </>
   );
 }

@@ -8,9 +8,9 @@ import { COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { COUNT_SOURCE_TONES } from '@/lib/modules/items';
 import { FILL_CLASS_NAMES } from '@/lib/theme/tones';
 
-export const COUNT_SOURCE_ADVICE: Record<CountSource, string> = {
+const LEGEND_CAPTIONS: Record<CountSource, string> = {
   curriculum: 'The curriculum prints this number.',
-  default: 'The curriculum gives no number. Raise it as needed.',
+  default: 'The curriculum gives no number.',
   starter: 'A suggestion for the department to check.',
   college: 'Added or changed by your college.',
 };
@@ -54,7 +54,7 @@ export function CountSourceLegend({ counts }: CountSourcesProps): ReactNode {
           />
           <View className="flex-1">
             <Text variant="label">{COUNT_SOURCE_LABELS[source]}</Text>
-            <Text variant="caption">{COUNT_SOURCE_ADVICE[source]}</Text>
+            <Text variant="caption">{LEGEND_CAPTIONS[source]}</Text>
           </View>
           <Text variant="strong">{counts[source]}</Text>
         </View>

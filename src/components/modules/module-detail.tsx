@@ -17,6 +17,7 @@ import { useModule } from '@/hooks/use-modules';
 import type { ModuleItem } from '@/lib/api/generated/api.schemas';
 import { CATEGORY_LABELS, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import {
+  CATEGORIES,
   COUNT_SOURCE_TONES,
   describeRequiredCounts,
   filterItems,
@@ -26,7 +27,7 @@ import {
 
 import { ModuleSummaryCard } from './module-summary-card';
 
-const FILTERS: ItemFilter[] = ['all', 'procedure', 'diagnostic', 'skill', 'knowledge', 'inactive'];
+const FILTERS: ItemFilter[] = ['all', ...CATEGORIES, 'inactive'];
 const FILTER_LABELS = { all: 'All', ...CATEGORY_LABELS, inactive: 'Inactive' };
 
 function ItemBadge({ item: { is_active, count_source } }: { item: ModuleItem }): ReactNode {

@@ -14,22 +14,21 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useApiForm } from '@/hooks/use-api-form';
-import { CompetencyCategory, type ModuleItem } from '@/lib/api/generated/api.schemas';
+import type { ModuleItem } from '@/lib/api/generated/api.schemas';
 import { createModuleItem, updateModuleItem } from '@/lib/api/generated/modules';
 import {
   CATEGORY_LABELS,
   COUNT_LABELS,
   COUNT_NAMES,
-  COUNT_SOURCE_LABELS,
+  COUNT_SOURCE_DESCRIPTIONS,
 } from '@/lib/competencies/labels';
 import { getItemFormValues, itemFormSchema } from '@/lib/modules/item-form';
-import { COUNT_SOURCE_TONES } from '@/lib/modules/items';
+import { CATEGORIES, COUNT_SOURCE_TONES } from '@/lib/modules/items';
 import { showSuccessToast } from '@/lib/toast';
 
-import { COUNT_SOURCE_ADVICE } from './count-sources';
 import { DeleteItemButton } from './delete-item-button';
 
-const CATEGORY_OPTIONS = Object.values(CompetencyCategory).map((value) => ({
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
   label: CATEGORY_LABELS[value],
 }));
@@ -96,7 +95,7 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
       {item && (
         <Banner
           tone={COUNT_SOURCE_TONES[item.count_source]}
-          message={`${COUNT_SOURCE_LABELS[item.count_source]}. ${COUNT_SOURCE_ADVICE[item.count_source]}`}
+          message={COUNT_SOURCE_DESCRIPTIONS[item.count_source]}
         />
       )}
       <View className="flex-row flex-wrap gap-3">

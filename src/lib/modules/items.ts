@@ -10,6 +10,9 @@ import type { Tone } from '@/lib/theme/tones';
 
 export type ItemFilter = CompetencyCategory | 'all' | 'inactive';
 
+/** In display order. */
+export const CATEGORIES: CompetencyCategory[] = ['procedure', 'skill', 'diagnostic', 'knowledge'];
+
 export const COUNT_SOURCE_TONES: Record<CountSource, Tone> = {
   curriculum: 'success',
   default: 'muted',
@@ -18,7 +21,7 @@ export const COUNT_SOURCE_TONES: Record<CountSource, Tone> = {
 };
 
 export function filterItems(items: ModuleItem[], filter: ItemFilter): ModuleItem[] {
-  if (filter === 'all') return items;
+  if (filter === 'all') return CATEGORIES.flatMap((category) => filterItems(items, category));
   return items.filter((item) =>
     filter === 'inactive' ? !item.is_active : item.category === filter,
   );

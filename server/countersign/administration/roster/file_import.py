@@ -56,14 +56,13 @@ def describe_account(user: User) -> str:
     """Shows the values as they were understood, so that the admin can check them."""
     if user.role == UserRole.RESIDENT:
         resident = user.resident_profile
-        details = [
-            resident.specialty.display_name,
-            f"{resident.batch_year} batch",
-            f"Admitted {format_date(resident.admission_date)}",
-            f"Guide: {resident.guide.full_name}" if resident.guide else "No guide",
+        guide_text = f"Guide: {resident.guide.full_name}" if resident.guide else "No guide"
+        lines = [
+            [resident.specialty.display_name, f"{resident.batch_year} batch"],
+            [f"Admitted {format_date(resident.admission_date)}", guide_text],
         ]
     else:
         role_label = "Faculty" if user.role == UserRole.GUIDE else user.get_role_display()
-        details = [role_label, user.department.name if user.department else "", user.designation]
-    lines = (details, [user.email, user.mobile])
+        lines = [[role_label, user.department.name if user.department else "", user.designation]]
+    lines.append([user.email, user.mobile])
     return "\n".join(" · ".join(filter(None, line)) for line in lines)

@@ -16,9 +16,9 @@ from countersign.administration.tests.imports import get_messages, get_outcomes
 def test_preview_describes_each_row(import_rows):
     rows = import_rows(GUIDED_RESIDENT, FACULTY, is_confirmed=False).json()["rows"]
 
-    assert [row["detail"].splitlines()[0] for row in rows] == [
-        "MS General Surgery · 2024 batch · Admitted 1 Aug 2024 · Guide: Dr. Binod Sen",
-        "Faculty · General Surgery · Professor",
+    assert [row["detail"].splitlines() for row in rows] == [
+        ["MS General Surgery · 2024 batch", "Admitted 1 Aug 2024 · Guide: Dr. Binod Sen", "asha@example.org · +919876543211"],
+        ["Faculty · General Surgery · Professor", "binod@example.org"],
     ]
 
 
