@@ -6,7 +6,7 @@ from countersign.accounts.models import AccountStatus, CoGuideLink, ResidentProf
 from countersign.colleges.models import Department
 from countersign.core.dates import get_today
 from countersign.curriculum.dataset import import_curriculum_module
-from countersign.curriculum.models import CompetencyItem, CountSource, Specialty
+from countersign.curriculum.models import CompetencyItem, CountSource, ItemOrigin, Specialty
 from dev.demo.activities import CLINICAL_CASES
 from dev.people import CollegeBuilder
 
@@ -25,6 +25,7 @@ def create_module(department: Department) -> None:
         required_assisted=5,
         required_performed=10,
         count_source=CountSource.COLLEGE,
+        origin=ItemOrigin.FORM,
     )
 
 

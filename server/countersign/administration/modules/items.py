@@ -3,17 +3,17 @@ from uuid import UUID
 
 from countersign.accounts.models import User
 from countersign.administration.admin_log import record_admin_action
+from countersign.administration.locks import lock_college
 from countersign.administration.modules import item_rules
 from countersign.administration.modules.columns import describe_differences
 from countersign.administration.modules.selectors import Module, get_linked_item_ids
 from countersign.core.errors import RuleError
-from countersign.core.locks import acquire_locks
 from countersign.core.spreadsheets.text import get_match_key
 from countersign.curriculum.models import CompetencyItem, DeletedCompetencyCode, ItemOrigin
 
 
 def create_item(admin: User, module: Module, *, code: str = "", **values: Any) -> CompetencyItem:
-    acquire_locks([module.college_id])
+    lock_college(admin)
     used_codes = set(module.get_items().values_list("code", flat=True))
     if code in used_codes:
         raise RuleError("Another item of this module has this code.", field="code")
@@ -29,7 +29,7 @@ def create_item(admin: User, module: Module, *, code: str = "", **values: Any) -
 
 
 def update_item(admin: User, module: Module, item_id: UUID, **values: Any) -> CompetencyItem:
-    acquire_locks([module.college_id])
+    lock_college(admin)
     item = module.get_items().get(id=item_id)
     differences = describe_differences(item, values)
     if differences:
@@ -43,7 +43,7 @@ def update_item(admin: User, module: Module, item_id: UUID, **values: Any) -> Co
 
 
 def delete_item(admin: User, module: Module, item_id: UUID) -> None:
-    acquire_locks([module.college_id])
+    lock_college(admin)
     item = module.get_items().get(id=item_id)
     if item.id in get_linked_item_ids(module):
         message = "Residents have linked entries to this item. Deactivate it instead."

@@ -12,12 +12,12 @@ from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsAdmin
 from countersign.accounts.selectors import get_college_id
 from countersign.administration.imports.serializers import ImportReportSerializer, ImportSerializer
+from countersign.administration.locks import lock_college
 from countersign.administration.modules import items, selectors, serializers
 from countersign.administration.modules.columns import MODULE_COLUMNS
 from countersign.administration.modules.dataset_import import plan_dataset_import
 from countersign.administration.modules.export import export_module
 from countersign.administration.modules.file_import import plan_file_import
-from countersign.core.locks import acquire_locks
 from countersign.core.serializers import validate_input
 from countersign.core.spreadsheets.http import (
     XLSX_RESPONSES,
@@ -114,7 +114,7 @@ class ModuleDatasetImportView(APIView):
     def post(self, request: Request, specialty_id: UUID) -> Response:
         module = get_requested_module(request, specialty_id)
         values = validate_input(ImportSerializer, request.data)
-        acquire_locks([module.college_id])
+        lock_college(get_user(request))
         plan = plan_dataset_import(module)
         if values["is_confirmed"]:
             plan.save(get_user(request))
@@ -134,7 +134,7 @@ class ModuleFileImportView(APIView):
         module = get_requested_module(request, specialty_id)
         values = validate_input(serializers.ModuleFileImportSerializer, request.data)
         table = read_table(values["file"], MODULE_COLUMNS)
-        acquire_locks([module.college_id])
+        lock_college(get_user(request))
         plan = plan_file_import(module, table, replaces_edits=values["replaces_edits"])
         if values["is_confirmed"]:
             plan.save(get_user(request))

@@ -6,6 +6,7 @@ from countersign.accounts.models import CoGuideLink, ResidentProfile, User
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.imports.reports import ImportReport
 from countersign.administration.invitations import send_invitations
+from countersign.administration.people.links import change_guide
 from countersign.colleges.models import College, Department
 from countersign.core.errors import ConflictError
 from countersign.curriculum.dataset import import_curriculum_module
@@ -15,13 +16,13 @@ from countersign.logbook.services.month_creation import create_course_months
 
 @dataclass
 class RosterImportPlan:
-    """The unsaved records of an import. `linked_residents` are stored ones that get a guide."""
+    """The unsaved records of an import, and the stored residents who get their first guide."""
 
     college: College
     report: ImportReport = field(default_factory=ImportReport)
     users: list[User] = field(default_factory=list)
     residents: list[ResidentProfile] = field(default_factory=list)
-    linked_residents: list[ResidentProfile] = field(default_factory=list)
+    stored_residents_by_guide: dict[User, list[User]] = field(default_factory=dict)
     co_guide_links: list[CoGuideLink] = field(default_factory=list)
 
     def get_new_departments(self) -> list[Department]:
@@ -56,7 +57,8 @@ class RosterImportPlan:
             import_curriculum_module(self.college.id, offering.specialty)
         create_users(self.users)
         ResidentProfile.objects.bulk_create(self.residents)
-        ResidentProfile.objects.bulk_update(self.linked_residents, ["guide"], batch_size=500)
+        for guide, residents in self.stored_residents_by_guide.items():
+            change_guide(residents, guide)
         CoGuideLink.objects.bulk_create(self.co_guide_links, ignore_conflicts=True)
         create_course_months(self.residents)
         send_invitations(self.college, self.users)

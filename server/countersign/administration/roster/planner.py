@@ -17,7 +17,7 @@ from countersign.administration.roster import columns
 from countersign.administration.roster.catalog import CollegeCatalog
 from countersign.administration.roster.comparison import find_differing_columns
 from countersign.administration.roster.import_plan import RosterImportPlan
-from countersign.administration.roster.rows import Enrolment, Person
+from countersign.administration.roster.rows import Person
 from countersign.colleges.models import College
 from countersign.core.row_level_security import bypass_row_level_security
 from countersign.core.spreadsheets.columns import Column
@@ -93,7 +93,9 @@ class RosterPlanner:
                 course_end_date=get_default_course_end_date(enrolment.admission_date, specialty),
                 registration_no=enrolment.registration_no,
             )
-            self.link_guides(resident, enrolment)
+            if email := enrolment.guide_email:
+                resident.guide = self.resolve_faculty(columns.GUIDE_EMAIL, email, user)
+            self.link_co_guides(resident, enrolment.co_guide_emails)
             self.plan.residents.append(resident)
         self.plan.users.append(user)
         self.users_by_email[user.email] = user
@@ -105,8 +107,10 @@ class RosterPlanner:
         messages = []
         has_new_guide = columns.GUIDE_EMAIL in differing_columns
         if person.enrolment and has_new_guide and user.resident_profile.guide is None:
-            self.link_guides(user.resident_profile, person.enrolment)
-            self.plan.linked_residents.append(user.resident_profile)
+            guide = self.resolve_faculty(columns.GUIDE_EMAIL, person.enrolment.guide_email, user)
+            self.link_co_guides(user.resident_profile, person.enrolment.co_guide_emails)
+            user.resident_profile.guide = guide
+            self.plan.stored_residents_by_guide.setdefault(guide, []).append(user)
             outcome = ImportOutcome.UPDATED
             messages.append("This resident had no guide.")
             differing_columns = [
@@ -119,18 +123,15 @@ class RosterPlanner:
             )
         return outcome, messages
 
-    def link_guides(self, resident: ResidentProfile, enrolment: Enrolment) -> None:
+    def link_co_guides(self, resident: ResidentProfile, emails: list[str]) -> None:
         co_guides = [
-            self.resolve_faculty(columns.CO_GUIDE_EMAILS, email, resident)
-            for email in enrolment.co_guide_emails
+            self.resolve_faculty(columns.CO_GUIDE_EMAILS, email, resident.user) for email in emails
         ]
-        if email := enrolment.guide_email:
-            resident.guide = self.resolve_faculty(columns.GUIDE_EMAIL, email, resident)
         self.plan.co_guide_links += [
             CoGuideLink(resident=resident, faculty=faculty) for faculty in co_guides
         ]
 
-    def resolve_faculty(self, column: Column, email: str, resident: ResidentProfile) -> User:
+    def resolve_faculty(self, column: Column, email: str, resident: User) -> User:
         faculty = self.users_by_email.get(email)
         if faculty is None and email in self.file_emails:
             problem = "has no valid faculty row in this file. Fix that row first"
@@ -138,7 +139,7 @@ class RosterPlanner:
             problem = "is not among the faculty of your college or of this file"
         elif faculty.status != AccountStatus.ACTIVE:
             problem = "is disabled or not yet approved"
-        elif faculty.department_id != resident.user.department_id:
+        elif faculty.department_id != resident.department_id:
             problem = "belongs to another department"
         else:
             return faculty

@@ -25,6 +25,8 @@ ROLES_BY_KEYWORD = {
 }
 RESIDENT_DESIGNATION = re.compile(r"resident|student|trainee|^(pg|[js]r\d?$)|postgraduate")
 EMAIL_SEPARATORS = re.compile(r"[,;/ ]+")
+MOBILE_FIELD = MobileField()
+BATCH_YEAR_FIELD = BatchYearField()
 
 parse_email = EmailField().run_validation
 parse_title = TitleField().run_validation
@@ -54,11 +56,11 @@ class Person:
 
 
 def parse_mobile(text: str) -> str:
-    return str(MobileField().run_validation(values.normalize_number(text)))
+    return str(MOBILE_FIELD.run_validation(values.normalize_number(text)))
 
 
 def parse_batch(text: str) -> int:
-    return int(BatchYearField().run_validation(values.parse_batch_year(text)))
+    return int(BATCH_YEAR_FIELD.run_validation(values.parse_batch_year(text)))
 
 
 def parse_emails(text: str) -> list[str]:

@@ -6,11 +6,11 @@ from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsAdmin
-from countersign.accounts.selectors import get_college_id
 from countersign.administration.imports.serializers import (
     FileImportSerializer,
     ImportReportSerializer,
 )
+from countersign.administration.locks import lock_college
 from countersign.administration.roster.columns import ROSTER_COLUMNS
 from countersign.administration.roster.file_import import plan_roster_import
 from countersign.administration.roster.template import (
@@ -19,7 +19,6 @@ from countersign.administration.roster.template import (
     build_roster_template,
 )
 from countersign.colleges.models import College
-from countersign.core.locks import acquire_locks
 from countersign.core.serializers import validate_input
 from countersign.core.spreadsheets.http import (
     XLSX_RESPONSES,
@@ -50,8 +49,7 @@ class RosterImportView(APIView):
         table = read_table(
             values["file"], ROSTER_COLUMNS, help_sheet_names=(HELP_SHEET, COURSES_SHEET)
         )
-        college = College.objects.get(id=get_college_id(admin))
-        acquire_locks([college.id])
+        college = College.objects.get(id=lock_college(admin))
         plan = plan_roster_import(college, table)
         if values["is_confirmed"]:
             plan.save(admin)

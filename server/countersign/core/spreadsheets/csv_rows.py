@@ -32,7 +32,7 @@ def read_csv_rows(content: bytes, matcher: ColumnMatcher) -> Iterator[SourceRow]
     row_number = 0
     try:
         for row_number, record in enumerate(records, start=1):
-            if not any(record):
+            if not "".join(record).strip():
                 continue
             cells = [clean_text(value) for value in record[:MAX_COLUMN_COUNT]]
             if any(cells):

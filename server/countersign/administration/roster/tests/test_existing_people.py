@@ -44,6 +44,15 @@ def test_resident_without_a_guide_gets_the_guide_of_the_row(import_rows):
     assert get_imported_resident().guide.email == FACULTY["Email"]
 
 
+def test_co_guide_who_becomes_the_guide_is_no_longer_a_co_guide(import_rows):
+    import_rows(RESIDENT | {"Co-guide email": FACULTY["Email"]}, FACULTY)
+
+    import_rows(GUIDED_RESIDENT)
+
+    resident = get_imported_resident()
+    assert (resident.guide.email, resident.co_guide_links.count()) == (FACULTY["Email"], 0)
+
+
 @pytest.mark.parametrize("status", ["pending_link", "disabled"])
 def test_inactive_account_is_not_activated(college, import_rows, status):
     User.objects.filter(id=college.guide.id).update(status=status)

@@ -1,6 +1,8 @@
 from datetime import date
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from countersign.accounts.models import User
 from countersign.administration.models import AdminLogEntry
@@ -11,13 +13,18 @@ from countersign.administration.roster.tests.rows import (
     get_imported_resident,
 )
 from countersign.administration.tests.imports import get_messages, get_outcomes
+from countersign.notifications.tasks import send_queued_emails
 
 
 def test_preview_describes_each_row(import_rows):
     rows = import_rows(GUIDED_RESIDENT, FACULTY, is_confirmed=False).json()["rows"]
 
     assert [row["detail"].splitlines() for row in rows] == [
-        ["MS General Surgery · 2024 batch", "Admitted 1 Aug 2024 · Guide: Dr. Binod Sen", "asha@example.org · +919876543211"],
+        [
+            "MS General Surgery · 2024 batch",
+            "Admitted 1 Aug 2024 · Guide: Dr. Binod Sen",
+            "asha@example.org · +919876543211",
+        ],
         ["Faculty · General Surgery · Professor", "binod@example.org"],
     ]
 
@@ -60,6 +67,20 @@ def test_invited_person_sets_a_password_with_a_code(import_rows, create_client, 
 
     assert "/set-password?email=asha%40example.org" in invitation.body
     assert response.status_code == 200
+
+
+def test_query_count_does_not_grow_with_rows(college, import_rows, monkeypatch):
+    # A worker delivers the invitations in production; here it would run inside the request.
+    monkeypatch.setattr(send_queued_emails, "run", lambda: None)
+    row = RESIDENT | {"Guide email": college.guide.email, "Co-guide email": college.hod.email}
+
+    def count_import_queries(indexes):
+        with CaptureQueriesContext(connection) as queries:
+            response = import_rows(*(row | {"Email": f"{index}@example.org"} for index in indexes))
+        assert set(get_outcomes(response)) == {"added"}
+        return len(queries)
+
+    assert count_import_queries([0]) == count_import_queries(range(1, 20))
 
 
 def test_import_is_logged(import_rows):
