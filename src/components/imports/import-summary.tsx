@@ -10,6 +10,8 @@ import type { ImportReport } from '@/lib/api/generated/api.schemas';
 import { countRows } from '@/lib/imports/report';
 import { formatCount } from '@/lib/text';
 
+import { CollegeChanges } from './college-changes';
+
 export interface ImportWording {
   /** The singular and plural of what one row imports. */
   nouns: [string, string];
@@ -52,6 +54,7 @@ export function ImportNotices({ report }: { report: ImportReport }): ReactNode {
       {report.notices.map((notice) => (
         <Banner key={notice} message={notice} />
       ))}
+      <CollegeChanges report={report} />
     </>
   );
 }

@@ -29,6 +29,8 @@ class RowResult:
 class ImportReport:
     rows: list[RowResult] = field(default_factory=list)
     notices: list[str] = field(default_factory=list)
+    new_departments: list[str] = field(default_factory=list)
+    new_courses: list[str] = field(default_factory=list)
 
     def count_rows(self, outcome: ImportOutcome) -> int:
         return sum(row.outcome == outcome for row in self.rows)

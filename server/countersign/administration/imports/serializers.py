@@ -25,3 +25,5 @@ class ImportRowSerializer(Serializer):
 class ImportReportSerializer(Serializer):
     rows = ImportRowSerializer(many=True)
     notices = serializers.ListField(child=serializers.CharField())
+    new_departments = serializers.ListField(child=serializers.CharField())
+    new_courses = serializers.ListField(child=serializers.CharField())

@@ -28,7 +28,8 @@ def plan_roster_import(college: College, table: Table) -> RosterImportPlan:
 
     plan = planner.plan
     plan.report.rows = [result for result, _ in parsed_rows]
-    plan.report.notices = [*plan.describe_college_changes(), *table.notices]
+    plan.report.notices = table.notices
+    plan.report_college_changes()
     return plan
 
 

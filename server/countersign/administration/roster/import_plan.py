@@ -42,11 +42,9 @@ class RosterImportPlan:
             if department and (department.id, specialty.id) not in stored_keys
         ]
 
-    def describe_college_changes(self) -> list[str]:
-        department_names = [department.name for department in self.get_new_departments()]
-        course_names = sorted(map(describe_offering, self.get_new_offerings()))
-        lists = {"New departments": department_names, "New courses": course_names}
-        return [f"{heading}: {'; '.join(names)}." for heading, names in lists.items() if names]
+    def report_college_changes(self) -> None:
+        self.report.new_departments = [department.name for department in self.get_new_departments()]
+        self.report.new_courses = sorted(map(describe_offering, self.get_new_offerings()))
 
     def save(self, admin: User) -> None:
         changes = self.report.describe_changes()

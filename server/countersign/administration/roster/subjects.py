@@ -52,7 +52,7 @@ def list_course_spellings(specialty: Specialty) -> list[str]:
     degree = specialty.degree
     subject = DIPLOMA_ABBREVIATION.sub("", specialty.name).strip()
     spellings = [specialty.display_name, *DIPLOMA_ABBREVIATION.findall(specialty.name)]
-    for name in (subject, *SUBJECT_ALIASES.get(subject, ())):
+    for name in (specialty.name, subject, *SUBJECT_ALIASES.get(subject, ())):
         spellings += [f"{degree} {name}", f"{degree} in {name}", f"{name} {degree}"]
         # A subject without a degree means the degree course, not the diploma.
         if degree != "Diploma":

@@ -9,9 +9,9 @@ ANATOMY_RESIDENT = RESIDENT | {"Department": "Anatomy", "Course": ""}
 
 
 def test_preview_announces_new_departments_and_courses(import_rows):
-    response = import_rows(ANATOMY_RESIDENT, is_confirmed=False)
+    report = import_rows(ANATOMY_RESIDENT, is_confirmed=False).json()
 
-    assert response.json()["notices"] == ["New departments: Anatomy.", "New courses: MD Anatomy."]
+    assert (report["new_departments"], report["new_courses"]) == (["Anatomy"], ["MD Anatomy"])
     assert not Department.objects.filter(name="Anatomy").exists()
 
 
@@ -72,6 +72,16 @@ def test_every_listed_course_name_is_recognised(import_rows):
     results = import_rows(*rows, is_confirmed=False).json()["rows"]
 
     assert [result["detail"].split(" · ")[0] for result in results] == names
+
+
+def test_department_named_after_a_broad_specialty_implies_its_course(import_rows):
+    courses = Specialty.objects.filter(degree__in=["MD", "MS"])
+    rows = [
+        RESIDENT | {"Department": course.name, "Course": "", "Email": f"{index}@example.org"}
+        for index, course in enumerate(courses)
+    ]
+
+    assert get_outcomes(import_rows(*rows, is_confirmed=False)) == ["added"] * 38
 
 
 def test_course_is_needed_where_the_department_offers_two(college, import_rows):
