@@ -4996,7 +4996,17 @@ components:
           type: array
           items:
             type: string
+        new_departments:
+          type: array
+          items:
+            type: string
+        new_courses:
+          type: array
+          items:
+            type: string
       required:
+      - new_courses
+      - new_departments
       - notices
       - rows
     ImportRequest:

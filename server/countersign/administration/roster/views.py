@@ -2,10 +2,8 @@ from django.http import FileResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
-from countersign.accounts.authentication import get_user
-from countersign.accounts.permissions import IsAdmin
+from countersign.administration.base_views import AdminView
 from countersign.administration.imports.serializers import (
     FileImportSerializer,
     ImportReportSerializer,
@@ -28,29 +26,25 @@ from countersign.core.spreadsheets.http import (
 from countersign.core.spreadsheets.reader import read_table
 
 
-class RosterTemplateView(APIView):
-    permission_classes = [IsAdmin]
-
+class RosterTemplateView(AdminView):
     @extend_schema(operation_id="getRosterTemplate", responses=XLSX_RESPONSES)
     def get(self, request: Request) -> FileResponse:
         return build_xlsx_response(build_roster_template(), "Countersign roster.xlsx")
 
 
-class RosterImportView(APIView):
-    permission_classes = [IsAdmin]
+class RosterImportView(AdminView):
     parser_classes = [SpreadsheetUploadParser]
 
     @extend_schema(
         operation_id="importRoster", request=FileImportSerializer, responses=ImportReportSerializer
     )
     def post(self, request: Request) -> Response:
-        admin = get_user(request)
         values = validate_input(FileImportSerializer, request.data)
         table = read_table(
             values["file"], ROSTER_COLUMNS, help_sheet_names=(HELP_SHEET, COURSES_SHEET)
         )
-        college = College.objects.get(id=lock_college(admin))
+        college = College.objects.get(id=lock_college(self.admin))
         plan = plan_roster_import(college, table)
         if values["is_confirmed"]:
-            plan.save(admin)
+            plan.save(self.admin)
         return Response(ImportReportSerializer(plan.report).data)
