@@ -12,13 +12,6 @@ import { createCollege, createTokens } from '@test/test-server';
 
 import { pollingPushGateway } from './polling-gateway';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-
 const [taskName, executeTask] = jest.mocked(defineTask).mock.calls[0];
 
 function runBackgroundTask() {
