@@ -166,4 +166,6 @@ def test_query_count_does_not_grow_with_residents(db, time_machine):
 def test_beat_schedule_names_registered_tasks(settings):
     scheduled_tasks = {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()}
 
+    celery_app.autodiscover_tasks(force=True)
+
     assert scheduled_tasks <= set(celery_app.tasks)
