@@ -40,11 +40,13 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "countersign.core.logs.requests.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "countersign.core.caching_headers.NoStoreMiddleware",
     "countersign.core.uploads.storage.FileRollbackMiddleware",
     "countersign.core.row_level_security.RestrictedTransactionMiddleware",
 ]
@@ -82,6 +84,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["countersign.core.permissions.DenyAll"],
     "DEFAULT_PARSER_CLASSES": ["countersign.core.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "countersign.core.negotiation.SingleRendererNegotiation",
     "DEFAULT_PAGINATION_CLASS": "countersign.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "countersign.core.schema.ErrorResponseSchema",
     "DEFAULT_METADATA_CLASS": None,
@@ -94,7 +97,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "export": "20/min",
     },
     "EXCEPTION_HANDLER": "countersign.core.error_handlers.handle_api_exception",
-    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=1),
     "URL_FORMAT_OVERRIDE": None,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }

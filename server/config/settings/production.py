@@ -1,9 +1,16 @@
-"""Production settings. A variable without a default is required at start-up."""
+"""Production settings. docs/deployment.md describes the environment variables."""
+
+import os
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import build_database_settings, env
+from config.settings.environment import check_environment
+from config.settings.logs import LOGGING as LOGGING
 
-SECRET_KEY = env.str("SECRET_KEY")
+check_environment(os.environ)
+
+# `env` would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 
@@ -11,6 +18,8 @@ APP_URL = env.str("APP_URL").rstrip("/")
 CORS_ALLOWED_ORIGINS = [APP_URL]
 
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="countersign:")
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_URL = env.str("REDIS_URL")
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX}
 CACHES = {

@@ -4,6 +4,7 @@ from django.db import migrations
 from countersign.core.policies import CURRENT_USER_ID, create_policies
 
 # Roles belong to the cluster, so another database may have created this one, even concurrently.
+# An owner to whom the role is already granted needs no CREATEROLE.
 CREATE_ROLE = """
 DO $$
 BEGIN
@@ -14,7 +15,9 @@ BEGIN
     EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
     END;
     BEGIN
-        GRANT countersign_api TO SESSION_USER;
+        IF NOT pg_has_role(session_user, 'countersign_api', 'USAGE') THEN
+            GRANT countersign_api TO SESSION_USER;
+        END IF;
     EXCEPTION WHEN unique_violation THEN NULL;
     END;
 END $$;

@@ -15,13 +15,12 @@ STORED_FILE_RESPONSES = {
 
 
 class DownloadResponse(FileResponse):
-    """Streams `content` as an attachment that a shared computer does not cache."""
+    """Streams `content` as an attachment."""
 
     block_size = BLOCK_BYTES
 
     def __init__(self, content: IO[bytes], *, name: str, content_type: str) -> None:
         super().__init__(content, as_attachment=True, filename=name, content_type=content_type)
-        self["Cache-Control"] = "private, no-store"
 
 
 def serve_stored_file(path: str, *, name: str, content_type: str) -> DownloadResponse:
