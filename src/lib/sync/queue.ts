@@ -8,6 +8,8 @@ import { runWithLock } from './tabs';
 import type { QueuedRecord, QueueItem, Rejection } from './types';
 
 export const MAX_QUEUE_SIZE = 1000;
+/** A long replay would otherwise spend most of its time rendering. */
+const REPLAY_PUBLISH_INTERVAL_MS = 1000;
 const QUEUE_FULL_MESSAGE =
   'This device already holds 1,000 unsynced items. Connect and sync them before adding more.';
 
@@ -17,25 +19,30 @@ const QUEUE_FULL_MESSAGE =
  */
 export class Queue {
   readonly store = createStore(() => ({ items: new Array<QueueItem>(), isLoaded: false }));
+  items: QueueItem[] = [];
+  private publishedAt = 0;
   /** Maps `recordId:revision` to the revision that this device's write turned it into. */
   private readonly nextRevisions = new Map<string, number>();
 
   constructor(readonly userId: string) {}
 
-  get items(): QueueItem[] {
-    return this.store.getState().items;
+  /** Reads every item from storage, which another tab or the background task may have changed. */
+  load(): Promise<void> {
+    return runWithLock(getKeyPrefix(this.userId), () => this.readAllItems());
   }
 
-  load(): Promise<void> {
-    return this.runExclusively(async () => {});
+  /** Passes `items` to the screens. */
+  publishItems(): void {
+    this.store.setState({ items: this.items, isLoaded: true });
+    this.publishedAt = Date.now();
   }
 
   /** Reads the item again, because another tab may have changed it. */
   reloadItem(itemId: string): Promise<QueueItem | undefined> {
     return this.runExclusively(async () => {
       const item = await readItem(this.userId, itemId);
-      if (item) this.publishItem(item);
-      else this.unpublishItems([itemId]);
+      if (item) this.upsertItem(item);
+      else this.items = this.items.filter(({ id }) => id !== itemId);
       return item;
     });
   }
@@ -54,6 +61,7 @@ export class Queue {
         throw new QueueError(QUEUE_FULL_MESSAGE);
       }
       await this.saveItem(buildItem(current));
+      this.publishItems();
     });
   }
 
@@ -66,12 +74,13 @@ export class Queue {
     return revision ? this.resolveRevision({ id: record.id, revision }) : record.revision;
   }
 
-  confirmWrite(sentItem: QueueItem, response: QueuedRecord | null): Promise<void> {
+  async confirmWrite(sentItem: QueueItem, response: QueuedRecord | null): Promise<void> {
     const { id, revision } = sentItem.record;
     if (response && response.revision > revision) {
       this.nextRevisions.set(`${id}:${revision}`, response.revision);
     }
-    return this.settleWrite(sentItem, (item) => confirmFirstWrite(item, response));
+    await this.settleWrite(sentItem, (item) => confirmFirstWrite(item, response));
+    if (Date.now() - this.publishedAt >= REPLAY_PUBLISH_INTERVAL_MS) this.publishItems();
   }
 
   rejectWrite(sentItem: QueueItem, rejection: Rejection): Promise<void> {
@@ -82,8 +91,9 @@ export class Queue {
   }
 
   /** Stores `replacement`, which has the `id` of `rejectedItem`, in a single storage write. */
-  replaceItem(rejectedItem: QueueItem, replacement: QueueItem): Promise<void> {
-    return this.settleWrite(rejectedItem, () => replacement);
+  async replaceItem(rejectedItem: QueueItem, replacement: QueueItem): Promise<void> {
+    await this.settleWrite(rejectedItem, () => replacement);
+    this.publishItems();
   }
 
   discardItem(itemId: string): Promise<void> {
@@ -113,24 +123,29 @@ export class Queue {
 
   private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
     return runWithLock(getKeyPrefix(this.userId), async () => {
-      if (!this.store.getState().isLoaded) {
-        this.store.setState({ items: await readItems(this.userId), isLoaded: true });
-      }
+      if (!this.store.getState().isLoaded) await this.readAllItems();
       return task();
     });
+  }
+
+  private async readAllItems(): Promise<void> {
+    this.items = await readItems(this.userId);
+    this.publishItems();
   }
 
   private async saveItem(item: QueueItem): Promise<void> {
     const previousItems = this.items.filter(({ id }) => id === item.id);
     await writeItem(this.userId, item);
-    this.publishItem(item);
+    this.upsertItem(item);
     this.releaseItemFiles(previousItems);
   }
 
   private async removeItems(itemIds: string[]): Promise<void> {
     const previousItems = this.items;
     await deleteItems(this.userId, itemIds);
-    this.unpublishItems(itemIds);
+    const removedIds = new Set(itemIds);
+    this.items = this.items.filter(({ id }) => !removedIds.has(id));
+    this.publishItems();
     this.releaseItemFiles(previousItems);
   }
 
@@ -139,15 +154,9 @@ export class Queue {
     releaseFiles(fileIds, this.items);
   }
 
-  private publishItem(item: QueueItem): void {
-    const items = this.items.some(({ id }) => id === item.id)
+  private upsertItem(item: QueueItem): void {
+    this.items = this.items.some(({ id }) => id === item.id)
       ? this.items.map((other) => (other.id === item.id ? item : other))
       : [...this.items, item];
-    this.store.setState({ items });
-  }
-
-  private unpublishItems(itemIds: string[]): void {
-    const removedIds = new Set(itemIds);
-    this.store.setState({ items: this.items.filter(({ id }) => !removedIds.has(id)) });
   }
 }

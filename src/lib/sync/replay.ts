@@ -51,7 +51,7 @@ function findNextItem(items: QueueItem[], failedIds: Set<string>): QueueItem | u
 async function sendWrites(queue: Queue, signal: AbortSignal): Promise<ReplayResult> {
   const result: ReplayResult = { rejections: [], isAwaitingLink: false, temporaryError: null };
   const failedIds = new Set<string>();
-  await queue.load();
+  if (!queue.store.getState().isLoaded) await queue.load();
 
   while (!signal.aborted) {
     const nextItem = findNextItem(queue.items, failedIds);
@@ -81,5 +81,7 @@ async function sendWrites(queue: Queue, signal: AbortSignal): Promise<ReplayResu
 
 /** Sends the queued writes one at a time, oldest first. Only one tab replays at a time. */
 export function replayQueue(queue: Queue, signal: AbortSignal): Promise<ReplayResult> {
-  return runWithLock(`countersign.replay.${queue.userId}`, () => sendWrites(queue, signal));
+  return runWithLock(`countersign.replay.${queue.userId}`, () =>
+    sendWrites(queue, signal).finally(() => queue.publishItems()),
+  );
 }

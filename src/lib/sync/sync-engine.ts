@@ -53,7 +53,9 @@ export class SyncEngine {
         if (!isFocused && this.queue.items.some(isSendable)) scheduleBackgroundSync();
         this.syncIfOnline();
       }),
-      subscribeToOtherTabs((key) => this.followOtherTab(key).catch(this.reportError)),
+      subscribeToOtherTabs(getKeyPrefix(this.queue.userId), () =>
+        this.followOtherTab().catch(this.reportError),
+      ),
       warnBeforeTabCloses(() => this.queue.items.some(isUnsynced)),
       subscribeToSessionEnd(this.queue.userId, () => {
         controller.abort();
@@ -129,11 +131,12 @@ export class SyncEngine {
     }
   }
 
-  private async followOtherTab(storageKey: string): Promise<void> {
-    const prefix = getKeyPrefix(this.queue.userId);
-    if (!storageKey.startsWith(prefix)) return;
-    const item = await this.queue.reloadItem(storageKey.slice(prefix.length));
-    this.isCacheOutdated ||= item === undefined;
+  private async followOtherTab(): Promise<void> {
+    const previousCount = this.queue.items.length;
+    await this.queue.load();
+    // The other tab has removed items that it synced, and only its own cache has their records.
+    this.isCacheOutdated ||=
+      this.queue.items.length < previousCount || this.queue.items.length === 0;
     this.syncIfOnline();
   }
 }

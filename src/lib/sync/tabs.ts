@@ -1,7 +1,7 @@
 /** A phone runs one instance of the app. tabs.web.ts coordinates a browser's tabs. */
 export { runWithProcessLock as runWithLock } from './process-lock';
 
-export function subscribeToOtherTabs(_onStorageChange: (key: string) => void): () => void {
+export function subscribeToOtherTabs(_keyPrefix: string, _onChange: () => void): () => void {
   return () => {};
 }
 

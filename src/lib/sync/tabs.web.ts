@@ -1,6 +1,8 @@
 /** Coordinates the tabs of one browser, which share the queue in `localStorage`. */
 import { runWithProcessLock } from './process-lock';
 
+const CHANGE_THROTTLE_MS = 1000;
+
 /** Runs `task` while no tab runs another task that has the same `name`. */
 export function runWithLock<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
   // Browsers offer Web Locks only over HTTPS and on localhost.
@@ -9,12 +11,21 @@ export function runWithLock<Result>(name: string, task: () => Promise<Result>): 
     : runWithProcessLock(name, task);
 }
 
-export function subscribeToOtherTabs(onStorageChange: (key: string) => void): () => void {
+/** Calls `onChange`, throttled, when another tab changes a key that starts with `keyPrefix`. */
+export function subscribeToOtherTabs(keyPrefix: string, onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const handleEvent = (event: StorageEvent): void => {
-    if (event.key !== null) onStorageChange(event.key);
+    if (!event.key?.startsWith(keyPrefix)) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      onChange();
+    }, CHANGE_THROTTLE_MS);
   };
   window.addEventListener('storage', handleEvent);
-  return () => window.removeEventListener('storage', handleEvent);
+  return () => {
+    clearTimeout(timer);
+    window.removeEventListener('storage', handleEvent);
+  };
 }
 
 export function warnBeforeTabCloses(shouldWarn: () => boolean): () => void {
