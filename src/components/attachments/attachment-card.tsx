@@ -28,11 +28,16 @@ interface AttachmentCardProps {
 export function AttachmentCard({ attachment, children }: AttachmentCardProps): ReactNode {
   const { data: file, isFetching, isError, refetch } = useAttachmentFile(attachment);
   const [isViewerOpen, setViewerOpen] = useState(false);
+  const [undecodableUri, setUndecodableUri] = useState<string>();
   const needsConnection = !useOnline() && !file && 'entryId' in attachment;
   const isImage = isImageType(attachment.type);
 
+  // Some devices cannot decode HEIC. The server converts it to JPG.
+  const isUndecodable = file !== undefined && file.uri === undecodableUri;
+
   function getSubtitle(): string {
     if (needsConnection) return 'Needs a connection to open';
+    if (isUndecodable) return 'No preview on this device';
     if (isFetching) return 'Loading…';
     return isError ? 'Couldn’t load it. Tap to retry.' : describeFile(attachment);
   }
@@ -55,12 +60,18 @@ export function AttachmentCard({ attachment, children }: AttachmentCardProps): R
           title={attachment.name}
           subtitle={getSubtitle()}
           leading={<IconTile icon={isImage ? ImageIcon : FileText} />}
-          trailing={<Icon icon={Maximize2} tone="muted" size={18} />}
+          trailing={!isUndecodable && <Icon icon={Maximize2} tone="muted" size={18} />}
           disabled={isFetching && !isImage}
-          onPress={openAttachment}
+          onPress={isUndecodable ? undefined : openAttachment}
         >
-          {isImage && file && (
-            <Image source={{ uri: file.uri }} alt="" cachePolicy="none" style={PREVIEW_STYLE} />
+          {isImage && file && !isUndecodable && (
+            <Image
+              source={{ uri: file.uri }}
+              alt=""
+              onError={() => setUndecodableUri(file.uri)}
+              cachePolicy="none"
+              style={PREVIEW_STYLE}
+            />
           )}
           {isImage && isFetching && !needsConnection && <Skeleton className="h-44 rounded-field" />}
         </ListRow>

@@ -55,9 +55,7 @@ function describeChange(item: QueueItem): string {
 }
 
 function describeConflict(item: QueueItem): string {
-  return item.isRemoved
-    ? 'It was not removed from your logbook.'
-    : 'Your change was not applied. What you wrote is still on this device.';
+  return item.isRemoved ? 'It was not removed' : 'What you wrote is still here';
 }
 
 /** One record with unsent writes: its state, and what the resident can do about it. */
@@ -74,12 +72,14 @@ export function UnsyncedCard({
   const buttonProps = { size: 'small', variant: 'secondary', className: 'grow' } as const;
   return (
     <Card role="group" aria-label={summary.title} className="gap-2.5">
-      <RowContent
-        {...summary}
-        trailing={<SyncBadge state={item.rejection ? 'rejected' : 'unsynced'} />}
-      />
+      <RowContent {...summary} />
+      <View className="flex-row items-center gap-2.5">
+        <SyncBadge state={item.rejection ? 'rejected' : 'unsynced'} />
+        <Text variant="secondary" className="flex-1">
+          {hasConflict ? describeConflict(item) : describeChange(item)}
+        </Text>
+      </View>
       {item.rejection && <Banner tone="destructive" message={item.rejection.reason} />}
-      <Text variant="secondary">{hasConflict ? describeConflict(item) : describeChange(item)}</Text>
       {hasConflict && !item.isRemoved && (
         <Button size="small" label={getKeepLabel(item)} onPress={onKeep} />
       )}
