@@ -4,6 +4,9 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 module.exports = defineConfig([
   globalIgnores(['.output', '**/.expo', 'dist', 'server', 'src/lib/api/generated']),
   expoConfig,
+  // The default is relative to the nearest package.json, and dev/ has its own.
+  { settings: { 'import/external-module-folders': [`${__dirname}/node_modules`] } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

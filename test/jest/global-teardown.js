@@ -1,5 +1,3 @@
-const { once } = require('node:events');
-
-module.exports = async function stopTestServer() {
-  if (globalThis.testServer.kill()) await once(globalThis.testServer, 'exit');
+module.exports = function stopTestServer() {
+  return globalThis.testServer.stopServer();
 };

@@ -41,6 +41,19 @@ configure({ asyncUtilTimeout: 20_000 });
 connectToApi(API_URL);
 httpClient.defaults.adapter = (config) => network.sendRequest(config);
 
+// A garbage collection timer would keep Jest from exiting.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  ...defaultOptions,
+  mutations: { ...defaultOptions.mutations, gcTime: Infinity },
+});
+
+beforeEach(() => {
+  // Responses of the real server arrive outside `act`, and tests wait for their visible effect.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   await cleanup();
   useSessionStore.setState(useSessionStore.getInitialState());

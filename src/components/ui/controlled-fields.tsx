@@ -8,7 +8,7 @@ import { DateField } from './date-field';
 import { FormField, type FormFieldProps } from './form-field';
 import type { PickerFieldProps } from './picker-field';
 import { SegmentedControl, type SegmentedControlProps } from './segmented-control';
-import { MultiSelectField, SelectField } from './select-field';
+import { SelectField } from './select-field';
 import type { OptionsProps } from './select-sheet';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -70,16 +70,6 @@ export function ControlledSelectField<Values extends FieldValues, Output>({
       {...props}
     />
   );
-}
-
-/** A MultiSelectField bound to an array value of a form. */
-export function ControlledMultiSelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: ControlledProps<Values, Output> & PickerFieldProps & OptionsProps<string | number>): ReactNode {
-  const field = useChoiceField({ control, name });
-  return <MultiSelectField<string | number> {...field} {...props} />;
 }
 
 /** A DateField bound to a form. An `optional` one can be cleared to null. */
