@@ -14,11 +14,16 @@ def connect_to_server() -> psycopg.Connection:
         raise CommandError(f"Cannot reach PostgreSQL; check DATABASE_URL: {cause}") from error
 
 
+def database_exists(name: str) -> bool:
+    with connect_to_server() as server:
+        return server.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount > 0
+
+
 def create_database_if_missing() -> None:
     name = connection.settings_dict["NAME"]
+    if database_exists(name):
+        return
     with connect_to_server() as server:
-        if server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
-            return
         try:
             server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
         except psycopg.errors.InsufficientPrivilege as error:
