@@ -133,7 +133,12 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     },
 }
 
+# Policies inflate cost estimates until PostgreSQL compiles short queries, which takes longer than
+# running them. The default `random_page_cost` assumes a rotating disk.
+PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1"
+
 
 def build_database_settings(database_url: str) -> dict[str, dict[str, Any]]:
     connection = env.db_url_config(database_url)
+    connection["OPTIONS"] = {"options": PLANNER_OPTIONS, **connection.get("OPTIONS", {})}
     return {"default": {**connection, "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}
