@@ -14,9 +14,9 @@ CURRENT_USER_ID = "(SELECT get_current_user_id())"
 ADMIN_COLLEGE_ID = "(SELECT get_admin_college_id())"
 
 IS_OWN = f"resident_id = {CURRENT_USER_ID}"
-IS_VISIBLE = "resident_id IN (SELECT unnest(get_visible_resident_ids()))"
-IS_REVIEWABLE = "resident_id IN (SELECT unnest(get_reviewable_resident_ids()))"
-IS_HEADED = "resident_id IN (SELECT unnest(get_headed_resident_ids()))"
+IS_VISIBLE = "resident_id IN (SELECT get_visible_resident_ids())"
+IS_REVIEWABLE = "resident_id IN (SELECT get_reviewable_resident_ids())"
+IS_HEADED = "resident_id IN (SELECT get_headed_resident_ids())"
 
 
 def create_policies(

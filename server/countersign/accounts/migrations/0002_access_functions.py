@@ -32,16 +32,25 @@ SUPERVISED_IDS = (
 )
 
 
-def create_function(name: str, return_type: str, expression: str) -> migrations.RunSQL:
+def create_function(name: str, return_type: str, statement: str) -> migrations.RunSQL:
     # PL/pgSQL caches the query plan per connection, which a SQL function does not.
     return migrations.RunSQL(
         sql=f"""
             CREATE FUNCTION {name}() RETURNS {return_type}
             LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
-            AS $$ BEGIN RETURN {expression}; END $$
+            AS $$ BEGIN {statement}; END $$
         """,
         reverse_sql=f"DROP FUNCTION {name}",
     )
+
+
+def create_id_function(name: str, query: str) -> migrations.RunSQL:
+    return create_function(name, "uuid", f"RETURN ({query})")
+
+
+def create_id_set_function(name: str, query: str) -> migrations.RunSQL:
+    # The planner would call a function that returns an array, to estimate its length.
+    return create_function(name, "SETOF uuid ROWS 50", f"RETURN QUERY {query}")
 
 
 class Migration(migrations.Migration):
@@ -49,23 +58,22 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.RunSQL(CREATE_SUPERVISION_VIEW, "DROP VIEW accounts_supervision"),
-        create_function(
+        create_id_function(
             "get_admin_college_id",
-            "uuid",
-            f"(SELECT college_id FROM {CURRENT_ACTIVE_USER} AND role = 'admin')",
+            f"SELECT college_id FROM {CURRENT_ACTIVE_USER} AND role = 'admin'",
         ),
-        create_function(
-            "get_active_department_id", "uuid", f"(SELECT department_id FROM {CURRENT_ACTIVE_USER})"
+        create_id_function(
+            "get_active_department_id", f"SELECT department_id FROM {CURRENT_ACTIVE_USER}"
         ),
-        create_function(
-            "get_visible_resident_ids",
-            "uuid[]",
-            f"array_append(ARRAY({SUPERVISED_IDS}), get_current_user_id())",
+        create_id_set_function(
+            "get_administered_user_ids",
+            "SELECT id FROM accounts_user WHERE college_id = (SELECT get_admin_college_id())",
         ),
-        create_function(
-            "get_reviewable_resident_ids",
-            "uuid[]",
-            f"ARRAY({SUPERVISED_IDS} AND (is_guide OR is_hod))",
+        create_id_set_function(
+            "get_visible_resident_ids", f"{SUPERVISED_IDS} UNION ALL SELECT get_current_user_id()"
         ),
-        create_function("get_headed_resident_ids", "uuid[]", f"ARRAY({SUPERVISED_IDS} AND is_hod)"),
+        create_id_set_function(
+            "get_reviewable_resident_ids", f"{SUPERVISED_IDS} AND (is_guide OR is_hod)"
+        ),
+        create_id_set_function("get_headed_resident_ids", f"{SUPERVISED_IDS} AND is_hod"),
     ]

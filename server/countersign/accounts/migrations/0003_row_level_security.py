@@ -2,8 +2,8 @@ from django.db import migrations
 
 from countersign.core.policies import ADMIN_COLLEGE_ID, CURRENT_USER_ID, IS_VISIBLE, create_policies
 
-VISIBLE_IDS = "(SELECT unnest(get_visible_resident_ids()))"
-ADMINISTERED_IDS = f"(SELECT id FROM accounts_user WHERE college_id = {ADMIN_COLLEGE_ID})"
+VISIBLE_IDS = "(SELECT get_visible_resident_ids())"
+ADMINISTERED_IDS = "(SELECT get_administered_user_ids())"
 IS_ADMINISTERED = f"college_id = {ADMIN_COLLEGE_ID}"
 IS_DEPARTMENT_FACULTY = """(
     role IN ('guide', 'hod')
