@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from django.db.models import OuterRef, Subquery, prefetch_related_objects
+
 from countersign.accounts.models import AccountStatus, ResidentProfile, Supervision, User, UserRole
 from countersign.core.errors import AccessDeniedError
 
@@ -10,6 +12,12 @@ def get_college_id(user: User) -> UUID:
     if user.college_id is None:
         raise AccessDeniedError
     return user.college_id
+
+
+def prefetch_supervisions(user: User) -> User:
+    """Caches `user.supervisions` for a read. A write must query them after taking its lock."""
+    prefetch_related_objects([user], "supervisions")
+    return user
 
 
 def get_visible_resident_ids(user: User, resident_id: UUID | None = None) -> list[UUID]:
@@ -21,7 +29,7 @@ def get_visible_resident_ids(user: User, resident_id: UUID | None = None) -> lis
     if user.role == UserRole.RESIDENT:
         visible_ids = [user.id]
     else:
-        visible_ids = list(user.supervisions.values_list("resident_id", flat=True))
+        visible_ids = [supervision.resident_id for supervision in user.supervisions.all()]
     if resident_id is None:
         return visible_ids
     if resident_id not in visible_ids:
@@ -39,6 +47,11 @@ def get_supervised_residents(faculty: User) -> list[ResidentProfile]:
     """Returns the residents whom `faculty` may read, by name."""
     residents = ResidentProfile.objects.filter(pk__in=get_visible_resident_ids(faculty))
     return list(residents.select_related("user", "specialty").order_by("user__full_name", "pk"))
+
+
+def build_resident_name() -> Subquery:
+    """Selects the name for the outer `resident_id`. A join would scan every college's users."""
+    return Subquery(User.objects.filter(id=OuterRef("resident_id")).values("full_name"))
 
 
 def get_supervision(faculty: User, resident_id: UUID) -> Supervision:

@@ -55,13 +55,16 @@ class KeysetPagination(BasePagination):
                 raise RuleError("Reload the list and try again.", field="cursor") from error
             queryset = queryset.filter(build_keyset_filter(ordering, values))
 
-        rows = list(queryset[: query["page_size"] + 1])
+        rows = self.fetch_rows(queryset, query["page_size"] + 1, request)
         page = rows[: query["page_size"]]
         if len(rows) > len(page):
             values = [str(getattr(page[-1], column.removeprefix("-"))) for column in ordering]
             cursor = signer.sign_object(values)
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return page
+
+    def fetch_rows(self, queryset: Any, row_count: int, request: Request) -> list[Any]:
+        return list(queryset[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})

@@ -18,7 +18,9 @@ class FeedbackTarget(models.TextChoices):
 class Feedback(BaseModel):
     """A faculty member's feedback on either an entry or a thesis item."""
 
-    resident = models.ForeignKey(ResidentProfile, models.PROTECT, related_name="feedback")
+    resident = models.ForeignKey(
+        ResidentProfile, models.PROTECT, related_name="feedback", db_index=False
+    )
 
     entry = models.ForeignKey(LogEntry, models.PROTECT, null=True, related_name="feedback")
     event = models.OneToOneField(
@@ -42,7 +44,10 @@ class Feedback(BaseModel):
     comment = models.TextField(blank=True)
 
     class Meta:
-        indexes = [models.Index(fields=["faculty", "created_at"], name="feedback_by_author")]
+        indexes = [
+            models.Index(fields=["faculty", "created_at"], name="feedback_by_author"),
+            models.Index(fields=["resident", "created_at", "id"], name="feedback_by_resident"),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=Q(entry__isnull=False, thesis_item__isnull=True)

@@ -312,7 +312,9 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="logentry",
             index=models.Index(
-                fields=["resident", "activity_date", "created_at", "id"], name="entry_by_date"
+                fields=["resident", "activity_date", "created_at", "id"],
+                include=["status", "withdrawn_at", "type", "score", "competency"],
+                name="entry_by_date",
             ),
         ),
         migrations.AddIndex(
@@ -320,6 +322,7 @@ class Migration(migrations.Migration):
             index=models.Index(
                 condition=models.Q(("status", "submitted")),
                 fields=["resident", "activity_date", "created_at", "id"],
+                include=["status", "withdrawn_at", "type"],
                 name="entry_submitted_by_date",
             ),
         ),

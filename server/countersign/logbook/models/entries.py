@@ -56,11 +56,14 @@ class LogEntry(BaseModel):
     class Meta:
         indexes = [
             models.Index(
-                fields=["resident", "activity_date", "created_at", "id"], name="entry_by_date"
+                fields=["resident", "activity_date", "created_at", "id"],
+                include=["status", "withdrawn_at", "type", "score", "competency"],
+                name="entry_by_date",
             ),
             models.Index(
                 fields=["resident", "activity_date", "created_at", "id"],
                 condition=Q(status="submitted"),
+                include=["status", "withdrawn_at", "type"],
                 name="entry_submitted_by_date",
             ),
             models.Index(

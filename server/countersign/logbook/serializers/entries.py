@@ -1,3 +1,8 @@
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from django.utils import timezone
 from rest_framework import serializers
 
 from countersign.core.idempotency import MutationSerializer, RecordMutationSerializer
@@ -9,6 +14,12 @@ from countersign.logbook.models import (
     ParticipationType,
     SupervisionLevel,
 )
+
+
+def format_value(value: Any) -> Any:
+    if isinstance(value, datetime):
+        return value.astimezone(timezone.get_default_timezone()).isoformat()
+    return str(value) if isinstance(value, (date, UUID)) else value
 
 
 class EntrySerializer(serializers.ModelSerializer[LogEntry]):
@@ -52,6 +63,16 @@ class EntrySerializer(serializers.ModelSerializer[LogEntry]):
             "created_at",
             "updated_at",
         ]
+
+    def to_representation(self, instance: LogEntry) -> dict[str, Any]:
+        """Returns what the inherited method does, without its cost per field on a page of rows."""
+        values = {
+            **vars(instance),
+            "resident_name": instance.resident.user.full_name,
+            "competency_title": instance.competency.title if instance.competency else None,
+            "verified_by": instance.verified_by_id,
+        }
+        return {name: format_value(values[name]) for name in self.Meta.fields}
 
 
 class EntryContentSerializer(Serializer):

@@ -2,8 +2,11 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
+from rest_framework.renderers import JSONRenderer
+from rest_framework.serializers import ModelSerializer
 
 from countersign.logbook.models import LogEntry
+from countersign.logbook.serializers.entries import EntrySerializer
 from countersign.logbook.tests.factories import EntryFactory
 
 
@@ -19,6 +22,30 @@ def test_next_page_skips_nothing_after_earlier_entries_are_reviewed(college, cre
     LogEntry.objects.filter(title__in=get_titles(first_page)).update(status="returned")
 
     assert get_titles(client.get(first_page.data["next"])) == ["C", "D"]
+
+
+def test_department_pages_interleave_residents_by_date(college, create_client):
+    for day, title in enumerate("ABCDEF", start=1):
+        user = college.unlinked_resident if title in "AE" else college.resident
+        EntryFactory(user=user, title=title, activity_date=date(2027, 1, day))
+    client = create_client(college.hod)
+
+    pages = [client.get("/api/entries?page_size=2")]
+    while next_url := pages[-1].data["next"]:
+        pages.append(client.get(next_url))
+
+    assert [get_titles(page) for page in pages] == [["F", "E"], ["D", "C"], ["B", "A"]]
+
+
+@pytest.mark.parametrize("status", ["draft", "verified"])
+def test_entry_representation_matches_the_declared_fields(college, status):
+    entry = EntryFactory(user=college.resident, status=status, competency=college.competency)
+    serializer = EntrySerializer()
+    render = JSONRenderer().render
+
+    expected = ModelSerializer.to_representation(serializer, entry)
+
+    assert render(serializer.to_representation(entry)) == render(expected)
 
 
 def test_faculty_list_omits_drafts(college, create_client):

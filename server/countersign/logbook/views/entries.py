@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
+from countersign.accounts.pagination import ResidentRecordPagination
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.idempotency import RecordMutationSerializer, apply_once
 from countersign.core.serializers import validate_input
@@ -29,6 +30,7 @@ from countersign.logbook.services import entries as services
 class EntryListView(ListAPIView[LogEntry]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = EntrySerializer
+    pagination_class = ResidentRecordPagination
 
     def get_queryset(self) -> QuerySet[LogEntry]:
         query = validate_input(EntryQuerySerializer, self.request.query_params)

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty
+from countersign.accounts.selectors import prefetch_supervisions
 from countersign.appraisals.quarters import Quarter
 from countersign.reports.selectors.quarter_detail import get_quarter_detail
 from countersign.reports.selectors.resident_overview import get_resident_overview
@@ -21,7 +22,7 @@ class ResidentOverviewView(APIView):
 
     @extend_schema(operation_id="getResidentOverview", responses=ResidentOverviewSerializer)
     def get(self, request: Request, resident_id: UUID) -> Response:
-        overview = get_resident_overview(get_user(request), resident_id)
+        overview = get_resident_overview(prefetch_supervisions(get_user(request)), resident_id)
         return Response(ResidentOverviewSerializer(overview).data)
 
 

@@ -82,6 +82,7 @@ class Migration(migrations.Migration):
                 (
                     "resident",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="feedback",
                         to="accounts.residentprofile",
@@ -99,7 +100,10 @@ class Migration(migrations.Migration):
             ],
             options={
                 "indexes": [
-                    models.Index(fields=["faculty", "created_at"], name="feedback_by_author")
+                    models.Index(fields=["faculty", "created_at"], name="feedback_by_author"),
+                    models.Index(
+                        fields=["resident", "created_at", "id"], name="feedback_by_resident"
+                    ),
                 ],
                 "constraints": [
                     models.CheckConstraint(

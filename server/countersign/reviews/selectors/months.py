@@ -6,24 +6,27 @@ from django.db.models import (
     Count,
     DateField,
     Exists,
-    F,
     Func,
-    IntegerField,
     OuterRef,
     Q,
     QuerySet,
-    Subquery,
     When,
 )
 
 from countersign.accounts.models import User, UserRole
-from countersign.accounts.selectors import get_visible_resident, get_visible_resident_ids
+from countersign.accounts.selectors import (
+    build_resident_name,
+    get_visible_resident,
+    get_visible_resident_ids,
+)
+from countersign.core.expressions import build_row_count
 from countersign.logbook.models import EntryStatus, LogEntry, MonthlyVerification, MonthStatus
 from countersign.logbook.selectors.months import build_overdue_filter, get_next_verification_date
 
 
 class NextMonth(Func):
-    template = "(%(expressions)s + interval '1 month')::date"
+    # Under a policy, the planner uses this value as an index bound only if it is a subquery.
+    template = "(SELECT (%(expressions)s + interval '1 month')::date)"
     output_field = DateField()
 
 
@@ -36,12 +39,6 @@ def get_outer_month_entries(status: EntryStatus) -> QuerySet[LogEntry]:
         status=status,
         withdrawn_at=None,
     )
-
-
-def build_entry_count(status: EntryStatus) -> Subquery:
-    # Unlike Count, a plain Func adds no GROUP BY, so an empty month gives 0 instead of NULL.
-    count = Func("id", function="count", output_field=IntegerField())
-    return Subquery(get_outer_month_entries(status).values(entry_count=count))
 
 
 def build_unreviewed_filter() -> Exists:
@@ -66,12 +63,12 @@ def get_months(
 ) -> QuerySet[MonthlyVerification]:
     """Returns months, newest first, with the annotations that MonthSerializer reads."""
     months = get_visible_months(user, resident_id).annotate(
-        resident_name=F("resident__user__full_name"),
+        resident_name=build_resident_name(),
         is_overdue=Case(When(build_overdue_filter(), then=True), default=False),
         needs_my_sign_off=Case(When(build_unsigned_filter(user), then=True), default=False),
-        submitted_count=build_entry_count(EntryStatus.SUBMITTED),
-        returned_count=build_entry_count(EntryStatus.RETURNED),
-        verified_count=build_entry_count(EntryStatus.VERIFIED),
+        submitted_count=build_row_count(get_outer_month_entries(EntryStatus.SUBMITTED)),
+        returned_count=build_row_count(get_outer_month_entries(EntryStatus.RETURNED)),
+        verified_count=build_row_count(get_outer_month_entries(EntryStatus.VERIFIED)),
     )
     return months.filter(**filters).order_by("-month", "resident_name", "id")
 
@@ -85,12 +82,12 @@ def summarize_months(user: User, resident_id: UUID | None = None) -> dict[str, A
         "overdue_count": Count("id", filter=build_overdue_filter()),
         "unsigned_count": Count("id", filter=build_unsigned_filter(user)),
     }
-    residents = months.values("resident_id", resident_name=F("resident__user__full_name"))
+    residents = months.values("resident_id").annotate(**counts, resident_name=build_resident_name())
     next_verification_date = None
     if resident_id or user.role == UserRole.RESIDENT:
         next_verification_date = get_next_verification_date(get_visible_resident(user, resident_id))
     return {
         "months": months.values("month").annotate(**counts).order_by("-month"),
-        "residents": residents.annotate(**counts).order_by("resident_name"),
+        "residents": residents.order_by("resident_name"),
         "next_verification_date": next_verification_date,
     }

@@ -10,7 +10,6 @@ from countersign.accounts.selectors import get_supervision
 from countersign.core.errors import AccessDeniedError, ConflictError
 from countersign.core.locks import acquire_locks
 from countersign.logbook.models import EntryAction, EntryEvent, EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import get_entry, get_readable_entries
 from countersign.logbook.services.months import reopen_month
 from countersign.notifications.models import NotificationKind
 from countersign.notifications.services import send_alerts
@@ -67,13 +66,13 @@ def reopen_entry(hod: User, entry_id: UUID, *, revision: int, reason: str) -> Lo
 
 def lock_entry(faculty: User, entry_id: UUID) -> tuple[LogEntry, Supervision]:
     """Takes the resident's lock before reading the entry, so that the state read is current."""
-    resident_ids = get_readable_entries(faculty).values_list("resident_id", flat=True)
-    resident_id = resident_ids.get(id=entry_id)
+    matches = LogEntry.objects.filter(id=entry_id).exclude(status=EntryStatus.DRAFT)
+    resident_id = matches.values_list("resident_id", flat=True).get()
     acquire_locks([resident_id])
     supervision = get_supervision(faculty, resident_id)
     if not supervision.can_decide:
         raise AccessDeniedError("Only the guide or the head of department can decide on an entry.")
-    return get_entry(faculty, entry_id), supervision
+    return matches.select_related("resident__user", "competency").get(), supervision
 
 
 def check_entry_state(entry: LogEntry, expected_status: EntryStatus, revision: int) -> None:

@@ -88,6 +88,21 @@ def test_progress_counts_verified_entries_in_the_same_role(college, create_clien
     assert (item["achieved_count"], item["required_count"]) == (1, 2)
 
 
+def test_progress_of_a_session_counts_verified_entries_without_a_role(college, create_client):
+    for status, entry_type in [
+        ("verified", "seminar"),
+        ("verified", "procedure"),
+        ("submitted", "seminar"),
+    ]:
+        EntryFactory(
+            user=college.resident, competency=college.competency, status=status, type=entry_type
+        )
+
+    [item] = get_items(create_client(college.guide))
+
+    assert item["achieved_count"] == 1
+
+
 def test_resubmitted_entry_shows_the_latest_return_comment(college, create_client):
     entry = EntryFactory(user=college.resident)
     client = create_client(college.guide)

@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
+from countersign.accounts.pagination import ResidentRecordPagination
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.idempotency import apply_once
 from countersign.core.serializers import validate_input
@@ -39,6 +40,7 @@ FEEDBACK_SERVICES: dict[str, Callable[..., Feedback]] = {
 class FeedbackListView(ListAPIView[Feedback]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = FeedbackSerializer
+    pagination_class = ResidentRecordPagination
 
     def get_queryset(self) -> QuerySet[Feedback]:
         query = validate_input(FeedbackQuerySerializer, self.request.query_params)

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -8,10 +9,11 @@ from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty
+from countersign.accounts.selectors import prefetch_supervisions
 from countersign.core.serializers import validate_input
-from countersign.logbook.models import LogEntry
-from countersign.logbook.selectors.entries import get_entry
+from countersign.logbook.selectors.entries import get_readable_entries
 from countersign.reviews.selectors.queue import (
+    annotate_for_review,
     build_review_items,
     get_queue_entries,
     summarize_queue,
@@ -23,7 +25,7 @@ from countersign.reviews.serializers.queue import (
 )
 
 
-class ReviewQueueView(GenericAPIView[LogEntry]):
+class ReviewQueueView(GenericAPIView[Any]):
     permission_classes = [IsFaculty]
 
     @extend_schema(
@@ -32,9 +34,9 @@ class ReviewQueueView(GenericAPIView[LogEntry]):
         responses=ReviewItemSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        faculty = get_user(request)
+        faculty = prefetch_supervisions(get_user(request))
         query = validate_input(QueueQuerySerializer, request.query_params)
-        entries = self.paginate_queryset(get_queue_entries(faculty, **query))
+        entries = self.paginate_queryset(annotate_for_review(get_queue_entries(faculty, **query)))
         items = build_review_items(faculty, list(entries or []))
         return self.get_paginated_response(ReviewItemSerializer(items, many=True).data)
 
@@ -49,7 +51,8 @@ class QueueSummaryView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(QueueQuerySerializer, request.query_params)
-        return Response(QueueSummarySerializer(summarize_queue(get_user(request), **query)).data)
+        faculty = prefetch_supervisions(get_user(request))
+        return Response(QueueSummarySerializer(summarize_queue(faculty, **query)).data)
 
 
 class ReviewItemView(APIView):
@@ -57,6 +60,7 @@ class ReviewItemView(APIView):
 
     @extend_schema(operation_id="getReviewItem", responses=ReviewItemSerializer)
     def get(self, request: Request, entry_id: UUID) -> Response:
-        faculty = get_user(request)
-        [item] = build_review_items(faculty, [get_entry(faculty, entry_id)])
+        faculty = prefetch_supervisions(get_user(request))
+        entry = annotate_for_review(get_readable_entries(faculty)).get(id=entry_id)
+        [item] = build_review_items(faculty, [entry])
         return Response(ReviewItemSerializer(item).data)
