@@ -21,18 +21,23 @@ def get_latest_due_quarter() -> Quarter:
     return quarter if today >= quarter.end_date - NOTICE_PERIOD else shift_quarter(quarter, -1)
 
 
+def get_submitted_keys(residents: Collection[ResidentProfile]) -> set[tuple[UUID, int, int]]:
+    """Returns the resident id, year and quarter number of each submitted appraisal."""
+    return set(
+        Appraisal.objects.filter(
+            resident_id__in=[resident.pk for resident in residents],
+            status=AppraisalStatus.SUBMITTED,
+        ).values_list("resident_id", "year", "quarter")
+    )
+
+
 def get_due_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, list[Quarter]]:
     """
     Returns each resident's due quarters without a submitted appraisal, oldest first.
 
     It takes one query if `residents` have `user` selected.
     """
-    submitted_keys = set(
-        Appraisal.objects.filter(
-            resident_id__in=[resident.pk for resident in residents],
-            status=AppraisalStatus.SUBMITTED,
-        ).values_list("resident_id", "year", "quarter")
-    )
+    submitted_keys = get_submitted_keys(residents)
     previous_quarter = shift_quarter(get_quarter(get_today()), -1)
     latest_quarter = get_latest_due_quarter()
     return {

@@ -1,12 +1,13 @@
-from collections import Counter, defaultdict
+from collections import Counter
 from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
 from django.db.models import QuerySet
 
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.selectors import get_supervised_residents, get_visible_resident_ids
-from countersign.appraisals.due import get_due_quarters, get_latest_due_quarter
+from countersign.appraisals.due import get_due_quarters, get_latest_due_quarter, get_submitted_keys
 from countersign.appraisals.models import Appraisal, AppraisalStatus
 from countersign.appraisals.quarters import Quarter, get_quarter, iterate_quarters
 from countersign.core.dates import get_today
@@ -57,50 +58,57 @@ def get_begun_quarters(resident: ResidentProfile) -> list[Quarter]:
     return list(iterate_quarters(get_quarter(resident.admission_date), get_quarter(last_day)))
 
 
-def get_resident_quarters(user: User, residents: list[ResidentProfile]) -> list[ResidentQuarter]:
+def get_listed_quarters(residents: list[ResidentProfile]) -> dict[UUID, set[Quarter]]:
     """
-    Returns the begun quarters of each of `residents`, latest first.
+    Returns the begun quarters of each of `residents`.
 
     A submitted appraisal stays listed after a change of the course's dates excludes its quarter.
     """
-    appraisals: defaultdict[UUID, dict[Quarter, Appraisal]] = defaultdict(dict)
-    for appraisal in get_visible_appraisals(user).filter(resident__in=residents):
-        appraisals[appraisal.resident_id][appraisal.period] = appraisal
-    due_quarters = get_due_quarters(residents)
+    quarters = {resident.pk: set(get_begun_quarters(resident)) for resident in residents}
+    for resident_id, year, number in get_submitted_keys(residents):
+        quarters[resident_id].add(Quarter(year, number))
+    return quarters
 
-    rows: list[ResidentQuarter] = []
-    for resident in residents:
-        appraisals_by_quarter = appraisals[resident.pk]
-        quarters = set(get_begun_quarters(resident)) | {
-            quarter
-            for quarter, appraisal in appraisals_by_quarter.items()
-            if appraisal.status == AppraisalStatus.SUBMITTED
-        }
-        rows.extend(
-            ResidentQuarter(
-                resident=resident,
-                quarter=quarter,
-                appraisal=appraisals_by_quarter.get(quarter),
-                is_due=quarter in due_quarters[resident.pk],
-            )
-            for quarter in sorted(quarters, reverse=True)
-        )
-    return rows
+
+def get_resident_quarters(user: User, resident: ResidentProfile) -> list[ResidentQuarter]:
+    """Returns the listed quarters of `resident`, latest first."""
+    appraisals = {row.period: row for row in get_visible_appraisals(user, resident.pk)}
+    due_quarters = get_due_quarters([resident])[resident.pk]
+    return [
+        ResidentQuarter(resident, quarter, appraisals.get(quarter), is_due=quarter in due_quarters)
+        for quarter in sorted(get_listed_quarters([resident])[resident.pk], reverse=True)
+    ]
 
 
 def get_quarter_appraisals(faculty: User, quarter: Quarter | None) -> QuarterAppraisals:
     """Returns the residents of `quarter` by name: those due first, those submitted last."""
-    rows = get_resident_quarters(faculty, get_supervised_residents(faculty))
-    quarters = sorted({row.quarter for row in rows}, reverse=True)
-    due_counts = Counter(row.quarter for row in rows if row.is_due)
-    selected_quarter = quarter or choose_default_quarter(quarters, list(due_counts))
+    residents = get_supervised_residents(faculty)
+    listed_quarters = get_listed_quarters(residents)
+    due_quarters = get_due_quarters(residents)
+    options = sorted(set(chain(*listed_quarters.values())), reverse=True)
+    due_counts = Counter(
+        option
+        for resident_id, due in due_quarters.items()
+        for option in listed_quarters[resident_id].intersection(due)
+    )
+    quarter = quarter or choose_default_quarter(options, list(due_counts))
+
+    appraisals = get_visible_appraisals(faculty).filter(year=quarter.year, quarter=quarter.number)
+    appraisals_by_resident = {appraisal.resident_id: appraisal for appraisal in appraisals}
+    rows = [
+        ResidentQuarter(
+            resident=resident,
+            quarter=quarter,
+            appraisal=appraisals_by_resident.get(resident.pk),
+            is_due=quarter in due_quarters[resident.pk],
+        )
+        for resident in residents
+        if quarter in listed_quarters[resident.pk]
+    ]
     return QuarterAppraisals(
-        quarter=selected_quarter,
-        options=[QuarterOption(option, due_counts[option]) for option in quarters],
-        results=sorted(
-            (row for row in rows if row.quarter == selected_quarter),
-            key=lambda row: (not row.is_due, row.is_submitted),
-        ),
+        quarter=quarter,
+        options=[QuarterOption(option, due_counts[option]) for option in options],
+        results=sorted(rows, key=lambda row: (not row.is_due, row.is_submitted)),
     )
 
 

@@ -92,5 +92,5 @@ class ResidentAppraisalsView(APIView):
         user = get_user(request)
         query = validate_input(ResidentQuerySerializer, request.query_params)
         resident = get_visible_resident(user, **query)
-        body = {"resident": resident, "results": selectors.get_resident_quarters(user, [resident])}
+        body = {"resident": resident, "results": selectors.get_resident_quarters(user, resident)}
         return Response(serializers.ResidentAppraisalsSerializer(body).data)

@@ -3,12 +3,20 @@ from uuid import UUID
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.db import models
-from django.db.models import Count, Func, Prefetch, Q, QuerySet, Value
+from django.db.models import Count, Func, OuterRef, Prefetch, Q, QuerySet, Value
 from django.db.models.functions import Lower
 
-from countersign.accounts.models import FACULTY_ROLES, AccountStatus, CoGuideLink, User, UserRole
+from countersign.accounts.models import (
+    FACULTY_ROLES,
+    AccountStatus,
+    CoGuideLink,
+    ResidentProfile,
+    User,
+    UserRole,
+)
 from countersign.colleges.models import Department
 from countersign.core.errors import RuleError
+from countersign.core.expressions import build_row_count
 
 
 class PeopleGroup(models.TextChoices):
@@ -43,8 +51,8 @@ NAME_WITHOUT_TITLE = Func(
     function="regexp_replace",
     output_field=models.TextField(),
 )
-ACTIVE_RESIDENT_COUNT = Count(
-    "guided_residents", filter=Q(guided_residents__user__status=AccountStatus.ACTIVE)
+ACTIVE_RESIDENT_COUNT = build_row_count(
+    ResidentProfile.objects.filter(guide_id=OuterRef("id"), user__status=AccountStatus.ACTIVE)
 )
 
 

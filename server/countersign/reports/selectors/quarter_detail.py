@@ -25,7 +25,7 @@ class QuarterDetail(EntryFigures):
 def get_quarter_detail(user: User, resident_id: UUID, quarter: Quarter) -> QuarterDetail:
     """Returns what the HOD has in view while appraising `quarter`."""
     resident = get_visible_resident(user, resident_id)
-    rows = {row.quarter: row for row in get_resident_quarters(user, [resident])}
+    rows = {row.quarter: row for row in get_resident_quarters(user, resident)}
     if quarter not in rows:
         raise AccessDeniedError
     earlier_appraisals = (

@@ -47,7 +47,7 @@ def build_unreviewed_filter() -> Exists:
 
 def build_unsigned_filter(user: User) -> Q:
     """Matches the months that lack a signature which `user` can give."""
-    lacks_guide_sign_off = Q(resident__guide_id=user.id, guide_signed_off_at=None)
+    lacks_guide_sign_off = Q(resident__in=user.guided_residents.all(), guide_signed_off_at=None)
     if user.role == UserRole.HOD:
         return lacks_guide_sign_off | Q(status=MonthStatus.PENDING)
     return lacks_guide_sign_off
