@@ -47,7 +47,6 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "countersign.core.caching_headers.NoStoreMiddleware",
-    "countersign.core.uploads.storage.FileRollbackMiddleware",
     "countersign.core.row_level_security.RestrictedTransactionMiddleware",
 ]
 

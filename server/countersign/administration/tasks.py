@@ -2,10 +2,8 @@ from calendar import MONDAY
 from uuid import UUID
 
 from celery import shared_task
-from django.conf import settings
 from django.db import transaction
 from django.db.models import Exists, OuterRef
-from django.utils import timezone
 
 from countersign.administration.college.selectors import get_departments_without_hod
 from countersign.administration.notices import send_notice
@@ -15,13 +13,14 @@ from countersign.core.dates import get_today
 from countersign.core.locks import acquire_locks
 from countersign.core.text import format_count
 from countersign.notifications.models import Notification
+from countersign.reminders.schedule import is_reminder_hour
 
 REMINDER_TITLE = "Your college needs your attention"
 
 
 @shared_task
 def send_admin_reminders() -> None:
-    if settings.REMINDER_START_HOUR <= timezone.localtime().hour < settings.REMINDER_END_HOUR:
+    if is_reminder_hour():
         for college_id in College.objects.values_list("id", flat=True):
             remind_college_admins(college_id)
 

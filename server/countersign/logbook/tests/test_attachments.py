@@ -6,7 +6,11 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags, Image
 
 from countersign.core.uploads.limits import MAX_UPLOAD_MEGABYTES, MEGABYTE
+from countersign.core.uploads.storage import MARKER_TIMEOUT
+from countersign.core.uploads.validation import validate_upload
+from countersign.logbook.services.attachments import set_attachment
 from countersign.logbook.tests.factories import EntryFactory
+from countersign.reminders.tasks import run_cleanup_job
 
 PDF_BYTES = b"%PDF-1.4\n%%EOF\n"
 
@@ -160,3 +164,16 @@ def test_deleting_entry_deletes_file(client, entry_path, read_stored_files):
     client.delete(entry_path)
 
     assert read_stored_files() == []
+
+
+def test_cleanup_keeps_the_attachment_of_a_worker_killed_after_its_commit(
+    college, read_stored_files, time_machine
+):
+    entry = EntryFactory(user=college.resident, status="draft")
+    upload = validate_upload(SimpleUploadedFile("Report.pdf", PDF_BYTES))
+    set_attachment(college.resident, entry.id, file=upload)
+    time_machine.shift(2 * MARKER_TIMEOUT)
+
+    run_cleanup_job()
+
+    assert read_stored_files() == [PDF_BYTES]

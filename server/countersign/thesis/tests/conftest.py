@@ -36,4 +36,4 @@ def list_stored_paths(request, settings, monkeypatch, tmp_path):
     with mock_aws():
         bucket = boto3.resource("s3", "us-east-1").create_bucket(Bucket=S3_VARIABLES["S3_BUCKET"])
         settings.STORAGES = build_storage_settings(environ.Env())
-        yield lambda: [stored_object.key for stored_object in bucket.objects.all()]
+        yield lambda: [file.key for file in bucket.objects.filter(Prefix="thesis/")]

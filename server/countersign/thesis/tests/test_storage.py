@@ -1,7 +1,12 @@
 import re
+from datetime import timedelta
 from unittest.mock import Mock
 from urllib.parse import quote
 
+import pytest
+
+from countersign.core.uploads.storage import list_marker_names
+from countersign.reminders.tasks import run_cleanup_job
 from countersign.thesis import services
 from countersign.thesis.models import ThesisItem
 from countersign.thesis.tests.factories import ThesisItemFactory, build_file
@@ -38,12 +43,50 @@ def test_file_name_does_not_choose_the_storage_path(client, list_stored_paths):
     assert re.fullmatch(r"thesis/[0-9a-f]{2}/[0-9a-f]{32}\.pdf", path)
 
 
-def test_failed_request_removes_its_stored_file(client, list_stored_paths, monkeypatch):
+@pytest.mark.parametrize(("elapsed_hours", "expected_file_count"), [(23, 1), (25, 0)])
+def test_cleanup_removes_the_file_of_a_failed_request_after_a_day(
+    client, list_stored_paths, monkeypatch, time_machine, elapsed_hours, expected_file_count
+):
     monkeypatch.setattr(services, "send_alerts", Mock(side_effect=RuntimeError))
-    client.raise_request_exception = False
+    with pytest.raises(RuntimeError):
+        post_item(client)
+    time_machine.shift(timedelta(hours=elapsed_hours))
 
-    assert post_item(client).status_code == 500
-    assert not ThesisItem.objects.exists()
+    run_cleanup_job()
+
+    assert len(list_stored_paths()) == len(list_marker_names()) == expected_file_count
+
+
+def test_cleanup_keeps_a_marked_file_whose_row_was_committed(
+    college, list_stored_paths, time_machine
+):
+    item = ThesisItemFactory(user=college.resident)
+    assert len(list_marker_names()) == 1
+    time_machine.shift(timedelta(days=2))
+
+    run_cleanup_job()
+
+    assert (list_stored_paths(), list_marker_names()) == ([item.versions.get().file_path], [])
+
+
+def test_cleanup_keeps_a_file_that_a_restored_database_does_not_know(
+    client, list_stored_paths, time_machine
+):
+    post_item(client)
+    ThesisItem.objects.all().delete()
+    time_machine.shift(timedelta(days=2))
+
+    run_cleanup_job()
+
+    assert len(list_stored_paths()) == 1
+
+
+def test_cleanup_finishes_an_interrupted_delete(client, college, list_stored_paths, time_machine):
+    services.delete_item(college.resident, post_item(client).json()["id"])
+    time_machine.shift(timedelta(days=2))
+
+    run_cleanup_job()
+
     assert list_stored_paths() == []
 
 
