@@ -3,7 +3,8 @@ from datetime import date
 from dateutil.relativedelta import relativedelta
 
 from countersign.accounts.models import AccountStatus, ResidentProfile
-from countersign.core.dates import get_today
+from countersign.core.dates import format_date, get_today
+from countersign.core.errors import RuleError
 from countersign.curriculum.models import Specialty
 
 
@@ -20,3 +21,9 @@ def get_course_year(resident: ResidentProfile) -> int:
 def is_enrolled(resident: ResidentProfile) -> bool:
     """Returns whether `resident` has an active account and a course that has not ended."""
     return resident.user.status == AccountStatus.ACTIVE and get_today() <= resident.course_end_date
+
+
+def check_not_before_admission(resident: ResidentProfile, day: date, *, field: str) -> None:
+    if day < resident.admission_date:
+        admission = format_date(resident.admission_date)
+        raise RuleError(f"The date can’t be before your admission on {admission}.", field=field)

@@ -61,3 +61,12 @@ class CalendarDateField(serializers.DateField):
         if not MIN_YEAR <= parsed_date.year <= MAX_YEAR:
             raise serializers.ValidationError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
         return parsed_date
+
+
+class BoundedListField(serializers.ListField):
+    """Checks `max_length` first. ListField would parse every item, and report an error for each."""
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        if isinstance(data, list) and self.max_length and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().to_internal_value(data)

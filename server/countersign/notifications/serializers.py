@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from countersign.core.serializers import Serializer
+from countersign.core.serializers import BoundedListField, Serializer
 from countersign.notifications.devices import MAX_MESSAGES_PER_FETCH
 from countersign.notifications.models import MAX_TOKEN_LENGTH, DevicePlatform, Notification
 
@@ -36,6 +36,6 @@ class DeviceTokenSerializer(Serializer):
 
 
 class PushAcknowledgementSerializer(Serializer):
-    notification_ids = serializers.ListField(
+    notification_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_MESSAGES_PER_FETCH
     )

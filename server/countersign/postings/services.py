@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import IntegrityError
 
+from countersign.accounts.course import check_not_before_admission
 from countersign.accounts.models import User
 from countersign.accounts.selectors import get_visible_resident
 from countersign.core.dates import format_date
@@ -66,10 +67,7 @@ def lock_period(
 def check_period(period: DrpPosting | Rotation) -> None:
     if period.end_date < period.start_date:
         raise RuleError("The end date can’t be before the start date.", field="end_date")
-    admission_date = period.resident.admission_date
-    if period.start_date < admission_date:
-        message = f"The date can’t be before your admission on {format_date(admission_date)}."
-        raise RuleError(message, field="start_date")
+    check_not_before_admission(period.resident, period.start_date, field="start_date")
     if isinstance(period, DrpPosting):
         check_overlap(period)
     elif period.kind == RotationKind.ROTATION and not period.unit:

@@ -42,7 +42,8 @@ def save_own_profile(user: User, values: dict[str, Any]) -> None:
     for name in PERSONAL_FIELDS:
         if name in values:
             setattr(user, name, values[name])
-    user.save()
+    # A full save would undo a password change that committed since the row was read.
+    user.save(update_fields=[*PERSONAL_FIELDS, *AFFILIATION_FIELDS, "decline_reason", "updated_at"])
 
 
 def check_fields_are_unchanged(

@@ -137,3 +137,15 @@ def test_registrations_of_one_email_are_throttled(register):
     statuses = [register().status_code for _ in range(9)]
 
     assert statuses == [201] * 8 + [429]
+
+
+def test_resent_codes_share_the_hourly_limit_of_their_email(register, create_client, time_machine):
+    registration = register()
+    statuses = []
+
+    for _ in range(8):
+        time_machine.shift(timedelta(seconds=61))
+        response = create_client().post("/api/auth/resend-code", registration.data)
+        statuses.append(response.status_code)
+
+    assert statuses == [204] * 7 + [429]

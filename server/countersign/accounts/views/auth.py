@@ -11,7 +11,11 @@ from countersign.accounts.authentication import get_user
 from countersign.accounts.models import User
 from countersign.accounts.serializers import auth as serializers
 from countersign.accounts.services import passwords, registration, sessions
-from countersign.accounts.throttles import CodeRequestThrottle, CredentialAttemptThrottle
+from countersign.accounts.throttles import (
+    CodeRequestThrottle,
+    CodeResendThrottle,
+    CredentialAttemptThrottle,
+)
 from countersign.core.serializers import validate_input
 from countersign.core.views import PublicView
 
@@ -35,6 +39,8 @@ class RegisterView(PublicView):
 
 
 class ResendCodeView(PublicView):
+    throttle_classes = [UserRateThrottle, CodeResendThrottle]
+
     @extend_schema(
         operation_id="resendRegistrationCode",
         request=serializers.RegistrationSerializer,

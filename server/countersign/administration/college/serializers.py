@@ -8,7 +8,7 @@ from countersign.administration.models import AdminLogEntry
 from countersign.administration.people.serializers import PeopleCountsSerializer, PersonSerializer
 from countersign.colleges.models import Department
 from countersign.colleges.serializers import DepartmentSerializer
-from countersign.core.serializers import Serializer, TitleField
+from countersign.core.serializers import BoundedListField, Serializer, TitleField
 from countersign.curriculum.serializers import SpecialtySerializer
 
 MAX_INITIAL_SPECIALTIES = 20
@@ -59,7 +59,7 @@ class DepartmentNameSerializer(Serializer):
 
 
 class NewDepartmentSerializer(DepartmentNameSerializer):
-    specialty_ids = serializers.ListField(
+    specialty_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_INITIAL_SPECIALTIES, required=False
     )
 

@@ -8,7 +8,13 @@ from countersign.accounts.serializers.fields import BatchYearField, EmailField, 
 from countersign.accounts.serializers.profiles import FacultyMemberSerializer
 from countersign.administration.people.selectors import PeopleGroup
 from countersign.colleges.serializers import DepartmentSerializer
-from countersign.core.serializers import CalendarDateField, LongTextField, Serializer, TitleField
+from countersign.core.serializers import (
+    BoundedListField,
+    CalendarDateField,
+    LongTextField,
+    Serializer,
+    TitleField,
+)
 from countersign.curriculum.serializers import SpecialtySerializer
 
 MAX_LINKED_RESIDENTS = 500
@@ -105,7 +111,7 @@ class DeclineSerializer(Serializer):
 
 
 class FacultyLinkSerializer(Serializer):
-    resident_ids = serializers.ListField(
+    resident_ids = BoundedListField(
         child=serializers.UUIDField(),
         min_length=1,
         max_length=MAX_LINKED_RESIDENTS,

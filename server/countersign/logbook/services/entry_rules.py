@@ -2,7 +2,8 @@
 
 import re
 
-from countersign.core.dates import format_date, get_today
+from countersign.accounts.course import check_not_before_admission
+from countersign.core.dates import get_today
 from countersign.core.errors import RuleError
 from countersign.logbook.models import (
     ACADEMIC_TYPES,
@@ -44,10 +45,7 @@ def check_type_specific_fields(entry: LogEntry) -> None:
 def check_activity_date(entry: LogEntry) -> None:
     if entry.activity_date > get_today():
         raise RuleError("The date can’t be in the future.", field="activity_date")
-    admission_date = entry.resident.admission_date
-    if entry.activity_date < admission_date:
-        message = f"The date can’t be before your admission on {format_date(admission_date)}."
-        raise RuleError(message, field="activity_date")
+    check_not_before_admission(entry.resident, entry.activity_date, field="activity_date")
 
 
 def check_patient_ref(patient_ref: str) -> None:

@@ -3,7 +3,12 @@ from typing import Any
 
 from rest_framework import serializers
 
-from countersign.core.serializers import CalendarDateField, ResidentQuerySerializer, Serializer
+from countersign.core.serializers import (
+    BoundedListField,
+    CalendarDateField,
+    ResidentQuerySerializer,
+    Serializer,
+)
 from countersign.reports.exports.services import build_authenticity_url
 from countersign.reports.models import LogbookExport
 from countersign.reports.pdf.logbook import Section
@@ -23,9 +28,10 @@ class ExportRangeSerializer(ResidentQuerySerializer):
 
 
 class ExportOptionsSerializer(ExportRangeSerializer):
-    sections = serializers.ListField(
+    sections = BoundedListField(
         child=serializers.ChoiceField(SECTION_VALUES),
         min_length=1,
+        max_length=len(SECTION_VALUES),
         default=SECTION_VALUES,
         error_messages={"min_length": "Choose at least one section."},
     )

@@ -8,7 +8,7 @@ from django.urls import reverse
 from django.utils import timezone
 
 from countersign.accounts.models import User
-from countersign.core.errors import RuleError
+from countersign.core.errors import AccessDeniedError, RuleError
 from countersign.logbook.models import EntryStatus
 from countersign.reports.exports.pdf_content import build_logbook
 from countersign.reports.exports.selection import Selection
@@ -60,6 +60,7 @@ def export_logbook(
 
 
 def revoke_export(resident: User, export_id: UUID) -> None:
-    export = LogbookExport.objects.only("revoked_at").get(id=export_id, resident_id=resident.id)
-    if export.revoked_at is None:
-        LogbookExport.objects.filter(id=export_id).update(revoked_at=timezone.now())
+    exports = LogbookExport.objects.filter(id=export_id, resident_id=resident.id)
+    if not exports.exists():
+        raise AccessDeniedError
+    exports.filter(revoked_at=None).update(revoked_at=timezone.now())

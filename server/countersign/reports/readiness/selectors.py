@@ -44,10 +44,6 @@ class ExamReadiness:
         return self.met_count == len(self.requirements)
 
     @property
-    def is_final_year(self) -> bool:
-        return is_in_final_year(self.resident)
-
-    @property
     def pace(self) -> Pace | None:
         return calculate_pace(self.resident, self.module)
 

@@ -3,15 +3,21 @@ from typing import Any
 from rest_framework import serializers
 
 from countersign.core.idempotency import MutationSerializer
-from countersign.core.serializers import LongTextField, RevisionField, ScoreField, Serializer
+from countersign.core.serializers import (
+    BoundedListField,
+    LongTextField,
+    RevisionField,
+    ScoreField,
+    Serializer,
+)
 from countersign.logbook.models import LogEntry
 from countersign.reviews.serializers.feedback import FeedbackContentSerializer
 
 MAX_SELECTION_SIZE = 2000
 
 
-class SelectionField(serializers.ListField):
-    """The records of a bulk action. The size is checked before any item is parsed."""
+class SelectionField(BoundedListField):
+    """The records of a bulk action."""
 
     def __init__(self, *, plural_noun: str, **options: Any) -> None:
         messages = {
@@ -21,11 +27,6 @@ class SelectionField(serializers.ListField):
         super().__init__(
             allow_empty=False, max_length=MAX_SELECTION_SIZE, error_messages=messages, **options
         )
-
-    def to_internal_value(self, data: Any) -> list[Any]:
-        if isinstance(data, list) and len(data) > MAX_SELECTION_SIZE:
-            self.fail("max_length")
-        return super().to_internal_value(data)
 
 
 class DecisionSerializer(MutationSerializer):
