@@ -11,3 +11,6 @@ preload_app = True
 
 # The app waits five minutes for an export, so a worker may take as long, also during a restart.
 timeout = graceful_timeout = 300
+
+# The default socket is in the home directory, which a service user lacks or two servers share.
+control_socket_disable = True

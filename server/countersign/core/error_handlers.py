@@ -27,7 +27,8 @@ def build_error_body(
 def flatten_field_errors(detail: Any, path: str = "") -> dict[str, str]:
     """Maps the dotted path of each invalid field in `detail` to its first message."""
     if isinstance(detail, str):
-        return {path or "non_field_errors": str(detail)}
+        # A message can quote the input, and JSON input can hold a surrogate that UTF-8 cannot.
+        return {path or "non_field_errors": detail.encode(errors="replace").decode()}
     if isinstance(detail, list) and detail and isinstance(detail[0], str):
         return flatten_field_errors(detail[0], path)
     fields: dict[str, str] = {}

@@ -1,6 +1,6 @@
 """Shared serializers, and fields with the product's limits and wording."""
 
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -61,6 +61,16 @@ class CalendarDateField(serializers.DateField):
         if not MIN_YEAR <= parsed_date.year <= MAX_YEAR:
             raise serializers.ValidationError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
         return parsed_date
+
+
+class TimestampField(serializers.DateTimeField):
+    """DateTimeField raises OverflowError for a time in year 1 that has no UTC offset."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class BoundedListField(serializers.ListField):

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from countersign.core.serializers import BoundedListField, Serializer
+from countersign.core.serializers import BoundedListField, Serializer, TimestampField
 from countersign.notifications.devices import MAX_MESSAGES_PER_FETCH
 from countersign.notifications.models import MAX_TOKEN_LENGTH, DevicePlatform, Notification
 
@@ -21,7 +21,7 @@ class NotificationUpdateSerializer(Serializer):
 
 
 class MarkAllReadSerializer(Serializer):
-    created_until = serializers.DateTimeField(
+    created_until = TimestampField(
         required=False, help_text="Notifications that were created later stay unread."
     )
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from countersign.accounts.errors import AwaitingLinkError
 from countersign.accounts.models import AccountStatus, User
 from countersign.accounts.selectors import get_visible_resident
 from countersign.core.errors import AccessDeniedError, ConflictError, RuleError
@@ -64,7 +65,7 @@ def notify_guide(item: ThesisItem) -> None:
 def create_item(user: User, *, category: str, title: str, file: Upload) -> ThesisItem:
     resident = get_visible_resident(user)
     if user.status != AccountStatus.ACTIVE:
-        raise RuleError("Awaiting faculty link.", code="awaiting_faculty_link")
+        raise AwaitingLinkError
     acquire_locks([f"thesis-items:{user.id}"])
     if resident.thesis_items.count() >= MAX_ITEMS_PER_RESIDENT:
         raise RuleError(f"You can keep up to {MAX_ITEMS_PER_RESIDENT} items. Delete one first.")

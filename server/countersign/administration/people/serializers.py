@@ -13,6 +13,7 @@ from countersign.core.serializers import (
     CalendarDateField,
     LongTextField,
     Serializer,
+    TimestampField,
     TitleField,
 )
 from countersign.curriculum.serializers import SpecialtySerializer
@@ -101,7 +102,7 @@ class PersonCorrectionSerializer(Serializer):
 class ApprovalSerializer(Serializer):
     guide_id = serializers.UUIDField(required=False, allow_null=True)
     as_hod = serializers.BooleanField(required=False)
-    updated_at = serializers.DateTimeField(
+    updated_at = TimestampField(
         required=False, help_text="If the person has another `updated_at`, the answer is 409."
     )
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import IntegrityError
 from django.utils import timezone
 
+from countersign.accounts.errors import AwaitingLinkError
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.selectors import can_submit, get_college_id, get_visible_resident
 from countersign.core.dates import get_week_start
@@ -119,7 +120,7 @@ def get_module_item(resident: ResidentProfile, competency_id: UUID) -> Competenc
 
 def mark_submitted(entry: LogEntry) -> None:
     if not can_submit(entry.resident):
-        raise RuleError("Awaiting faculty link.", code="awaiting_faculty_link")
+        raise AwaitingLinkError
     entry.status = EntryStatus.SUBMITTED
     entry.submitted_at = timezone.now()
 
