@@ -1,4 +1,3 @@
-import json
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -11,6 +10,7 @@ from rest_framework.test import APIClient
 
 from countersign.accounts.services.sessions import start_session
 from countersign.core.row_level_security import enforce_row_level_security
+from dev.people import read_demo_password
 from dev.sample_college import create_sample_college
 
 START_TIME = datetime(2027, 1, 8, 12, 0, tzinfo=ZoneInfo("Asia/Kolkata"))
@@ -46,10 +46,9 @@ def other_college(db):
 
 
 @pytest.fixture
-def password(settings):
+def password():
     """The password of every account of `college`."""
-    accounts_path = settings.BASE_DIRECTORY.parent / "dev" / "demo-accounts.json"
-    return json.loads(accounts_path.read_text())["password"]
+    return read_demo_password()
 
 
 @pytest.fixture

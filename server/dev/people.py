@@ -16,9 +16,14 @@ from countersign.curriculum.models import DepartmentSpecialty, Specialty
 
 
 @cache
-def get_demo_password_hash() -> str:
+def read_demo_password() -> str:
     accounts_path = settings.BASE_DIRECTORY.parent / "dev" / "demo-accounts.json"
-    return make_password(json.loads(accounts_path.read_text())["password"])
+    return str(json.loads(accounts_path.read_text())["password"])
+
+
+@cache
+def get_demo_password_hash() -> str:
+    return make_password(read_demo_password())
 
 
 class CollegeBuilder:
