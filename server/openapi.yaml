@@ -4773,6 +4773,7 @@ components:
           - thesis
           - appraisals
           - sign_offs
+          maxItems: 8
           minItems: 1
     ExportPreview:
       type: object
