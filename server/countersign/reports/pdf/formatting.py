@@ -2,16 +2,13 @@
 
 from datetime import date, datetime, timedelta, timezone
 
+from countersign.core.dates import format_date
 from countersign.reports.pdf.logbook import Faculty
 from countersign.reports.pdf.styles import CAPTION, CELL
 from countersign.reports.pdf.table import Cell
 
 IST = timezone(timedelta(hours=5, minutes=30), "IST")
 DASH = "\N{EN DASH}"
-
-
-def format_date(value: date) -> str:
-    return f"{value.day} {value:%b %Y}"
 
 
 def format_date_range(start_date: date, end_date: date) -> str:

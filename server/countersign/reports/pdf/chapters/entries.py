@@ -1,10 +1,10 @@
+from countersign.core.dates import format_date, format_month, get_month_start
 from countersign.core.text import format_count
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.formatting import (
     DASH,
     build_signatory_cell,
     format_choice,
-    format_date,
     join_values,
 )
 from countersign.reports.pdf.logbook import SECTION_BY_ENTRY_TYPE, Entry, Logbook, Section
@@ -46,8 +46,8 @@ def add_entries(
     table = Table(chapter, columns, notes_column_index=2)
     previous_month = None
     for number, entry in enumerate(entries, start=1):
-        month = entry.activity_date.replace(day=1)
-        group_heading = "" if month == previous_month else f"{month:%B %Y}"
+        month = get_month_start(entry.activity_date)
+        group_heading = "" if month == previous_month else format_month(month)
         table.add_row(build_row(number, entry), notes=entry.notes, group_heading=group_heading)
         previous_month = month
 

@@ -1,7 +1,7 @@
+from countersign.core.dates import format_date
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.formatting import (
-    format_date,
     format_date_range,
     format_timestamp,
     join_values,

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
+from countersign.core.dates import format_date
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import format_date
 from countersign.reports.pdf.logbook import DrpPosting, Logbook, Period
 from countersign.reports.pdf.page import Alignment
 from countersign.reports.pdf.styles import CAPTION, CELL, CELL_STRONG

@@ -1,5 +1,6 @@
+from countersign.core.dates import format_date, format_month
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import format_date, join_values
+from countersign.reports.pdf.formatting import join_values
 from countersign.reports.pdf.logbook import Logbook, SignOff
 from countersign.reports.pdf.page import Alignment
 from countersign.reports.pdf.styles import CAPTION, CELL
@@ -16,7 +17,7 @@ COLUMNS = (
 def add_sign_offs(chapter: Chapter, logbook: Logbook) -> None:
     rows: list[Row] = [
         (
-            emphasize_text(f"{record.month:%B %Y}"),
+            emphasize_text(format_month(record.month)),
             f"{record.verified_entry_count:,}",
             build_sign_off_cell(record.guide),
             build_sign_off_cell(record.hod),

@@ -1,5 +1,5 @@
+from countersign.core.dates import format_date
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import format_date
 from countersign.reports.pdf.logbook import Logbook, ThesisItem
 from countersign.reports.pdf.page import Alignment
 from countersign.reports.pdf.table import Column, Row, add_table, emphasize_text
