@@ -39,7 +39,13 @@ ON CONFLICT DO NOTHING
 """
 INSERT_COURSE_MONTHS = INSERT_MISSING_MONTHS.format(
     first_day="profile.admission_date",
-    pending_since="NULL",
+    pending_since="""(
+        SELECT %(today)s::date FROM logbook_logentry entry
+        WHERE entry.resident_id = profile.user_id AND entry.status = 'submitted'
+            AND entry.activity_date >= course.month
+            AND entry.activity_date < (course.month + interval '1 month')::date
+        LIMIT 1
+    )""",
     condition="profile.user_id = ANY(%(resident_ids)s::uuid[])",
 )
 INSERT_DUE_MONTHS = INSERT_MISSING_MONTHS.format(
@@ -56,12 +62,12 @@ def create_course_months(residents: Iterable[ResidentProfile]) -> None:
     """
     Creates the finished months of `residents`, after an approval or a change of course dates.
 
-    The new months have no `pending_since`. Months outside the course are deleted, unless they
-    have a history.
+    A new month has a `pending_since` only if it already has a submitted entry. Months outside the
+    course are deleted, unless they have a history.
     """
     resident_ids = [resident.pk for resident in residents]
     with bypass_row_level_security():
-        insert_months(INSERT_COURSE_MONTHS, resident_ids=resident_ids)
+        insert_months(INSERT_COURSE_MONTHS, resident_ids=resident_ids, today=get_today())
         MonthlyVerification.objects.filter(
             Q(month__lt=TruncMonth("resident__admission_date"))
             | Q(month__gt=F("resident__course_end_date")),

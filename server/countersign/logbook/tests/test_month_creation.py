@@ -7,6 +7,7 @@ from countersign.core.row_level_security import enforce_row_level_security
 from countersign.logbook.models import MonthEvent, MonthlyVerification
 from countersign.logbook.selectors.months import get_next_verification_date, get_overdue_months
 from countersign.logbook.services.month_creation import create_course_months, create_due_months
+from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 
 
@@ -27,6 +28,20 @@ def test_approval_creates_elapsed_months_without_pending_since(college):
         create_course_months([resident])
 
     assert get_pending_dates(college.resident) == {date(2026, 11, 1): None, date(2026, 12, 1): None}
+
+
+def test_extended_course_makes_a_month_with_a_submitted_entry_pending_since_today(college):
+    resident = update_course(college.resident, admission_date=date(2026, 11, 1))
+    EntryFactory(user=college.resident, activity_date=date(2026, 11, 30), status="verified")
+    EntryFactory(user=college.resident, activity_date=date(2026, 12, 1), status="submitted")
+
+    with enforce_row_level_security(college.admin.id):
+        create_course_months([resident])
+
+    assert get_pending_dates(college.resident) == {
+        date(2026, 11, 1): None,
+        date(2026, 12, 1): date(2027, 1, 8),
+    }
 
 
 def test_shortened_course_loses_only_months_without_history(college):
