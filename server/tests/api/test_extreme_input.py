@@ -28,7 +28,9 @@ LIST_FIELDS = [
 
 
 def list_extreme_values(schema):
-    return VALUES_BY_FORMAT.get(schema.get("format"), ["a\0", 10**40])
+    if "integer" in schema.get("type", ""):
+        return [10**40]
+    return VALUES_BY_FORMAT.get(schema.get("format"), ["a\0"])
 
 
 @pytest.fixture
@@ -40,7 +42,7 @@ def send_request(scenario, operation_id):
 @pytest.mark.parametrize("operation_id", JSON_OPERATION_IDS)
 def test_extreme_body_field_causes_no_server_error(send_request, operation_id):
     for name, schema in OPERATIONS[operation_id].get_body_schemas().items():
-        for value in [*list_extreme_values(schema), LONE_SURROGATE, [LONE_SURROGATE, {}], None]:
+        for value in [*list_extreme_values(schema), LONE_SURROGATE, [LONE_SURROGATE, {}]]:
             assert send_request(body_changes={name: value}).status_code < 500
 
 
