@@ -13,12 +13,16 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// These suites have no platform-specific code, so one preset is enough.
+const PLATFORM_NEUTRAL_TESTS = String.raw`/src/lib/(?!files|push).*\.test\.ts$`;
+
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
+    testPathIgnorePatterns: platform === 'ios' ? [PLATFORM_NEUTRAL_TESTS] : [],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
@@ -44,4 +48,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 240_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 240_000,
+};

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { httpClient } from '@/lib/api/client';
 import { connectToApi } from '@/lib/api/connection';
@@ -36,7 +37,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => values.delete(key),
   };
 });
+// On a slow machine a toast could expire during a render, before a test can find it.
+jest.mock('sonner-native', () => {
+  const sonner = jest.requireActual('sonner-native');
+  const Toaster = (props: object) => sonner.Toaster({ ...props, duration: Infinity });
+  return { ...sonner, Toaster };
+});
 
+// React captures a stack for every element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 20_000 });
 connectToApi(API_URL);
 httpClient.defaults.adapter = (config) => network.sendRequest(config);
@@ -55,6 +64,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
+  toast.dismiss();
   await cleanup();
   useSessionStore.setState(useSessionStore.getInitialState());
   queryClient.clear();
