@@ -1,5 +1,6 @@
 from datetime import date, datetime, time, timedelta
 from random import Random
+from unittest.mock import patch
 
 from django.utils import timezone
 
@@ -47,9 +48,15 @@ def create_demo_entries(resident: ResidentProfile, random: Random) -> None:
             events.append(mark_verified(entry, guide, random.choice([3, 3, 4, 4, 4, 5])))
             feedback.append(build_feedback(events[-1], random))
 
-    LogEntry.objects.bulk_create(entries)
-    EntryEvent.objects.bulk_create(events)
+    insert_entries(entries, events)
     Feedback.objects.bulk_create(feedback)
+
+
+def insert_entries(entries: list[LogEntry], events: list[EntryEvent]) -> None:
+    # `auto_now` would replace each entry's `updated_at` with the current time.
+    with patch.object(LogEntry._meta.get_field("updated_at"), "auto_now", new=False):
+        LogEntry.objects.bulk_create(entries)
+    EntryEvent.objects.bulk_create(events)
 
 
 def pick_dates(resident: ResidentProfile, random: Random) -> list[date]:
@@ -72,6 +79,7 @@ def build_entry(
         week_start=get_week_start(day),
         created_at=min(logged_at, timezone.now()),
     )
+    entry.updated_at = entry.created_at
     specialty_name = resident.specialty.name
     if random.random() < 0.7:
         case = random.choice(activities.CLINICAL_CASES[specialty_name])
@@ -96,6 +104,7 @@ def build_entry(
 
 def build_event(entry: LogEntry, action: EntryAction, actor: User, delay_hours: int) -> EntryEvent:
     entry.revision += 1
+    entry.updated_at = min(entry.created_at + timedelta(hours=delay_hours), timezone.now())
     return EntryEvent(
         entry=entry,
         resident=entry.resident,
@@ -103,7 +112,7 @@ def build_event(entry: LogEntry, action: EntryAction, actor: User, delay_hours: 
         actor=actor,
         actor_name=actor.full_name,
         actor_role_label=actor.get_role_display(),
-        created_at=min(entry.created_at + timedelta(hours=delay_hours), timezone.now()),
+        created_at=entry.updated_at,
     )
 
 

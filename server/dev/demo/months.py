@@ -7,8 +7,6 @@ from django.utils import timezone
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.core.dates import get_month_start, get_today
 from countersign.logbook.models import (
-    EntryEvent,
-    LogEntry,
     MonthAction,
     MonthEvent,
     MonthlyVerification,
@@ -16,7 +14,7 @@ from countersign.logbook.models import (
 )
 from countersign.logbook.services.month_creation import create_course_months
 from countersign.reviews.selectors.months import NextMonth, build_unreviewed_filter
-from dev.demo.entries import build_entry, mark_submitted
+from dev.demo.entries import build_entry, insert_entries, mark_submitted
 
 LATE_RESIDENT_NAME = "Dr. Rohit Sen"
 LATE_ENTRY_DAYS = (9, 16, 23)
@@ -43,9 +41,7 @@ def create_late_entries(month: date, random: Random) -> None:
     entries = [
         build_entry(resident, month.replace(day=day), module, random) for day in LATE_ENTRY_DAYS
     ]
-    events = [mark_submitted(entry) for entry in entries]
-    LogEntry.objects.bulk_create(entries)
-    EntryEvent.objects.bulk_create(events)
+    insert_entries(entries, [mark_submitted(entry) for entry in entries])
 
 
 def sign_month(month: MonthlyVerification, guide: User, hod: User) -> None:
