@@ -67,7 +67,7 @@ export function AttachmentCard({ attachment, children }: AttachmentCardProps): R
           {isImage && file && !isUndecodable && (
             <Image
               source={{ uri: file.uri }}
-              alt=""
+              accessibilityLabel=""
               onError={() => setUndecodableUri(file.uri)}
               cachePolicy="none"
               style={PREVIEW_STYLE}

@@ -24,7 +24,7 @@ export function PickedFile({ file, action }: { file: LocalFile; action?: ReactNo
       {isImage && file.type !== 'image/heic' && (
         <Image
           source={{ uri: file.uri }}
-          alt="Preview"
+          accessibilityLabel="Preview"
           contentFit="contain"
           cachePolicy="none"
           style={PREVIEW_STYLE}
