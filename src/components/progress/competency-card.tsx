@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { RowContent } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Competency } from '@/lib/api/generated/api.schemas';
+import { mergeClassNames } from '@/lib/class-names';
 import { COUNT_LABELS, COUNT_NAMES, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { countPendingEntries, describeCount, formatProgress } from '@/lib/competencies/progress';
 
@@ -40,10 +41,15 @@ export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps
         subtitle={`${competency.code} · ${COUNT_SOURCE_LABELS[competency.count_source]}`}
         trailing={<CompetencyBadge competency={competency} />}
       />
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-2.5">
         {requiredNames.map((name) => (
-          <View key={name} className="min-w-[84px] flex-1 justify-end gap-1">
-            <View className="flex-row flex-wrap justify-between gap-x-1">
+          <View key={name} className="grow gap-1">
+            <View
+              className={mergeClassNames(
+                'flex-row justify-between gap-1',
+                name === 'performed' ? 'min-w-[100px]' : 'min-w-[86px]',
+              )}
+            >
               <Text variant="caption">{COUNT_LABELS[name]}</Text>
               <Text variant="caption" tone="default" className="font-bold">
                 {formatProgress(counts[name])}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useTextColumnStyle } from '@/hooks/use-text-column';
 import { mergeClassNames } from '@/lib/class-names';
 import type { Tone } from '@/lib/theme/tones';
 
@@ -24,16 +25,19 @@ export interface RowContentProps {
 
 /** The title, subtitle and side slots that all rows share. */
 export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactNode {
+  const columnStyle = useTextColumnStyle(96);
   return (
     <View className="flex-row items-center gap-2.5">
       {leading}
-      <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <View style={columnStyle}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {trailing ? <View className="max-w-[55%] items-end">{trailing}</View> : null}
       </View>
-      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextColumnStyle } from '@/hooks/use-text-column';
 import type { Tone } from '@/lib/theme/tones';
 
 import { Card } from './card';
@@ -18,6 +19,7 @@ interface StatTileProps {
 
 /** A figure with its icon and label. Tiles in one `flex-row gap-3` view share its width. */
 export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): ReactNode {
+  const labelStyle = useTextColumnStyle(72);
   return (
     <Card
       accessible
@@ -26,11 +28,13 @@ export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): 
       onPress={onPress}
       className="flex-1 justify-between gap-1.5 p-3"
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <IconTile icon={icon} tone={tone} size="small" solid />
-        <Text variant="secondary" maxFontSizeMultiplier={1.4} className="flex-1">
-          {label}
-        </Text>
+        <View style={labelStyle}>
+          <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        </View>
       </View>
       <Text variant="title" maxFontSizeMultiplier={1.5}>
         {value}
