@@ -5,6 +5,9 @@
 body {
   background-color: rgb(var(--background));
   scrollbar-color: rgb(var(--muted-foreground) / 0.4) transparent;
+  /* Hinted glyph positions close the font's narrow spaces: "1 Aug" reads as "1Aug". */
+  text-rendering: geometricPrecision;
+  word-spacing: 0.5px;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -1,8 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { FacultyDashboard, ResidentOverview } from '@/lib/api/generated/api.schemas';
 import { getDashboard, getUnreadyResidents } from '@/lib/api/generated/dashboard';
 import { getResidentOverview } from '@/lib/api/generated/residents';
+
+import { useAccount } from './use-account';
 
 export function useFacultyDashboard(): UseQueryResult<FacultyDashboard | undefined> {
   return useQuery({
@@ -25,4 +27,15 @@ export function useResidentOverview(residentId: string): UseQueryResult<Resident
     queryKey: ['resident-overview', residentId],
     queryFn: () => getResidentOverview(residentId),
   });
+}
+
+/** Returns the name of `residentId` for faculty. A resident needs none on their own records. */
+export function useResidentName(residentId: string | undefined): string | undefined {
+  const isResident = useAccount().role === 'resident';
+  return useQuery({
+    queryKey: ['resident-overview', residentId],
+    queryFn: residentId && !isResident ? () => getResidentOverview(residentId) : skipToken,
+    select: ({ standing }) => standing.resident.full_name,
+    staleTime: Infinity,
+  }).data;
 }

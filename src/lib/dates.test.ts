@@ -27,7 +27,7 @@ it.each([
   ['2027-01-08', 'Today'],
   ['2027-01-07', 'Yesterday'],
   ['2027-01-05', 'Tue 5 Jan'],
-  ['2026-12-30', 'Wed 30 Dec 2026'],
+  ['2026-12-30', '30 Dec 2026'],
 ])('formats the day %s as %s', (date, expected) => {
   expect(formatDay(date)).toBe(expected);
 });

@@ -72,13 +72,13 @@ export function formatWeekday(date: string): string {
   return format(parseISO(date), 'EEEE');
 }
 
-/** Examples: "Today", "Yesterday", "Tue 5 Jan", "Wed 30 Dec 2026". */
+/** Examples: "Today", "Yesterday", "Tue 5 Jan", "30 Dec 2026". */
 export function formatDay(date: string): string {
   const today = getToday();
   if (date === today) return 'Today';
   if (date === shiftDate(today, -1)) return 'Yesterday';
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'd MMM yyyy');
 }
 
 /** Example: "Dec". */

@@ -9,3 +9,8 @@ export function containsWords(text: string, searchText: string): boolean {
   const words = searchText.toLowerCase().split(/\s+/);
   return words.every((word) => lowercaseText.includes(word));
 }
+
+/** Example: "+919876543210" becomes "+91 98765 43210". */
+export function formatMobile(mobile: string): string {
+  return mobile.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
+}

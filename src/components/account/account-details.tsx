@@ -5,6 +5,7 @@ import { DetailRow } from '@/components/ui/list-row';
 import { GroupLabel } from '@/components/ui/section-header';
 import type { Account, ResidentProfile } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/dates';
+import { formatMobile } from '@/lib/text';
 
 export function CourseDetails({ profile }: { profile: ResidentProfile }): ReactNode {
   return (
@@ -35,7 +36,7 @@ export function AccountDetails({ account }: { account: Account }): ReactNode {
         {account.department && <DetailRow label="Department" value={account.department.name} />}
         {account.designation ? <DetailRow label="Designation" value={account.designation} /> : null}
         <DetailRow label="Email" value={account.email} />
-        {account.mobile ? <DetailRow label="Mobile" value={account.mobile} /> : null}
+        {account.mobile ? <DetailRow label="Mobile" value={formatMobile(account.mobile)} /> : null}
       </ListGroup>
     </>
   );

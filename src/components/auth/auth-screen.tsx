@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { goBack } from '@/components/navigation/go-back';
 import { PlainScreen } from '@/components/navigation/plain-screen';
+import { useDocumentTitle } from '@/components/navigation/use-document-title';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormError } from '@/components/ui/form-error';
@@ -31,6 +32,7 @@ export function AuthScreen({
   onBack = goBack,
   children,
 }: AuthScreenProps): ReactNode {
+  useDocumentTitle(title);
   return (
     <PlainScreen>
       <View className="flex-row pt-1">

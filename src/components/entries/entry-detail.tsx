@@ -6,10 +6,9 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { EntryReviewActions } from '@/components/reviews/entry-review-actions';
 import { EntryThread } from '@/components/reviews/entry-thread';
 import { RejectionBanner } from '@/components/sync/rejection-banner';
-import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
 import { ListGroup } from '@/components/ui/list-group';
-import { DetailRow, RowContent } from '@/components/ui/list-row';
+import { DetailRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
@@ -59,6 +58,7 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
   return (
     <StackScreen
       title="Entry"
+      subtitle={isResident ? undefined : query.data?.resident_name}
       actions={query.data && <EntryStatusBadge entry={query.data} />}
       footer={query.data && renderActions(query.data)}
       onRefresh={() => queryClient.invalidateQueries()}
@@ -72,12 +72,6 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
                 tone="muted"
                 icon={CloudOff}
                 message="Saved on this device, waiting to sync"
-              />
-            )}
-            {!isResident && (
-              <RowContent
-                title={entry.resident_name}
-                leading={<Avatar name={entry.resident_name} />}
               />
             )}
             <EntryHeading entry={entry} />

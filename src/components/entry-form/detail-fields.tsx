@@ -44,7 +44,7 @@ export function DetailFields({ entry }: { entry?: LocalEntry }): ReactNode {
           control={control}
           name="diagnosis"
           label="Diagnosis"
-          placeholder="Or the indication"
+          placeholder="Diagnosis or indication"
           onNext={() => setFocus('notes')}
           optional
         />

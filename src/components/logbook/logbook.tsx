@@ -41,7 +41,10 @@ interface LogbookProps {
 export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   const filters = useLogbookFilters();
   const query = useEntries({ ...filters.queryParams, resident_id: residentId });
-  const { selectedId, openDetail, closeDetail } = useDetailSelection((id) => `/entries/${id}`);
+  const { selectedId, openDetail, closeDetail } = useDetailSelection(
+    'openEntry',
+    (id) => `/entries/${id}`,
+  );
   const isOwn = residentId === undefined;
   const entries = query.data ?? [];
   const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
@@ -131,7 +134,8 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
             key={filters.search.listKey}
             {...screenProps}
             layout="plain"
-            title={entries[0]?.resident_name ?? 'Logbook'}
+            title="Logbook"
+            subtitle={entries[0]?.resident_name}
           />
         )
       }

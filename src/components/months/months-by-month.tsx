@@ -25,14 +25,21 @@ import { SignOffBar } from './sign-off-bar';
 /** Every resident's record for one calendar month, or all the months that await the user. */
 export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
   const [calendarMonth, setCalendarMonth] = useState<string | null>(null);
-  const { selectedId, openDetail } = useDetailSelection((monthId) => `/months/${monthId}`);
+  const { selectedId, openDetail } = useDetailSelection(
+    'openMonth',
+    (monthId) => `/months/${monthId}`,
+  );
   const query = useMonths(calendarMonth ? { month: calendarMonth } : { needs_my_sign_off: true });
   const months = query.data ?? [];
   const reviewedMonths = months.filter(canSignOff);
 
   return (
     <SplitView
-      placeholder={{ icon: CalendarCheck, title: 'Choose a month' }}
+      placeholder={{
+        icon: CalendarCheck,
+        title: 'Choose a month',
+        message: 'Its entries and sign-offs open here.',
+      }}
       detail={selectedId && <MonthScreen key={selectedId} monthId={selectedId} />}
       list={
         <TabListScreen

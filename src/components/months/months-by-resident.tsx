@@ -34,13 +34,20 @@ function CountsBadge({ counts }: { counts: ResidentMonthCounts }): ReactNode {
 
 export function MonthsByResident({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const { selectedId, openDetail } = useDetailSelection((id) => `/months?residentId=${id}`);
+  const { selectedId, openDetail } = useDetailSelection(
+    'openResident',
+    (id) => `/months?residentId=${id}`,
+  );
   const query = useMonthSummary();
   const residents = query.data?.residents ?? [];
 
   return (
     <SplitView
-      placeholder={{ icon: Users, title: 'Choose a resident' }}
+      placeholder={{
+        icon: Users,
+        title: 'Choose a resident',
+        message: 'Their months and sign-offs open here.',
+      }}
       detail={selectedId && <ResidentMonths key={selectedId} residentId={selectedId} />}
       list={
         <TabListScreen

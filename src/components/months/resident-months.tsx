@@ -19,27 +19,15 @@ import { MonthBadge } from './month-badge';
 import { NoMonthsState } from './no-months-state';
 import { SignOffBar } from './sign-off-bar';
 
-function SummaryCard({
-  summary,
-  showsName,
-}: {
-  summary: MonthSummary;
-  showsName: boolean;
-}): ReactNode {
+function SummaryCard({ summary }: { summary: MonthSummary }): ReactNode {
   const counts = summary.residents.at(0);
   const nextDate = summary.next_verification_date;
   return (
     <Card className="flex-row items-center gap-3.5">
       {counts && (
-        <ProgressRing
-          label="Verified months"
-          tone="success"
-          value={counts.done_count}
-          max={counts.total_count}
-        />
+        <ProgressRing label="Verified months" value={counts.done_count} max={counts.total_count} />
       )}
       <View className="flex-1 gap-0.5">
-        {counts && showsName && <Text variant="secondary">{counts.resident_name}</Text>}
         <Text variant="section">
           {counts
             ? `${counts.done_count} of ${formatCount(counts.total_count, 'month')} verified`
@@ -66,7 +54,8 @@ export function ResidentMonths({ residentId }: { residentId?: string }): ReactNo
   return (
     <StackListScreen
       title="Monthly verification"
-      header={summary && <SummaryCard summary={summary} showsName={residentId !== undefined} />}
+      subtitle={residentId && summary?.residents.at(0)?.resident_name}
+      header={summary && <SummaryCard summary={summary} />}
       layout="grouped"
       items={months}
       getKey={(month) => month.id}

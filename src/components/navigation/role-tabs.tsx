@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,12 +40,14 @@ function RoleTabBar({
 
 function TabScene({ children }: PropsWithChildren): ReactNode {
   const isWide = useWideLayout();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     // The side rail already covers the left inset.
     <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
       <TabBarClearanceContext value={isWide ? 0 : TAB_BAR_CLEARANCE}>
-        {children}
+        {/* A browser keeps a covered tab's controls in the focus order unless they are invisible. */}
+        <View className={isFocused ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>
       </TabBarClearanceContext>
     </SafeAreaInsetsContext>
   );
@@ -54,6 +58,8 @@ export function RoleTabs({ tabs }: RoleTabsProps): ReactNode {
   const isWide = useWideLayout();
   return (
     <Tabs
+      // Android's Back goes to the first tab; a browser's goes to the previous page.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={(props) => <RoleTabBar {...props} tabs={tabs} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

@@ -3,8 +3,12 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWideLayout } from '@/hooks/use-wide-layout';
+
 import { TabBarClearanceContext } from './layout-context';
 
+// A browser has no status bar, whose inset separates a header from the top edge.
+const MIN_TOP_PADDING = { phone: 4, wide: 12 };
 const CONTENT_END_PADDING = 24;
 const FLOATING_BUTTON_MARGIN = 14;
 const FLOATING_BUTTON_CLEARANCE = 64;
@@ -31,6 +35,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const paddingTop = Math.max(insets.top, MIN_TOP_PADDING[useWideLayout() ? 'wide' : 'phone']);
   const bottomInset = insets.bottom + use(TabBarClearanceContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bodyBottomInset = footer ? 0 : bottomInset;
@@ -43,7 +48,7 @@ export function ScreenFrame({
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingTop, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {header}
       <View className="flex-1">

@@ -11,7 +11,7 @@ interface SplitViewProps {
   list: ReactNode;
   /** The selected item's StackScreen, or null when nothing is selected. */
   detail: ReactNode;
-  placeholder: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>;
+  placeholder: Required<Pick<EmptyStateProps, 'icon' | 'title' | 'message'>>;
 }
 
 /** Shows `list` beside `detail` on a wide screen, and `list` alone on a phone. */

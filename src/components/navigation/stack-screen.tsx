@@ -11,6 +11,7 @@ import { DetailPaneContext } from './layout-context';
 import { ListBody, type ListBodyProps } from './list-body';
 import { ScreenFrame, type ScreenControls } from './screen-frame';
 import { ScrollBody, type ScrollBodyProps } from './scroll-body';
+import { useDocumentTitle } from './use-document-title';
 
 const BACK_BUTTONS = {
   back: { icon: ArrowLeft, label: 'Back' },
@@ -19,6 +20,8 @@ const BACK_BUTTONS = {
 
 interface StackHeaderProps {
   title: string;
+  /** The muted line below the title: whose record a faculty member is reading. */
+  subtitle?: string;
   backButton?: keyof typeof BACK_BUTTONS | 'none';
   /** Replaces the default, `goBack`. */
   onBack?: () => void;
@@ -29,25 +32,28 @@ type StackFrameProps = StackHeaderProps & ScreenControls;
 
 function StackHeader({
   title,
+  subtitle,
   backButton = 'back',
   onBack = goBack,
   actions,
 }: StackHeaderProps): ReactNode {
   const isInDetailPane = use(DetailPaneContext);
+  useDocumentTitle(isInDetailPane ? null : title);
   return (
     <View className="z-10 min-h-[62px] w-full max-w-content flex-row items-center gap-2.5 self-center px-4 pb-1.5 pt-2">
       {backButton !== 'none' && !isInDetailPane && (
         <IconButton {...BACK_BUTTONS[backButton]} onPress={onBack} />
       )}
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className="min-w-0 flex-1"
-      >
-        {title}
-      </Text>
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {actions}
     </View>
   );
@@ -56,6 +62,7 @@ function StackHeader({
 /** A pushed screen with a back button and a scrolling, keyboard-aware body. */
 export function StackScreen({
   title,
+  subtitle,
   backButton,
   onBack,
   actions,
@@ -66,7 +73,13 @@ export function StackScreen({
   return (
     <ScreenFrame
       header={
-        <StackHeader title={title} backButton={backButton} onBack={onBack} actions={actions} />
+        <StackHeader
+          title={title}
+          subtitle={subtitle}
+          backButton={backButton}
+          onBack={onBack}
+          actions={actions}
+        />
       }
       footer={footer}
       floatingButton={floatingButton}
@@ -79,6 +92,7 @@ export function StackScreen({
 /** A pushed screen with a back button and a virtualised list. */
 export function StackListScreen<Item>({
   title,
+  subtitle,
   backButton,
   onBack,
   actions,
@@ -89,7 +103,13 @@ export function StackListScreen<Item>({
   return (
     <ScreenFrame
       header={
-        <StackHeader title={title} backButton={backButton} onBack={onBack} actions={actions} />
+        <StackHeader
+          title={title}
+          subtitle={subtitle}
+          backButton={backButton}
+          onBack={onBack}
+          actions={actions}
+        />
       }
       footer={footer}
       floatingButton={floatingButton}

@@ -1,14 +1,15 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge, formatBadgeCount } from '@/components/ui/badge';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useThemeName, useThemeShadows } from '@/hooks/use-theme';
+import { useThemeColors, useThemeName, useThemeShadows } from '@/hooks/use-theme';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { mergeClassNames } from '@/lib/class-names';
 
@@ -65,30 +66,50 @@ export function TabButton({
   );
 }
 
-/** The translucent pill that floats over the bottom of a phone's screen. */
+/** Fades the content out behind the bar, so that no cut-off text shows around and below it. */
+function TabBarScrim(): ReactNode {
+  const { background } = useThemeColors();
+  const height = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE + TAB_BAR_MARGIN;
+  return (
+    <View className="absolute inset-x-0 bottom-0" style={{ height, pointerEvents: 'none' }}>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+/** The pill that floats over the bottom of a phone's screen. */
 export function FloatingTabBar({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const themeName = useThemeName();
   const shadows = useThemeShadows();
   return (
-    <View
-      className="absolute rounded-full"
-      style={{
-        left: insets.left + 14,
-        right: insets.right + 14,
-        bottom: insets.bottom + TAB_BAR_MARGIN,
-        height: TAB_BAR_HEIGHT,
-        boxShadow: shadows.floating,
-      }}
-    >
-      <View className="flex-1 overflow-hidden rounded-full border border-border">
-        <BlurView tint={themeName} intensity={50} style={StyleSheet.absoluteFill} />
-        {/* BlurView does not blur on Android, so the bar is nearly opaque there. */}
-        <View role="tablist" className="android:bg-card/95 flex-1 flex-row bg-card/90 p-[5px]">
-          {children}
+    <>
+      <TabBarScrim />
+      <View
+        className="absolute rounded-full"
+        style={{
+          left: insets.left + 14,
+          right: insets.right + 14,
+          bottom: insets.bottom + TAB_BAR_MARGIN,
+          height: TAB_BAR_HEIGHT,
+          boxShadow: shadows.floating,
+        }}
+      >
+        <View className="flex-1 overflow-hidden rounded-full border border-border">
+          {Platform.OS === 'ios' && (
+            <BlurView tint={themeName} intensity={80} style={StyleSheet.absoluteFill} />
+          )}
+          {/* Only iOS blurs enough to hide the text behind the bar, so it is opaque elsewhere. */}
+          <View role="tablist" className="ios:bg-card/90 flex-1 flex-row bg-card p-[5px]">
+            {children}
+          </View>
         </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -103,7 +124,7 @@ export function SideRail({ children }: PropsWithChildren): ReactNode {
       <ScrollView
         showsVerticalScrollIndicator={false}
         alwaysBounceVertical={false}
-        contentContainerClassName="items-center gap-5 px-2 py-3"
+        contentContainerClassName="items-center gap-5 px-2 py-5"
       >
         <BrandMark size="small" />
         <View role="tablist" aria-orientation="vertical" className="gap-1.5">

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { ListBody, type ListBodyProps } from './list-body';
 import { ScreenFrame, type ScreenControls } from './screen-frame';
 import { ScrollBody, type ScrollBodyProps } from './scroll-body';
+import { useDocumentTitle } from './use-document-title';
 
 interface TabHeaderProps {
   title: string;
@@ -17,6 +18,7 @@ interface TabHeaderProps {
 type TabFrameProps = TabHeaderProps & ScreenControls;
 
 function TabHeader({ title, eyebrow, actions }: TabHeaderProps): ReactNode {
+  useDocumentTitle(title);
   return (
     <View className="z-10 w-full max-w-content flex-row gap-3 self-center px-4 pb-1.5 pt-2">
       <View className="min-h-12 flex-1 justify-end">

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 
@@ -10,13 +9,19 @@ interface DetailSelection {
   closeDetail: () => void;
 }
 
-/** Opens an item in a SplitView's detail pane, or on a phone as the route `getPath(id)`. */
-export function useDetailSelection(getPath: (id: string) => string): DetailSelection {
+/**
+ * Opens an item in a SplitView's detail pane, or on a phone as the route `getPath(id)`.
+ * The route parameter `paramName` holds the selection, so a reload or a copied link keeps it.
+ */
+export function useDetailSelection(
+  paramName: string,
+  getPath: (id: string) => string,
+): DetailSelection {
   const isWide = useWideLayout();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedId = useLocalSearchParams<Record<string, string>>()[paramName];
   return {
-    selectedId: isWide ? selectedId : null,
-    openDetail: (id) => (isWide ? setSelectedId(id) : router.push(getPath(id))),
-    closeDetail: () => setSelectedId(null),
+    selectedId: isWide && selectedId ? selectedId : null,
+    openDetail: (id) => (isWide ? router.setParams({ [paramName]: id }) : router.push(getPath(id))),
+    closeDetail: () => router.setParams({ [paramName]: undefined }),
   };
 }

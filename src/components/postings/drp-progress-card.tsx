@@ -21,12 +21,7 @@ export function DrpProgressCard({ postings }: { postings: DateSpan[] }): ReactNo
   const { completedDays, requiredDays } = progress;
   return (
     <Card className="flex-row items-center gap-4">
-      <ProgressRing
-        label="DRP days completed"
-        tone="success"
-        value={completedDays}
-        max={requiredDays}
-      />
+      <ProgressRing label="DRP days completed" value={completedDays} max={requiredDays} />
       <View className="flex-1">
         <Text variant="secondary">District Residency Programme</Text>
         <Text variant="heading">

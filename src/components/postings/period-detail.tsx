@@ -12,6 +12,7 @@ import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { usePeriodWrites } from '@/hooks/use-periods';
+import { useResidentName } from '@/hooks/use-residents';
 import { countDays, formatTimestamp } from '@/lib/dates';
 import { countElapsedDays, getPeriodKind, getPostingStatus } from '@/lib/postings';
 import type { LocalPeriod } from '@/lib/sync/types';
@@ -67,12 +68,14 @@ function PeriodActions({ period }: { period: LocalPeriod }): ReactNode {
 
 export function PeriodDetail({ period }: { period: LocalPeriod }): ReactNode {
   const isOwner = useAccount().id === period.resident_id;
+  const residentName = useResidentName(period.resident_id);
   const { label, tone } = PERIOD_KINDS[getPeriodKind(period)];
   const elapsedDays = countElapsedDays(period);
   const dayCount = countDays(period.start_date, period.end_date);
   return (
     <StackScreen
       title={label}
+      subtitle={residentName}
       actions={<PeriodBadge period={period} />}
       footer={isOwner && <PeriodActions period={period} />}
     >
@@ -95,7 +98,7 @@ export function PeriodDetail({ period }: { period: LocalPeriod }): ReactNode {
       <Text variant="caption" className="text-center">
         Created {formatTimestamp(period.created_at)}
         {'\n'}
-        Updated {formatTimestamp(period.updated_at)}
+        Last changed {formatTimestamp(period.updated_at)}
       </Text>
     </StackScreen>
   );

@@ -16,6 +16,7 @@ import { CardSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useEntries } from '@/hooks/use-entries';
 import { useLocalCompetencies } from '@/hooks/use-queued-counts';
+import { useResidentName } from '@/hooks/use-residents';
 import type { Competency } from '@/lib/api/generated/api.schemas';
 import { COUNT_SOURCE_DESCRIPTIONS } from '@/lib/competencies/labels';
 import { inferEntryType } from '@/lib/competencies/suggestions';
@@ -44,6 +45,7 @@ interface CompetencyDetailProps {
 }
 
 export function CompetencyDetail({ competencyId, residentId }: CompetencyDetailProps): ReactNode {
+  const residentName = useResidentName(residentId);
   const moduleQuery = useLocalCompetencies(residentId);
   const entriesQuery = useEntries({ competency_id: competencyId, resident_id: residentId });
   const competency = moduleQuery.data?.results.find(({ id }) => id === competencyId);
@@ -51,6 +53,7 @@ export function CompetencyDetail({ competencyId, residentId }: CompetencyDetailP
   return (
     <StackListScreen
       title="Competency"
+      subtitle={residentName}
       layout="grouped"
       header={
         <QueryState query={moduleQuery} skeleton={<CardSkeleton />}>

@@ -36,7 +36,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
   const query = useLocalCompetencies(residentId);
   const search = useSearchToggle('Search by title or code');
   const [filter, setFilter] = useState<CompetencyFilter>('all');
-  const { selectedId, openDetail } = useDetailSelection((id) =>
+  const { selectedId, openDetail } = useDetailSelection('openCompetency', (id) =>
     residentId ? `/competencies/${id}?residentId=${residentId}` : `/competencies/${id}`,
   );
   const competencies = query.data?.results ?? [];

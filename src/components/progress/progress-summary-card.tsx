@@ -15,12 +15,7 @@ interface ProgressSummaryCardProps {
 export function ProgressSummaryCard({ summary, note }: ProgressSummaryCardProps): ReactNode {
   return (
     <Card className="flex-row items-center gap-3.5">
-      <ProgressRing
-        label="Overall progress"
-        value={summary.achieved}
-        max={summary.required}
-        tone={summary.percent === 100 ? 'success' : 'primary'}
-      />
+      <ProgressRing label="Overall progress" value={summary.achieved} max={summary.required} />
       <View className="flex-1">
         <Text variant="rowTitle">
           {summary.complete_item_count} of {formatCount(summary.item_count, 'item')} complete

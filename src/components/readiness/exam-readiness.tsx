@@ -35,12 +35,7 @@ function ReadinessSummary({ readiness }: { readiness: Readiness }): ReactNode {
   return (
     <Card>
       <View className="flex-row items-center gap-3.5">
-        <ProgressRing
-          label="Requirements met"
-          value={metCount}
-          max={requirements.length}
-          tone={isReady ? 'success' : 'primary'}
-        />
+        <ProgressRing label="Requirements met" value={metCount} max={requirements.length} />
         <View className="flex-1">
           <Text variant="rowTitle">
             {`${isReady ? 'All' : `${metCount} of`} ${requirements.length} requirements met`}
@@ -56,33 +51,54 @@ function ReadinessSummary({ readiness }: { readiness: Readiness }): ReactNode {
   );
 }
 
-/** The checklist and pace of the signed-in resident, or of `residentId` for faculty. */
-export function ExamReadiness({ residentId }: { residentId?: string }): ReactNode {
+export function ReadinessOverview({ readiness }: { readiness: Readiness }): ReactNode {
+  return (
+    <>
+      <ReadinessSummary readiness={readiness} />
+      {readiness.pace && <PaceCard pace={readiness.pace} />}
+    </>
+  );
+}
+
+interface ReadinessChecklistProps {
+  readiness: Readiness;
+  residentId?: string;
+}
+
+export function ReadinessChecklist({ readiness, residentId }: ReadinessChecklistProps): ReactNode {
+  return (
+    <>
+      {GROUPS.map((group) => (
+        <Fragment key={group}>
+          <GroupLabel title={group} className="pt-1" />
+          <ListGroup>
+            {readiness.requirements
+              .filter(({ key }) => GROUPS_BY_KEY[key] === group)
+              .map((requirement) => (
+                <RequirementRow
+                  key={requirement.key}
+                  requirement={requirement}
+                  residentId={residentId}
+                />
+              ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+      <LaggingItemList items={readiness.pace?.lagging_items ?? []} residentId={residentId} />
+    </>
+  );
+}
+
+/** The checklist and pace of `residentId`, in one column. */
+export function ExamReadiness({ residentId }: { residentId: string }): ReactNode {
   const query = useExamReadiness(residentId);
   return (
     <QueryState query={query}>
       {(readiness) => (
-        <View className="gap-3">
-          <ReadinessSummary readiness={readiness} />
-          {readiness.pace && <PaceCard pace={readiness.pace} />}
-          {GROUPS.map((group) => (
-            <Fragment key={group}>
-              <GroupLabel title={group} className="pt-1" />
-              <ListGroup>
-                {readiness.requirements
-                  .filter(({ key }) => GROUPS_BY_KEY[key] === group)
-                  .map((requirement) => (
-                    <RequirementRow
-                      key={requirement.key}
-                      requirement={requirement}
-                      residentId={residentId}
-                    />
-                  ))}
-              </ListGroup>
-            </Fragment>
-          ))}
-          <LaggingItemList items={readiness.pace?.lagging_items ?? []} residentId={residentId} />
-        </View>
+        <>
+          <ReadinessOverview readiness={readiness} />
+          <ReadinessChecklist readiness={readiness} residentId={residentId} />
+        </>
       )}
     </QueryState>
   );

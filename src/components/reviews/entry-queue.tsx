@@ -15,7 +15,7 @@ const PLACEHOLDER = {
 };
 
 export function EntryQueue({ filters }: { filters: QueueFilters }): ReactNode {
-  const { selectedId, openDetail, closeDetail } = useDetailSelection((entryId) =>
+  const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', (entryId) =>
     getReviewPath(entryId, filters),
   );
   return (

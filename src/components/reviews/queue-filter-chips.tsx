@@ -55,7 +55,7 @@ export function QueueFilterChips({ residentId, type, month }: QueueFilters): Rea
         }))}
         value={residentId}
         valueLabel={residentId && (residentName ?? 'One resident')}
-        onChange={(value) => router.setParams({ residentId: value })}
+        onChange={(value) => router.setParams({ residentId: value, openEntry: undefined })}
       />
       <FilterChip
         title="Type"
@@ -66,7 +66,7 @@ export function QueueFilterChips({ residentId, type, month }: QueueFilters): Rea
         }))}
         value={type}
         valueLabel={type && ENTRY_TYPE_LABELS[type]}
-        onChange={(value) => router.setParams({ type: value })}
+        onChange={(value) => router.setParams({ type: value, openEntry: undefined })}
       />
       <FilterChip
         title="Month"
@@ -77,7 +77,7 @@ export function QueueFilterChips({ residentId, type, month }: QueueFilters): Rea
         }))}
         value={month}
         valueLabel={month && formatShortMonth(month)}
-        onChange={(value) => router.setParams({ month: value })}
+        onChange={(value) => router.setParams({ month: value, openEntry: undefined })}
       />
     </ChipRow>
   );

@@ -44,7 +44,7 @@ export function ThesisReviewList({
                   selected={item.id === selectedId}
                   onPress={() => onOpen(item.id)}
                 >
-                  <View className="flex-row flex-wrap items-center justify-between gap-2">
+                  <View className="flex-row flex-wrap items-center gap-2 pl-12">
                     <ThesisStatusBadge item={item} />
                     <Text variant="secondary">
                       Version {item.version} · {formatElapsedTime(item.uploaded_at)}
@@ -56,7 +56,7 @@ export function ThesisReviewList({
             {query.hasNextPage && (
               <Button
                 variant="ghost"
-                label="Show more"
+                label="Load more"
                 loading={query.isFetchingNextPage}
                 onPress={() => query.fetchNextPage()}
               />

@@ -9,7 +9,7 @@ import { ThesisItemScreen } from './thesis-item-screen';
 const PLACEHOLDER = {
   icon: FileText,
   title: 'Choose an item',
-  message: 'Its versions and feedback appear here.',
+  message: 'Its versions and feedback open here.',
 };
 
 export interface ItemSelection {
@@ -23,7 +23,10 @@ interface ThesisSplitViewProps {
 
 /** A screen that lists items, with the selected one beside it when the window is wide. */
 export function ThesisSplitView({ children }: ThesisSplitViewProps): ReactNode {
-  const { selectedId, openDetail, closeDetail } = useDetailSelection((id) => `/thesis-items/${id}`);
+  const { selectedId, openDetail, closeDetail } = useDetailSelection(
+    'openItem',
+    (id) => `/thesis-items/${id}`,
+  );
   return (
     <SplitView
       placeholder={PLACEHOLDER}

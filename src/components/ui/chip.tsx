@@ -8,6 +8,7 @@ import {
   type ScrollViewInstance,
   type ViewProps,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { mergeClassNames } from '@/lib/class-names';
@@ -21,11 +22,12 @@ const SELECTED_CHIP_INSET = 120;
 interface ChipProps extends Omit<PressableProps, 'children' | 'className'> {
   label: string;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   selected?: boolean;
 }
 
 /** A compact button, or a radio when `selected` is set. Pass `role="checkbox"` for a toggle. */
-export function Chip({ label, icon, selected, ...props }: ChipProps): ReactNode {
+export function Chip({ label, icon, trailingIcon, selected, ...props }: ChipProps): ReactNode {
   const tone = selected ? 'inverse' : 'default';
   return (
     <Pressable
@@ -47,6 +49,7 @@ export function Chip({ label, icon, selected, ...props }: ChipProps): ReactNode 
         <Text variant="label" tone={tone} numberOfLines={1} className="shrink font-semibold">
           {label}
         </Text>
+        {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}
       </View>
     </Pressable>
   );
@@ -96,11 +99,15 @@ export function FilterChips<Value extends string | number | null>({
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [chipOffsets, setChipOffsets] = useState<ReadonlyMap<Value, number>>(new Map());
   const selectedOffset = chipOffsets.get(value) ?? 0;
+  const animated = !useReducedMotion();
 
   // A link can select a chip that is off the screen.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0),
+      animated,
+    });
+  }, [selectedOffset, animated]);
 
   return (
     <ChipRow scrollable scrollViewRef={scrollViewRef} role="radiogroup" aria-label={label}>

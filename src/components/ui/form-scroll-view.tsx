@@ -5,6 +5,7 @@ import {
   type KeyboardAwareScrollViewProps,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const REVEAL_MARGIN = 16;
 
@@ -38,22 +39,27 @@ export function FormScrollView({
   const contentRef = useRef<ViewInstance>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
   const pendingFieldsRef = useRef<Promise<FieldPosition>[]>([]);
+  const animated = !useReducedMotion();
 
-  const revealField = useCallback((field: ViewInstance) => {
-    async function scrollToTopmostField(): Promise<void> {
-      const positions = await Promise.all(pendingFieldsRef.current.splice(0));
-      const [topmost] = positions.sort((first, second) => first.top - second.top);
-      const { top, height } = viewportRef.current;
-      const bottom = top + height - (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
-      if (topmost && (topmost.top < top || topmost.bottom > bottom)) {
-        scrollRef.current?.scrollTo({ y: Math.max(0, topmost.top - REVEAL_MARGIN) });
+  const revealField = useCallback(
+    (field: ViewInstance) => {
+      async function scrollToTopmostField(): Promise<void> {
+        const positions = await Promise.all(pendingFieldsRef.current.splice(0));
+        const [topmost] = positions.sort((first, second) => first.top - second.top);
+        const { top, height } = viewportRef.current;
+        const bottom =
+          top + height - (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
+        if (topmost && (topmost.top < top || topmost.bottom > bottom)) {
+          scrollRef.current?.scrollTo({ y: Math.max(0, topmost.top - REVEAL_MARGIN), animated });
+        }
       }
-    }
 
-    if (!contentRef.current) return;
-    pendingFieldsRef.current.push(measureField(field, contentRef.current));
-    requestAnimationFrame(scrollToTopmostField);
-  }, []);
+      if (!contentRef.current) return;
+      pendingFieldsRef.current.push(measureField(field, contentRef.current));
+      requestAnimationFrame(scrollToTopmostField);
+    },
+    [animated],
+  );
 
   return (
     <KeyboardAwareScrollView

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/use-theme';
 import { mergeClassNames } from '@/lib/class-names';
-import { CONTENT_COLOR_NAMES, FILL_CLASS_NAMES, type Tone } from '@/lib/theme/tones';
+import { FILL_CLASS_NAMES, type Tone } from '@/lib/theme/tones';
 
 import { Text } from './text';
 
@@ -59,14 +59,13 @@ export function ProgressBar({
   );
 }
 
-/** A ring that shows `value` out of `max`, with the percentage in its centre. */
+/** A ring that shows `value` out of `max`, with the percentage in its centre. Full, it is green. */
 export function ProgressRing({
   label,
   value,
   max,
-  tone = 'primary',
   size = 76,
-}: ProgressProps & { size?: number }): ReactNode {
+}: Omit<ProgressProps, 'tone'> & { size?: number }): ReactNode {
   const colors = useThemeColors();
   const percentage = getPercentage(value, max);
   const radius = (size - RING_STROKE_WIDTH) / 2;
@@ -91,7 +90,7 @@ export function ProgressRing({
           {percentage > 0 && (
             <Circle
               {...circleProps}
-              stroke={colors[CONTENT_COLOR_NAMES[tone]]}
+              stroke={percentage === 100 ? colors.success : colors.primary}
               strokeLinecap="round"
               strokeDasharray={[(circumference * percentage) / 100, circumference]}
             />

@@ -18,7 +18,7 @@ export function SelectChip({ valueLabel, ...sheetProps }: SelectChipProps): Reac
       <Chip
         role="button"
         aria-checked={undefined}
-        icon={ChevronDown}
+        trailingIcon={ChevronDown}
         label={valueLabel ?? sheetProps.title}
         selected={valueLabel !== undefined}
         onPress={() => setOpen(true)}

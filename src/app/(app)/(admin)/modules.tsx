@@ -18,7 +18,7 @@ import { containsWords } from '@/lib/text';
 export default function ModulesScreen(): ReactNode {
   const { college } = useAccount();
   const query = useModules();
-  const { selectedId, openDetail } = useDetailSelection((id) => `/modules/${id}`);
+  const { selectedId, openDetail } = useDetailSelection('openModule', (id) => `/modules/${id}`);
   const [searchText, setSearchText] = useState('');
   const summaries = query.data ?? [];
 

@@ -40,7 +40,11 @@ export default function AppraisalsTab(): ReactNode {
 
   return (
     <SplitView
-      placeholder={{ icon: ClipboardPen, title: 'Choose a resident' }}
+      placeholder={{
+        icon: ClipboardPen,
+        title: 'Choose a resident',
+        message: 'Their appraisal for the quarter opens here.',
+      }}
       detail={
         selectedRow && (
           <AppraisalScreen

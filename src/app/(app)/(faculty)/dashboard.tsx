@@ -26,13 +26,18 @@ export default function DashboardTab(): ReactNode {
   const filterState = useResidentFilter(standings);
   const opensAtReadiness = filterState.filter === 'notReady';
   const { selectedId, openDetail } = useDetailSelection(
+    'openResident',
     (id) => `/residents/${id}${opensAtReadiness ? '?segment=readiness' : ''}`,
   );
   const hasResidents = standings.length > 0;
 
   return (
     <SplitView
-      placeholder={{ icon: UserRound, title: 'Choose a resident' }}
+      placeholder={{
+        icon: UserRound,
+        title: 'Choose a resident',
+        message: 'Their activity, progress and records open here.',
+      }}
       detail={
         selectedId && (
           <ResidentScreen

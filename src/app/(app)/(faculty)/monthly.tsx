@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { MonthsByMonth } from '@/components/months/months-by-month';
 import { MonthsByResident } from '@/components/months/months-by-resident';
@@ -10,12 +11,17 @@ const VIEW_OPTIONS = [
 ];
 
 export default function MonthlyTab(): ReactNode {
-  const [view, setView] = useState('month');
+  const view = useLocalSearchParams().segment === 'resident' ? 'resident' : 'month';
   const MonthList = view === 'month' ? MonthsByMonth : MonthsByResident;
   return (
     <MonthList
       viewSwitch={
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={(segment) => router.setParams({ segment })}
+        />
       }
     />
   );

@@ -9,6 +9,6 @@ export default function ReviewTab(): ReactNode {
   const params = useLocalSearchParams();
   const filters = queueFiltersSchema.parse(params);
   if (params.segment === 'thesis') return <ThesisQueue filters={filters} />;
-  // The key drops the selection and the open entry when a filter changes.
+  // The key drops the bulk selection when a filter changes.
   return <EntryQueue key={JSON.stringify(filters)} filters={filters} />;
 }

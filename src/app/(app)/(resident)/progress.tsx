@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { TabListScreen, TabScreen } from '@/components/navigation/tab-screen';
+import { TabListScreen } from '@/components/navigation/tab-screen';
 import { CompetencyList } from '@/components/progress/competency-list';
-import { ExamReadiness } from '@/components/readiness/exam-readiness';
+import { ReadinessTab } from '@/components/readiness/readiness-tab';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useResidentProfile } from '@/hooks/use-account';
-import { queryClient } from '@/lib/api/query-client';
 import { describeCourseMonth } from '@/lib/competencies/progress';
 
 const SECTIONS = [
@@ -15,20 +15,18 @@ const SECTIONS = [
 
 export default function ProgressScreen(): ReactNode {
   const profile = useResidentProfile();
-  const [section, setSection] = useState('competencies');
+  const section = useLocalSearchParams().segment === 'readiness' ? 'readiness' : 'competencies';
   const heading = { title: 'Progress', eyebrow: profile.specialty.display_name };
   const sectionControl = (
-    <SegmentedControl label="Section" options={SECTIONS} value={section} onChange={setSection} />
+    <SegmentedControl
+      label="Section"
+      options={SECTIONS}
+      value={section}
+      onChange={(segment) => router.setParams({ segment })}
+    />
   );
 
-  if (section === 'readiness') {
-    return (
-      <TabScreen {...heading} onRefresh={() => queryClient.invalidateQueries()}>
-        {sectionControl}
-        <ExamReadiness />
-      </TabScreen>
-    );
-  }
+  if (section === 'readiness') return <ReadinessTab {...heading} header={sectionControl} />;
   return (
     <CompetencyList
       note={describeCourseMonth(profile)}

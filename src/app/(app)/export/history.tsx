@@ -8,13 +8,16 @@ import { StackListScreen } from '@/components/navigation/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { useExports } from '@/hooks/use-exports';
+import { useResidentName } from '@/hooks/use-residents';
 
 export default function ExportHistoryScreen(): ReactNode {
   const { residentId } = useLocalSearchParams<{ residentId?: string }>();
+  const residentName = useResidentName(residentId);
   const query = useExports(residentId);
   return (
     <StackListScreen
       title="Past exports"
+      subtitle={residentName}
       items={query.data ?? []}
       getKey={({ id }) => id}
       renderItem={(item) => <ExportCard key={item.id} logbookExport={item} />}

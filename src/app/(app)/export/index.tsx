@@ -9,7 +9,6 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { Button } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
-import { Text } from '@/components/ui/text';
 import { useExportPreview } from '@/hooks/use-exports';
 import type { DateRange } from '@/lib/exports/ranges';
 
@@ -23,6 +22,7 @@ export default function ExportScreen(): ReactNode {
   return (
     <StackScreen
       title="Export logbook"
+      subtitle={params.residentId && query.data?.resident_name}
       onRefresh={query.refetch}
       actions={
         <Button
@@ -43,11 +43,7 @@ export default function ExportScreen(): ReactNode {
       <QueryState query={query}>
         {(preview) => (
           <>
-            {params.residentId ? (
-              <Text variant="section">{preview.resident_name}</Text>
-            ) : (
-              <UnsyncedBanner />
-            )}
+            {!params.residentId && <UnsyncedBanner />}
             <RangeFields preview={preview} range={range} onChange={setRange} />
             <ContentSummary preview={preview} sections={sections} />
             <SectionList preview={preview} sections={sections} onChange={setSections} />

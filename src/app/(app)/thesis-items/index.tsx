@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { ThesisItemBrowser } from '@/components/thesis/thesis-item-browser';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Text } from '@/components/ui/text';
+import { useResidentName } from '@/hooks/use-residents';
 import { useThesisItems } from '@/hooks/use-thesis-items';
 
 function ResidentItems({ residentId }: { residentId: string }): ReactNode {
   const query = useThesisItems(residentId);
-  const residentName = query.data?.at(0)?.resident_name;
+  const residentName = useResidentName(residentId);
   return (
     <ThesisItemBrowser
       query={query}
@@ -23,8 +23,7 @@ function ResidentItems({ residentId }: { residentId: string }): ReactNode {
         />
       }
       renderScreen={(list) => (
-        <StackScreen title="Thesis & research" onRefresh={query.refetch}>
-          {residentName ? <Text variant="section">{residentName}</Text> : null}
+        <StackScreen title="Thesis & research" subtitle={residentName} onRefresh={query.refetch}>
           {list}
         </StackScreen>
       )}

@@ -25,7 +25,10 @@ import { PrivacyContactSheet } from './privacy-contact-sheet';
 export function CollegeScreen(): ReactNode {
   const { college } = useAccount();
   const query = useDepartmentDetails();
-  const { selectedId, openDetail, closeDetail } = useDetailSelection((id) => `/departments/${id}`);
+  const { selectedId, openDetail, closeDetail } = useDetailSelection(
+    'openDepartment',
+    (id) => `/departments/${id}`,
+  );
   const [openSheet, setOpenSheet] = useState<'department' | 'contact' | null>(null);
   const departments = query.data ?? [];
   const addAction = {

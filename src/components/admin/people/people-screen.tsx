@@ -23,7 +23,7 @@ import { usePeopleSearch } from './use-people-search';
 export function PeopleScreen(): ReactNode {
   const { college } = useAccount();
   const search = usePeopleSearch();
-  const { selectedId, openDetail } = useDetailSelection((id) => `/people/${id}`);
+  const { selectedId, openDetail } = useDetailSelection('openPerson', (id) => `/people/${id}`);
   const [storedSelection, setSelection] = useState<Person[] | null>(null);
   const [isInviting, setIsInviting] = useState(false);
   const people = search.query.data ?? [];

@@ -5,6 +5,7 @@ import { DetailRow } from '@/components/ui/list-row';
 import { GroupLabel } from '@/components/ui/section-header';
 import type { Person } from '@/lib/api/generated/api.schemas';
 import { formatDate, formatTimestamp } from '@/lib/dates';
+import { formatMobile } from '@/lib/text';
 
 export function PersonDetails({ person }: { person: Person }): ReactNode {
   const { course } = person;
@@ -24,7 +25,7 @@ export function PersonDetails({ person }: { person: Person }): ReactNode {
       <GroupLabel title="Account" />
       <ListGroup>
         <DetailRow label="Email" value={person.email} />
-        <DetailRow label="Mobile" value={person.mobile || 'Not given'} />
+        <DetailRow label="Mobile" value={formatMobile(person.mobile) || 'Not given'} />
         <DetailRow
           label={person.approved_at ? 'Approved' : 'Signed up'}
           value={formatTimestamp(person.approved_at ?? person.created_at)}
