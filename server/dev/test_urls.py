@@ -14,6 +14,7 @@ from dev import urls
 from dev.month_routes import create_last_month
 from dev.reminder_routes import send_overdue_reminder
 from dev.sample_college import create_sample_college
+from dev.screen_routes import open_demo_college, open_empty_college
 
 
 @csrf_exempt
@@ -45,6 +46,8 @@ urlpatterns = [
     path("dev/commands/create-college", run_create_college),
     path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
     path("dev/residents/<uuid:resident_id>/overdue-reminder", send_overdue_reminder),
+    path("dev/screens/demo", open_demo_college),
+    path("dev/screens/empty", open_empty_college),
 ]
 
 handler400 = urls.handler400

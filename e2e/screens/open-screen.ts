@@ -1,0 +1,49 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { serverClient } from '@test/test-server';
+
+import type { Role, Screen } from './route-table';
+import { getRadio } from '../support/fixtures';
+
+/** Mirrors `build_response` in server/dev/screen_routes.py. */
+export interface ScreenData {
+  sessions: Partial<Record<Role, { user_id: string; access: string; refresh: string }>>;
+  params: Record<string, string | number | null>;
+}
+
+async function fetchScreenData(college: 'demo' | 'empty') {
+  return (await serverClient.post<ScreenData>(`/dev/screens/${college}`)).data;
+}
+
+export const test = baseTest.extend<object, { demoData: ScreenData; emptyData: ScreenData }>({
+  demoData: [async ({}, provide) => provide(await fetchScreenData('demo')), { scope: 'worker' }],
+  emptyData: [async ({}, provide) => provide(await fetchScreenData('empty')), { scope: 'worker' }],
+});
+
+/** A placeholder without a value stays in the result, unless it only opens a detail pane. */
+export function fillPath(path: string, { params }: ScreenData) {
+  return path
+    .replace(/\{(\w+)\}/g, (placeholder, name) => String(params[name] ?? placeholder))
+    .replace(/[?&]open\w+=\{.*/, '');
+}
+
+/** Loads `path` with the session of `role` already stored, which skips the sign-in screen. */
+export async function openPath(page: Page, path: string, role: Role, data: ScreenData) {
+  const tokens = data.sessions[role];
+  const session = tokens
+    ? { userId: tokens.user_id, accessToken: tokens.access, refreshToken: tokens.refresh }
+    : null;
+  await page.addInitScript(
+    (value) => sessionStorage.setItem('countersign.session', value),
+    JSON.stringify({ state: { session }, version: 1 }),
+  );
+  await page.goto(fillPath(path, data));
+}
+
+/** Waits until the screen shows its data, in its `segment` if it has one. */
+export async function waitForScreen(page: Page, { segment }: Screen) {
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForLoadState('networkidle');
+  if (segment) await getRadio(page, segment).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+}

@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+
+import { fillPath, openPath, test, waitForScreen } from './open-screen';
+import { findUnlistedRouteFiles } from './route-files';
+import { getScreenName, SCREENS } from './route-table';
+import { isScreenRequest, STATES, type ScreenState } from './states';
+
+const OUTPUT_DIRECTORY = '.output/screenshots';
+const SIZES = (process.env.SIZES ?? '390x844,360x640,820x1180,1280x800').split(',');
+const THEMES = (['light', 'dark'] as const).filter(
+  (theme) => process.env.THEMES?.includes(theme) ?? true,
+);
+// A virtualised list measures its rows over several frames after a resize.
+const LAYOUT_DELAY_MS = 250;
+
+async function saveScreenshots(page: Page, state: ScreenState, fileName: string) {
+  for (const size of SIZES) {
+    const [width, height] = size.split('x');
+    await page.setViewportSize({ width: Number(width), height: Number(height) });
+    for (const colorScheme of THEMES) {
+      await page.emulateMedia({ colorScheme });
+      await state.changePage?.(page);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${size}-${colorScheme}/${fileName}.png` });
+    }
+  }
+}
+
+test('every route file has a row in the route table', () => {
+  expect(findUnlistedRouteFiles()).toEqual([]);
+});
+
+for (const [stateName, state] of Object.entries(STATES)) {
+  for (const screen of SCREENS) {
+    const screenName = getScreenName(screen);
+    const slug = screenName.toLowerCase().match(/\w+/g)?.join('-');
+
+    for (const role of screen.roles) {
+      test(`${screenName} @${role} @${stateName}`, async ({ page, demoData, emptyData }) => {
+        const data = stateName === 'empty' ? emptyData : demoData;
+        const changesData = data === emptyData || state.handleRequest !== undefined;
+        test.skip(changesData && !emptyData.sessions[role], 'The role has no records.');
+        test.skip(fillPath(screen.path, data).includes('{'), 'The path needs a record.');
+
+        if (state.handleRequest) await page.route(isScreenRequest, state.handleRequest);
+        if (state.handleRequest && stateName === 'long-values') {
+          await page.route('**/api/me', state.handleRequest);
+        }
+        await openPath(page, screen.path, role, data);
+        if (stateName === 'loading') await page.getByRole('heading').first().waitFor();
+        else await waitForScreen(page, screen);
+
+        await saveScreenshots(page, state, `${stateName}/${role}-${slug}`);
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+      });
+    }
+  }
+}
