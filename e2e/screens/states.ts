@@ -44,7 +44,7 @@ async function sendLongValues(route: Route) {
 /** A browser has no font scale, so this multiplies each text's size and column width once. */
 function doubleFontSizes(page: Page) {
   return page
-    .locator(':is([dir=auto], [style*=flex-basis]):not([data-scaled])')
+    .locator(':is([dir=auto], [style*=flex]):not([data-scaled])')
     .evaluateAll((elements, limits) => {
       for (const element of elements) {
         const scale = limits.find(([selector]) => element.closest(selector))?.[1] ?? 2;
