@@ -1,6 +1,7 @@
-from datetime import date
+from datetime import date, datetime, time
 
 from dateutil.relativedelta import relativedelta
+from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_today
@@ -57,4 +58,11 @@ def create_demo_postings(resident: ResidentProfile) -> None:
     periods: list[DrpPosting | Rotation] = [*postings, *rotations, leave]
     for period in periods:
         if period.start_date < get_today() + PLANNING_HORIZON:
-            period.save()
+            save_backdated(period)
+
+
+def save_backdated(period: DrpPosting | Rotation) -> None:
+    start_time = timezone.make_aware(datetime.combine(period.start_date, time(9, 30)))
+    period.created_at = min(start_time, timezone.now())
+    period.save()
+    type(period).objects.filter(id=period.id).update(updated_at=period.created_at)
