@@ -20,9 +20,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactN
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 flex-row bg-background">
-      <View
-        className={isWide ? 'w-2/5 min-w-[330px] max-w-[460px] border-r border-border' : 'flex-1'}
-      >
+      <View className={isWide ? 'w-1/2 max-w-[440px] border-r border-border' : 'flex-1'}>
         <SafeAreaInsetsContext value={isWide ? { ...insets, right: 0 } : insets}>
           {list}
         </SafeAreaInsetsContext>

@@ -36,7 +36,7 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
-        {trailing ? <View className="max-w-[55%] items-end">{trailing}</View> : null}
+        {trailing ? <View className="max-w-[70%] items-end">{trailing}</View> : null}
       </View>
     </View>
   );
