@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
-import { openPath, test, waitForScreen } from './open-screen';
+import { fetchScreenData, openPath, waitForScreen } from './open-screen';
 import { findUnlistedRouteFiles } from './route-files';
 import { getScreenName, SCREENS } from './route-table';
 
@@ -32,11 +32,10 @@ test('every route file has a row in the route table', () => {
 for (const screen of SCREENS) {
   test(`${getScreenName(screen)} has no serious axe violation or console error`, async ({
     page,
-    demoData,
   }) => {
     const consoleErrors = collectConsoleErrors(page);
 
-    await openPath(page, screen.path, screen.roles[0], demoData);
+    await openPath(page, screen.path, screen.roles[0], await fetchScreenData('demo'));
     await waitForScreen(page, screen);
 
     expect([...(await findSeriousViolations(page)), ...consoleErrors]).toEqual([]);

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { serverClient } from '@test/test-server';
 
@@ -11,14 +11,9 @@ export interface ScreenData {
   params: Record<string, string | number | null>;
 }
 
-async function fetchScreenData(college: 'demo' | 'empty') {
+export async function fetchScreenData(college: 'demo' | 'empty') {
   return (await serverClient.post<ScreenData>(`/dev/screens/${college}`)).data;
 }
-
-export const test = baseTest.extend<object, { demoData: ScreenData; emptyData: ScreenData }>({
-  demoData: [async ({}, provide) => provide(await fetchScreenData('demo')), { scope: 'worker' }],
-  emptyData: [async ({}, provide) => provide(await fetchScreenData('empty')), { scope: 'worker' }],
-});
 
 /** A placeholder without a value stays in the result, unless it only opens a detail pane. */
 export function fillPath(path: string, { params }: ScreenData) {
@@ -40,10 +35,14 @@ export async function openPath(page: Page, path: string, role: Role, data: Scree
   await page.goto(fillPath(path, data));
 }
 
+export function waitForData(page: Page) {
+  return expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+}
+
 /** Waits until the screen shows its data, in its `segment` if it has one. */
 export async function waitForScreen(page: Page, { segment }: Screen) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
   if (segment) await getRadio(page, segment).click();
-  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+  await waitForData(page);
 }

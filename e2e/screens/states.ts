@@ -14,8 +14,12 @@ const FONT_SCALE_LIMITS = Object.entries({
 });
 
 export interface ScreenState {
+  college?: 'empty';
   /** Answers every API request but those for the account and the connection probe. */
   handleRequest?: (route: Route) => unknown;
+  /** Passes the request for the account to `handleRequest` too. */
+  includesAccount?: boolean;
+  isLoading?: boolean;
   /** Changes the loaded page before each screenshot. */
   changePage?: (page: Page) => Promise<void>;
 }
@@ -59,8 +63,8 @@ function doubleFontSizes(page: Page) {
 
 export const STATES: Record<string, ScreenState> = {
   default: {},
-  empty: {},
-  loading: { handleRequest: () => undefined },
+  empty: { college: 'empty' },
+  loading: { handleRequest: () => undefined, isLoading: true },
   error: {
     handleRequest: (route) =>
       sendError(route, 500, 'server_error', 'Something went wrong. Please try again.'),
@@ -70,6 +74,6 @@ export const STATES: Record<string, ScreenState> = {
     handleRequest: (route) =>
       sendError(route, 403, 'permission_denied', 'You don’t have access to this.'),
   },
-  'long-values': { handleRequest: sendLongValues },
+  'long-values': { handleRequest: sendLongValues, includesAccount: true },
   'large-text': { changePage: doubleFontSizes },
 };
