@@ -26,6 +26,20 @@ def get_demo_password_hash() -> str:
     return make_password(read_demo_password())
 
 
+def build_resident_profile(
+    user: User, specialty: Specialty, admission_date: date, guide: User | None
+) -> ResidentProfile:
+    return ResidentProfile(
+        user=user,
+        specialty=specialty,
+        batch_year=admission_date.year,
+        admission_date=admission_date,
+        course_end_date=get_default_course_end_date(admission_date, specialty),
+        registration_no=f"MMC/{admission_date.year}/{user.mobile[-5:]}",
+        guide=guide,
+    )
+
+
 class CollegeBuilder:
     """The account of "Dr. Anil Rao" gets the email `anil.rao@<email_domain>`."""
 
@@ -67,13 +81,5 @@ class CollegeBuilder:
     ) -> User:
         user = self.create_user(full_name, UserRole.RESIDENT, department)
         specialty = Specialty.objects.get(offerings__department=department)
-        ResidentProfile.objects.create(
-            user=user,
-            specialty=specialty,
-            batch_year=admission_date.year,
-            admission_date=admission_date,
-            course_end_date=get_default_course_end_date(admission_date, specialty),
-            registration_no=f"MMC/{admission_date.year}/{user.mobile[-5:]}",
-            guide=guide,
-        )
+        build_resident_profile(user, specialty, admission_date, guide).save(force_insert=True)
         return user
