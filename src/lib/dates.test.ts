@@ -19,8 +19,12 @@ it('starts the week of a Sunday on the preceding Monday', () => {
   expect(getWeekStart('2027-01-03')).toBe('2026-12-28');
 });
 
-it('formats a timestamp in India', () => {
-  expect(formatTimestamp('2026-12-31T19:00:00Z')).toBe('1 Jan 2027, 12:30 am');
+it.each([
+  ['2026-12-31T19:00:00Z', '1 Jan 2027, 12:30 am'],
+  ['2027-01-02T06:35:00Z', '2 Jan 2027, 12:05 pm'],
+  ['2027-01-02T17:12:59.123456+05:30', '2 Jan 2027, 5:12 pm'],
+])('formats the timestamp %s as %s', (timestamp, expected) => {
+  expect(formatTimestamp(timestamp)).toBe(expected);
 });
 
 it.each([

@@ -2,7 +2,6 @@
  * Calendar rules and display formats. A date is a `YYYY-MM-DD` string and a timestamp is an
  * ISO 8601 string. Both are interpreted in India, whatever the device's time zone.
  */
-import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -14,10 +13,17 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
-const IN_INDIA = { in: tz('Asia/Kolkata') };
+const INDIA_UTC_OFFSET_MS = 5.5 * 60 * 60 * 1000;
+
+/** India's offset is fixed, so this needs no Intl time zones, which differ between phones. */
+function toIndianTime(epochMs: number): { date: string; hour: number; minute: string } {
+  const shiftedTime = new Date(epochMs + INDIA_UTC_OFFSET_MS);
+  const text = shiftedTime.toISOString();
+  return { date: text.slice(0, 10), hour: shiftedTime.getUTCHours(), minute: text.slice(14, 16) };
+}
 
 export function getToday(): string {
-  return format(Date.now(), DATE_PATTERN, IN_INDIA);
+  return toIndianTime(Date.now()).date;
 }
 
 export function shiftDate(date: string, dayCount: number): string {
@@ -103,7 +109,8 @@ export function formatWeek(weekStart: string): string {
 
 /** Example: "2 Jan 2027, 5:12 pm". */
 export function formatTimestamp(timestamp: string): string {
-  return format(parseISO(timestamp), 'd MMM yyyy, h:mm aaa', IN_INDIA);
+  const { date, hour, minute } = toIndianTime(parseISO(timestamp).getTime());
+  return `${formatDate(date)}, ${hour % 12 || 12}:${minute} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** Examples: "just now", "5 min ago", "2 h ago", "3 d ago". After a week it is the date. */
@@ -115,7 +122,7 @@ export function formatElapsedTime(timestamp: string): string {
   if (hourCount < 1) return `${minuteCount} min ago`;
   if (dayCount < 1) return `${hourCount} h ago`;
   if (dayCount < 7) return `${dayCount} d ago`;
-  return format(parseISO(timestamp), 'd MMM yyyy', IN_INDIA);
+  return formatDate(toIndianTime(parseISO(timestamp).getTime()).date);
 }
 
 export function getMonthEnd(date: string): string {
