@@ -15,7 +15,6 @@ module.exports = function createMetroConfig(projectRoot) {
   // A release build inlines the API address, so a cached transform must not outlive it.
   config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
-  // Tailwind looks for its configuration in the working directory, so run Expo from this directory.
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
     inlineRem: 16,
