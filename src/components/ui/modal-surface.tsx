@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
@@ -40,6 +40,11 @@ export function ModalSurface({
   const isMotionReduced = useReducedMotion();
   const isTopmost = useTopmostModal();
   const isAtBottom = position === 'bottom';
+
+  // On a phone, an input behind the modal would keep the focus and reopen the keyboard.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
     // The modal has no native transition, because iOS presents nothing else while one runs.
     <Modal

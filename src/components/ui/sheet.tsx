@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 
@@ -11,6 +11,7 @@ import { ModalSurface } from './modal-surface';
 import { Text } from './text';
 
 const DIALOG_MAX_WIDTH = 480;
+const NESTED_DISMISSAL_DELAY_MS = 100;
 
 interface SheetProps {
   open: boolean;
@@ -48,7 +49,9 @@ export function Sheet({
 
   function discardChanges(): void {
     setIsDiscardDialogOpen(false);
-    onClose();
+    // Of two nested modals that close together, iOS keeps the outer one, which blocks every tap.
+    if (Platform.OS === 'ios') setTimeout(onClose, NESTED_DISMISSAL_DELAY_MS);
+    else onClose();
   }
 
   return (

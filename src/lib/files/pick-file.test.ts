@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getPendingResultAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { ImageManipulator, renderAsync, saveAsync } from '@test/files/image-manipulator';
@@ -7,7 +7,12 @@ import { mockNextPick, toPhotoResult } from '@test/files/pickers';
 import { createDeviceFile, JPEG_BYTES } from '@test/files/sample-files';
 
 import { MEGABYTE, type LocalFile } from './local-file';
-import { pickUpload, recoverPendingPhoto, type FileSource } from './pick-file';
+import {
+  CameraPermissionError,
+  pickUpload,
+  recoverPendingPhoto,
+  type FileSource,
+} from './pick-file';
 
 function pickFile(file: LocalFile, source: FileSource = 'documents') {
   mockNextPick(source, file);
@@ -18,6 +23,12 @@ describe('pickUpload', () => {
   it('returns null when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null });
     expect(await pickUpload('documents', 'field')).toBeNull();
+  });
+
+  it('reports the storage permission that the camera needs on older Android phones', async () => {
+    const error = Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    jest.mocked(launchCameraAsync).mockRejectedValueOnce(error);
+    await expect(pickUpload('camera', 'field')).rejects.toThrow(CameraPermissionError);
   });
 
   it('leaves a PDF of exactly 20 MB as it is', async () => {

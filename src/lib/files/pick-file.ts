@@ -48,13 +48,23 @@ async function toPhotoFile(result: ImagePickerResult): Promise<LocalFile | null>
   };
 }
 
+async function launchCamera(): Promise<ImagePickerResult> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new CameraPermissionError();
+  try {
+    return await launchCameraAsync();
+  } catch (error) {
+    // Before Android 10 the picker also asks for the storage permission.
+    const code = error instanceof Error && 'code' in error ? error.code : undefined;
+    throw code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraPermissionError() : error;
+  }
+}
+
 async function pickPhoto(source: FileSource, pickerId: string): Promise<LocalFile | null> {
   if (Platform.OS === 'android') await AsyncStorage.setItem(PICKER_ID_KEY, pickerId);
   // The system's photo picker needs no permission.
   if (source === 'photos') return toPhotoFile(await launchImageLibraryAsync());
 
-  if (!(await requestCameraPermissionsAsync()).granted) throw new CameraPermissionError();
-  const photo = await toPhotoFile(await launchCameraAsync());
+  const photo = await toPhotoFile(await launchCamera());
   // The camera names its file with a UUID.
   return photo && { ...photo, name: 'Photo.jpg' };
 }
