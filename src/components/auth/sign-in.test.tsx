@@ -46,6 +46,20 @@ it('requests the email keyboard and credential autofill', async () => {
   expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
 });
 
+it('requests the number pad and autofill for a code and a new password', async () => {
+  const { resident } = await createCollege();
+  await renderApp({ path: '/set-password' });
+  await fillField('Email', resident.email);
+
+  await pressButton('Send code');
+
+  expect((await screen.findByLabelText('6-digit code')).props).toMatchObject({
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+  });
+  expect(screen.getByLabelText('New password')).toHaveProp('autoComplete', 'new-password');
+});
+
 it('resets a forgotten password with an emailed code', async () => {
   const { resident } = await createCollege();
   await renderApp({ path: '/profile' });

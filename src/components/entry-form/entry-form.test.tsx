@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
 import type { PaginatedEntryList } from '@/lib/api/generated/api.schemas';
 import { getToday, shiftDate } from '@/lib/dates';
@@ -141,6 +143,31 @@ it('does not restore the form of another user', async () => {
   await renderApp({ user: college.unlinked_resident, path: '/entries/new' });
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
+});
+
+it('keeps unsaved input when the system’s Back action is cancelled', async () => {
+  await openForm();
+  await fillField('Notes', 'Perforated tip');
+
+  await act(() =>
+    Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back(),
+  );
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Perforated tip');
+});
+
+it('moves through the details with the Next key', async () => {
+  await openForm();
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await fireEvent(screen.getByLabelText('Patient reference'), 'submitEditing');
+  await fireEvent(screen.getByLabelText('Diagnosis'), 'submitEditing');
+
+  await waitFor(() => {
+    const focusedLabels = focus.mock.contexts.map((input) => input.props['aria-label']);
+    expect(focusedLabels).toEqual(['Diagnosis', 'Notes']);
+  });
 });
 
 it('does not restore a form that was discarded', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/lib/api/query-client';
 import { getToday, shiftDate } from '@/lib/dates';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { createApiClient, createCollege, createTestEntry } from '@test/test-server';
@@ -15,6 +16,20 @@ it('searches the notes of entries', async () => {
   await fillField('Title, diagnosis, case or notes', 'empyema');
 
   await waitFor(() => expect(screen.queryByText('Hernioplasty')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Chest drain')).toBeOnTheScreen();
+});
+
+it('lists an entry from another device after a pull to refresh', async () => {
+  const college = await createCollege();
+  await createTestEntry(college, { title: 'Hernioplasty' });
+  await renderApp({ user: college.resident, path: '/logbook' });
+  await screen.findByText('Hernioplasty');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await createTestEntry(college, { title: 'Chest drain' });
+
+  const [list] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+  await act(() => list.props.refreshControl.props.onRefresh());
+
   expect(await screen.findByText('Chest drain')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut, startSession } from '@/lib/session/session-actions';
+import { setAppState } from '@test/jest/app-state';
 import { pressButton, renderApp } from '@test/jest/render-app';
 import { emitPushMessage, fakePushGateway } from '@test/push/gateway';
 import { device } from '@test/push/notifications';
@@ -40,9 +40,9 @@ it('registers on returning from Settings with permission', async () => {
   device.permission = 'denied';
   const { register } = await renderInbox();
 
-  await act(() => focusManager.setFocused(false));
+  await setAppState('background');
   device.permission = 'granted';
-  await act(() => focusManager.setFocused(true));
+  await setAppState('active');
 
   await waitFor(() => expect(register).toHaveBeenCalledTimes(1));
 });

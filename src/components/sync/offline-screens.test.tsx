@@ -9,6 +9,7 @@ import {
   createApiClient,
   createCollege,
   createTestEntry,
+  PASSWORD,
   verifyTestEntry,
   type TestCollege,
 } from '@test/test-server';
@@ -29,6 +30,25 @@ async function restartOffline(cachedText: string, path: string) {
   await setOnline(false);
   await renderApp({ path });
 }
+
+it('signs in, logs an entry without a connection and syncs it on reconnection', async () => {
+  await renderApp();
+  await fillField('Email', college.resident.email);
+  await fillField('Password', PASSWORD);
+  await pressButton('Sign in');
+  await screen.findByText('No entries yet — add your first activity');
+  await setOnline(false);
+  await pressButton('New entry');
+  await fillField('Procedure or diagnostic task', 'Chest drain');
+  await pressRadio('Performed');
+  await pressButton('Submit');
+  await screen.findByText('1 unsynced');
+
+  await setOnline(true);
+
+  await waitFor(() => expect(screen.queryByText('1 unsynced')).not.toBeOnTheScreen());
+  expect(await fetchTitles(college.resident)).toEqual(['Chest drain']);
+});
 
 it('lists, filters and opens entries after a restart without a connection', async () => {
   await createTestEntry(college, { title: 'Chest drain', status: 'draft', notes: 'Left side.' });
