@@ -20,4 +20,9 @@ for bundle in "$output_directory"/_expo/static/js/{android,ios}/*.hbc; do
     echo 'The bundle contains code from dev/.' >&2
     exit 1
   fi
+  # Only the compiled stylesheet names this theme variable.
+  if ! grep --quiet --fixed-strings -e '--primary-foreground' "$bundle"; then
+    echo 'The bundle lacks the compiled NativeWind theme.' >&2
+    exit 1
+  fi
 done
