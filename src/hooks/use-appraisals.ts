@@ -9,10 +9,12 @@ import { getQuarterAppraisals, getResidentAppraisals } from '@/lib/api/generated
 import { getQuarterDetail } from '@/lib/api/generated/residents';
 import type { QuarterKey } from '@/lib/appraisals/quarters';
 
+import { useScreenQuery } from './use-screen-query';
+
 /** Without `quarter`, the server chooses the latest one that is due. */
 export function useQuarterAppraisals(quarter?: QuarterKey): UseQueryResult<QuarterAppraisals> {
   const params = { year: quarter?.year, quarter: quarter?.number };
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['quarter-appraisals', params],
     queryFn: () => getQuarterAppraisals(params),
   });

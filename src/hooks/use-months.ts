@@ -27,6 +27,7 @@ import { formatCount } from '@/lib/text';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 import { usePagedQuery } from './use-paged-query';
+import { useScreenQuery } from './use-screen-query';
 
 export function useMonths(params: ListMonthsParams): UseInfiniteQueryResult<Month[]> {
   return usePagedQuery(['months', params], (cursor) =>
@@ -35,7 +36,7 @@ export function useMonths(params: ListMonthsParams): UseInfiniteQueryResult<Mont
 }
 
 export function useMonthSummary(residentId?: string): UseQueryResult<MonthSummary> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['month-summary', residentId],
     queryFn: () => getMonthSummary({ resident_id: residentId }),
   });

@@ -5,9 +5,10 @@ import { getDashboard, getUnreadyResidents } from '@/lib/api/generated/dashboard
 import { getResidentOverview } from '@/lib/api/generated/residents';
 
 import { useAccount } from './use-account';
+import { useScreenQuery } from './use-screen-query';
 
 export function useFacultyDashboard(): UseQueryResult<FacultyDashboard | undefined> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['dashboard'],
     queryFn: () => getDashboard(),
     select: ({ faculty }) => faculty ?? undefined,
@@ -15,7 +16,7 @@ export function useFacultyDashboard(): UseQueryResult<FacultyDashboard | undefin
 }
 
 export function useUnreadyResidentIds(enabled: boolean): UseQueryResult<string[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['unready-residents'],
     queryFn: async () => (await getUnreadyResidents()).resident_ids,
     enabled,
@@ -23,7 +24,7 @@ export function useUnreadyResidentIds(enabled: boolean): UseQueryResult<string[]
 }
 
 export function useResidentOverview(residentId: string): UseQueryResult<ResidentOverview> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['resident-overview', residentId],
     queryFn: () => getResidentOverview(residentId),
   });
