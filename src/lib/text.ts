@@ -1,6 +1,14 @@
+// On Hermes, `toLocaleString` builds a native formatter on every call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-IN');
+
+/** Example: "1,20,400". */
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Examples: "1 entry", "1,204 entries". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-IN')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns whether `text` contains every word of `searchText`, in any order and letter case. */

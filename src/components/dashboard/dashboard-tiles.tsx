@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { StatTile } from '@/components/ui/stat-tile';
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 
 export function DashboardTiles({
   standings,
@@ -15,7 +16,7 @@ export function DashboardTiles({
   standings: readonly ResidentStanding[];
 }): ReactNode {
   function formatTotal(getCount: (standing: ResidentStanding) => number): string {
-    return standings.reduce((sum, standing) => sum + getCount(standing), 0).toLocaleString('en-IN');
+    return formatNumber(standings.reduce((sum, standing) => sum + getCount(standing), 0));
   }
 
   return (

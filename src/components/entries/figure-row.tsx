@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { MonthActivity } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 
 /** A period's entries by kind, and their mean score. */
 export function FigureRow({ figures }: { figures: Omit<MonthActivity, 'month'> }): ReactNode {
   const valuesByLabel = {
-    Procedures: figures.clinical_count,
-    Academic: figures.academic_count,
-    Teaching: figures.teaching_count,
+    Procedures: formatNumber(figures.clinical_count),
+    Academic: formatNumber(figures.academic_count),
+    Teaching: formatNumber(figures.teaching_count),
     'Mean score': figures.mean_score?.toFixed(1) ?? '–',
   };
   return (
@@ -17,7 +18,7 @@ export function FigureRow({ figures }: { figures: Omit<MonthActivity, 'month'> }
       {Object.entries(valuesByLabel).map(([label, value]) => (
         <View key={label} accessible className="grow">
           <Text variant="heading" className="font-extrabold">
-            {value.toLocaleString('en-IN')}
+            {value}
           </Text>
           <Text variant="caption">{label}</Text>
         </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { AttachmentField } from '@/components/attachments/attachment-field';
@@ -13,7 +13,11 @@ import type { LocalEntry } from '@/lib/sync/types';
 const SUPERVISION_OPTIONS = createOptions(Object.values(SupervisionLevel), SUPERVISION_LABELS);
 
 /** The optional fields below the date. */
-export function DetailFields({ entry }: { entry?: LocalEntry }): ReactNode {
+export const DetailFields = memo(function DetailFields({
+  entry,
+}: {
+  entry?: LocalEntry;
+}): ReactNode {
   const { control, setFocus, setValue } = useFormContext<EntryValues>();
   const [type, role, attachment] = useWatch({ control, name: ['type', 'role', 'attachment'] });
 
@@ -83,4 +87,4 @@ export function DetailFields({ entry }: { entry?: LocalEntry }): ReactNode {
       />
     </>
   );
-}
+});

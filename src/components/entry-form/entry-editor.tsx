@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { useEntryAutosave } from '@/hooks/use-entry-autosave';
 import { useLocalCompetencies } from '@/hooks/use-queued-counts';
@@ -33,7 +33,8 @@ function EntryBatch({
   weekStart,
 }: EntryEditorProps & { autosave: Autosave | null }): ReactNode {
   const [current, setCurrent] = useState({ key: 0, initialValues, autosave });
-  const competencies = useLocalCompetencies().data?.results;
+  // A save changes these counts, and closing the form must not wait for them to render.
+  const competencies = useDeferredValue(useLocalCompetencies().data?.results);
   // Suggestions are ranked from the first copy, so that no chip moves during a batch.
   const [initialCompetencies, setInitialCompetencies] = useState(competencies);
   if (competencies && !initialCompetencies) setInitialCompetencies(competencies);

@@ -12,6 +12,7 @@ interface ModuleSheetProps {
 }
 
 export function ModuleSheet({ link, ...sheetProps }: ModuleSheetProps): ReactNode {
+  if (!sheetProps.open) return null;
   return (
     <SelectSheet
       {...sheetProps}

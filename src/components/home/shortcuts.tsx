@@ -4,7 +4,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -19,7 +19,7 @@ const SHORTCUTS = [
   { label: 'Export', icon: FileDown, tone: 'primary', path: '/export' },
 ] as const;
 
-export function Shortcuts(): ReactNode {
+export const Shortcuts = memo(function Shortcuts(): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-y-2 pt-0.5">
       {SHORTCUTS.map(({ label, icon, tone, path }) => (
@@ -44,4 +44,4 @@ export function Shortcuts(): ReactNode {
       ))}
     </View>
   );
-}
+});

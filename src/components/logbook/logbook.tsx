@@ -2,7 +2,6 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { ReactNode } from 'react';
 
 import { EntryDetail } from '@/components/entries/entry-detail';
-import { EntryRow } from '@/components/entries/entry-row';
 import { NEW_ENTRY_ACTION, openNewEntry } from '@/components/entries/new-entry-action';
 import { PartialListNote } from '@/components/entries/partial-list-note';
 import { SplitView } from '@/components/navigation/split-view';
@@ -11,13 +10,13 @@ import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { FloatingButton } from '@/components/ui/button';
-import { ListGroupItem } from '@/components/ui/list-group';
 import { QueryState } from '@/components/ui/query-state';
 import { GroupLabel } from '@/components/ui/section-header';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
+import { describeEntry } from '@/lib/entries/labels';
 import { buildLogbookItems, type LogbookItem } from '@/lib/entries/logbook-items';
 import { sumStatusCounts } from '@/lib/entries/status';
 import type { LocalEntry } from '@/lib/sync/types';
@@ -25,6 +24,7 @@ import { formatCount } from '@/lib/text';
 
 import { LogbookEmptyState } from './logbook-empty-state';
 import { LogbookHeader } from './logbook-header';
+import { LogbookRow } from './logbook-row';
 import { SubmitDraftsButton } from './submit-drafts-button';
 import { TypeFilterButton } from './type-filter-button';
 import { useLogbookFilters } from './use-logbook-filters';
@@ -38,13 +38,14 @@ interface LogbookProps {
   dashboard?: ResidentDashboard;
 }
 
+function getEntryPath(entryId: string): string {
+  return `/entries/${entryId}`;
+}
+
 export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   const filters = useLogbookFilters();
   const query = useEntries({ ...filters.queryParams, resident_id: residentId });
-  const { selectedId, openDetail, closeDetail } = useDetailSelection(
-    'openEntry',
-    (id) => `/entries/${id}`,
-  );
+  const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', getEntryPath);
   const isOwn = residentId === undefined;
   const entries = query.data ?? [];
   const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
@@ -60,13 +61,14 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     }
     const { entry, isFirst, isLast } = item;
     return (
-      <ListGroupItem isFirst={isFirst} isLast={isLast}>
-        <EntryRow
-          entry={entry}
-          selected={entry.id === selectedId}
-          onPress={() => openDetail(entry.id)}
-        />
-      </ListGroupItem>
+      <LogbookRow
+        entry={entry}
+        subtitle={describeEntry(entry)}
+        isFirst={isFirst}
+        isLast={isLast}
+        selected={entry.id === selectedId}
+        onOpen={openDetail}
+      />
     );
   }
 

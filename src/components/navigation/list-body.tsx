@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { use, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Activity, use, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -48,6 +49,15 @@ function NextPageFooter({ pagination }: { pagination: Pagination }): ReactNode {
   );
 }
 
+/**
+ * In a browser, the rows of a covered screen have no height, so FlashList would mount them all.
+ * Phones need no pause, and NativeWind's native styles would stop updating after one.
+ */
+function PauseWhileCovered({ children }: PropsWithChildren): ReactNode {
+  const isPaused = !useIsFocused() && Platform.OS === 'web';
+  return <Activity mode={isPaused ? 'hidden' : 'visible'}>{children}</Activity>;
+}
+
 /** The virtualised body of a screen, with infinite scroll. */
 export function ListBody<Item>({
   items,
@@ -64,46 +74,52 @@ export function ListBody<Item>({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item, index }) => (
-        <View className={mergeClassNames(COLUMN_CLASS_NAME, layout === 'cards' && 'pb-3')}>
-          {layout === 'grouped' ? (
-            <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-              {renderItem(item, index)}
-            </ListGroupItem>
-          ) : (
-            renderItem(item, index)
-          )}
-        </View>
-      )}
-      ListHeaderComponent={
-        <View
-          className={mergeClassNames(COLUMN_CLASS_NAME, 'gap-3 pt-1.5', Boolean(header) && 'pb-3')}
-        >
-          {header}
-        </View>
-      }
-      ListEmptyComponent={
-        <View className={mergeClassNames(COLUMN_CLASS_NAME, 'gap-3')}>{empty}</View>
-      }
-      ListFooterComponent={
-        pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : null
-      }
-      onEndReached={() => {
-        if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
-      }}
-      onEndReachedThreshold={1}
-      // The default keeps the old first item in position, which hides an item added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      // In a browser `on-drag` blurs the search field whenever filtering changes the offset.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <PauseWhileCovered>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={({ item, index }) => (
+          <View className={mergeClassNames(COLUMN_CLASS_NAME, layout === 'cards' && 'pb-3')}>
+            {layout === 'grouped' ? (
+              <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+                {renderItem(item, index)}
+              </ListGroupItem>
+            ) : (
+              renderItem(item, index)
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          <View
+            className={mergeClassNames(
+              COLUMN_CLASS_NAME,
+              'gap-3 pt-1.5',
+              Boolean(header) && 'pb-3',
+            )}
+          >
+            {header}
+          </View>
+        }
+        ListEmptyComponent={
+          <View className={mergeClassNames(COLUMN_CLASS_NAME, 'gap-3')}>{empty}</View>
+        }
+        ListFooterComponent={
+          pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : null
+        }
+        onEndReached={() => {
+          if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
+        }}
+        onEndReachedThreshold={1}
+        // The default keeps the old first item in position, which hides an item added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        // In a browser `on-drag` blurs the search field whenever filtering changes the offset.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </PauseWhileCovered>
   );
 }

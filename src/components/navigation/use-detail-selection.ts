@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 
@@ -19,9 +20,13 @@ export function useDetailSelection(
 ): DetailSelection {
   const isWide = useWideLayout();
   const selectedId = useLocalSearchParams<Record<string, string>>()[paramName];
+  const openDetail = useCallback(
+    (id: string) => (isWide ? router.setParams({ [paramName]: id }) : router.push(getPath(id))),
+    [isWide, paramName, getPath],
+  );
   return {
     selectedId: isWide && selectedId ? selectedId : null,
-    openDetail: (id) => (isWide ? router.setParams({ [paramName]: id }) : router.push(getPath(id))),
+    openDetail,
     closeDetail: () => router.setParams({ [paramName]: undefined }),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
@@ -8,7 +8,11 @@ import { CATEGORY_LABELS } from '@/lib/competencies/labels';
 
 import { CountProgress } from './count-progress';
 
-export function CategoryProgress({ summary }: { summary: ProgressSummary }): ReactNode {
+export const CategoryProgress = memo(function CategoryProgress({
+  summary,
+}: {
+  summary: ProgressSummary;
+}): ReactNode {
   if (summary.categories.length === 0) {
     return (
       <Card>
@@ -28,4 +32,4 @@ export function CategoryProgress({ summary }: { summary: ProgressSummary }): Rea
       ))}
     </ListGroup>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useThemeColors } from '@/hooks/use-theme';
@@ -19,14 +19,18 @@ interface IconProps {
 }
 
 /** A decorative Lucide icon in a theme colour. Screen readers skip it. */
-export function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = 'default',
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[CONTENT_COLOR_NAMES[tone]]} />
     </View>
   );
-}
+});
 
 const TILE_SIZES = {
   small: { className: 'h-[30px] w-[30px] rounded-[10px]', iconSize: 16 },

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import type { CourseWeek } from '@/lib/api/generated/api.schemas';
+import type { CourseWeek, WeekStatus } from '@/lib/api/generated/api.schemas';
 import { describeLoggedWeeks } from '@/lib/entries/weeks';
 
 import { WeekMark } from './week-strip';
@@ -11,6 +11,14 @@ const LEGEND = [
   { status: 'missing', label: 'missing' },
   { status: 'on_leave', label: 'on leave' },
 ] as const;
+
+const WeekCell = memo(function WeekCell({ status }: { status: WeekStatus }): ReactNode {
+  return (
+    <View className="w-[3.84%] p-px">
+      <WeekMark status={status} className="h-2.5" />
+    </View>
+  );
+});
 
 /** Every week of a course so far, half a year to a row. */
 export function CourseWeeks({ weeks }: { weeks: readonly CourseWeek[] }): ReactNode {
@@ -36,9 +44,7 @@ export function CourseWeeks({ weeks }: { weeks: readonly CourseWeek[] }): ReactN
       </View>
       <View aria-hidden className="-m-px flex-row flex-wrap">
         {weeks.map((week) => (
-          <View key={week.week_start} className="w-[3.84%] p-px">
-            <WeekMark status={week.status} className="h-2.5" />
-          </View>
+          <WeekCell key={week.week_start} status={week.status} />
         ))}
       </View>
     </View>

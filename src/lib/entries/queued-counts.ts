@@ -43,6 +43,7 @@ export function applyDeltasToCompetency(
   competency: Competency,
   deltas: readonly EntryDelta[],
 ): Competency {
+  if (deltas.length === 0) return competency;
   const result = { ...competency, counts: { ...competency.counts } };
   for (const { entry, amount } of deltas) {
     if (entry.competency_id !== competency.id) continue;
