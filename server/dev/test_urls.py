@@ -11,6 +11,7 @@ from django.views.decorators.csrf import csrf_exempt
 from countersign.accounts.models import User
 from countersign.core.row_level_security import bypass_row_level_security
 from dev import urls
+from dev.entry_routes import create_verified_entries
 from dev.month_routes import create_last_month
 from dev.reminder_routes import send_overdue_reminder
 from dev.sample_college import create_sample_college
@@ -44,6 +45,7 @@ urlpatterns = [
     *urls.urlpatterns,
     path("dev/colleges", create_college),
     path("dev/commands/create-college", run_create_college),
+    path("dev/residents/<uuid:resident_id>/entries", create_verified_entries),
     path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
     path("dev/residents/<uuid:resident_id>/overdue-reminder", send_overdue_reminder),
     path("dev/screens/demo", open_demo_college),
