@@ -42,10 +42,11 @@ it('leaves no safe-area gap between the footer and the open keyboard', async () 
 
 it('keeps the focused input above the footer while the keyboard is open', async () => {
   await renderScreen();
+  const [footer] = screen.container.queryAll(({ children }) =>
+    children.includes(screen.getByText('Submit')),
+  );
 
-  await fireEvent(screen.getByText('Submit'), 'layout', {
-    nativeEvent: { layout: { height: 120 } },
-  });
+  await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 120 } } });
 
   const scrollViewProps = getAncestorProps('Notes').find(({ bottomOffset }) => bottomOffset);
   expect(scrollViewProps.bottomOffset).toBeGreaterThan(120);
