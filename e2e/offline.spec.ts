@@ -1,41 +1,16 @@
-import type { BrowserContext, Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 
-import { API_URL, createApiClient } from '@test/test-server';
+import { createApiClient } from '@test/test-server';
 
 import { expect, getButton, getField, signIn, test } from './support/fixtures';
+import { API_PATTERN, disconnectApi, fillQueue } from './support/queue';
 
 const QUEUE_SIZE = 20;
-const API_PATTERN = `${API_URL}/**`;
-
-/** Unlike `setOffline`, this still lets a page load the app, as a phone does from its storage. */
-function disconnectApi(context: BrowserContext) {
-  return context.route(API_PATTERN, (route) => route.abort());
-}
 
 async function fillProcedure(page: Page, title: string) {
   await getButton(page, 'New entry').first().click();
   await getField(page, 'Procedure or diagnostic task').fill(title);
   await page.getByRole('radio', { name: 'Performed' }).click();
-}
-
-/** Fills the queue with copies of its only item, each with new ids and a later `queuedAt`. */
-async function fillQueue(page: Page) {
-  const [[key, value]] = await page.evaluate(() =>
-    Object.entries(localStorage).filter(([name]) => name.startsWith('countersign.queue.v1.')),
-  );
-  const item = JSON.parse(value);
-  const [write] = item.writes;
-  const pairs = Array.from({ length: QUEUE_SIZE - 1 }, (_, index) => {
-    const id = randomUUID();
-    const record = { ...item.record, id: randomUUID() };
-    const writes = [{ ...write, mutationId: randomUUID(), queuedAt: write.queuedAt + index + 1 }];
-    return [key.replace(item.id, id), JSON.stringify({ ...item, id, record, writes })];
-  });
-  await page.evaluate(
-    (rows) => rows.forEach(([name, json]) => localStorage.setItem(name, json)),
-    pairs,
-  );
 }
 
 test('two entries added offline show as unsynced, then reach the guide’s queue', async ({
@@ -99,7 +74,7 @@ test('two tabs share one queue and send each entry once', async ({ context, coll
   await fillProcedure(page, 'Chest drain');
   await getButton(page, 'Submit').click();
   await expect(otherTab.getByText('1 unsynced')).toBeVisible();
-  await fillQueue(page);
+  await fillQueue(page, QUEUE_SIZE);
   await page.reload();
   await expect(page.getByText(`${QUEUE_SIZE} unsynced`)).toBeVisible();
 
