@@ -2,16 +2,19 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { StackScreen } from './stack-screen';
+import { ScreenFrame } from './screen-frame';
+import { ScrollBody } from './scroll-body';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 function renderScreen() {
   return render(
     <SafeAreaInsetsContext value={INSETS}>
-      <StackScreen title="New entry" footer={<Text>Submit</Text>}>
-        <Text>Notes</Text>
-      </StackScreen>
+      <ScreenFrame header={<Text>New entry</Text>} footer={<Text>Submit</Text>}>
+        <ScrollBody>
+          <Text>Notes</Text>
+        </ScrollBody>
+      </ScreenFrame>
     </SafeAreaInsetsContext>,
   );
 }
