@@ -4,8 +4,9 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 module.exports = defineConfig([
   globalIgnores(['.output', '**/.expo', 'dist', 'server', 'src/lib/api/generated']),
   expoConfig,
-  // The default is relative to the nearest package.json, and dev/ has its own.
-  { settings: { 'import/external-module-folders': [`${__dirname}/node_modules`] } },
+  { settings: { 'import/internal-regex': '^@(test)?/' } },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -25,7 +26,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@{,test}/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },

@@ -9,7 +9,9 @@ const PRINT_PDF_TEXT =
   'import pypdf, sys; print(*(page.extract_text() for page in pypdf.PdfReader(sys.argv[1]).pages))';
 
 function readPdfText(path: string) {
-  const output = execFileSync('server/.venv/bin/python', ['-c', PRINT_PDF_TEXT, path]);
+  const output = execFileSync('server/.venv/bin/python', ['-c', PRINT_PDF_TEXT, path], {
+    stdio: 'pipe',
+  });
   return String(output).replace(/\s+/g, ' ');
 }
 
