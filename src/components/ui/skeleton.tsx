@@ -73,3 +73,39 @@ export function CardSkeleton({ cardCount = 1 }: { cardCount?: number }): ReactNo
     </LoadingRegion>
   );
 }
+
+function TileRowSkeleton(): ReactNode {
+  const tile = (
+    <Card className="flex-1 gap-2 p-3">
+      <Skeleton className="h-7 w-3/4" />
+      <Skeleton className="h-7 w-10" />
+    </Card>
+  );
+  return (
+    <View className="flex-row gap-3">
+      {tile}
+      {tile}
+    </View>
+  );
+}
+
+/** The loading shape of four StatTiles above a list. */
+export function DashboardSkeleton(): ReactNode {
+  return (
+    <>
+      <TileRowSkeleton />
+      <TileRowSkeleton />
+      <ListSkeleton />
+    </>
+  );
+}
+
+/** The loading shape of a GradientCard above two StatTiles. */
+export function HomeSkeleton(): ReactNode {
+  return (
+    <LoadingRegion>
+      <Skeleton className="h-[138px] rounded-[20px]" />
+      <TileRowSkeleton />
+    </LoadingRegion>
+  );
+}

@@ -1,7 +1,6 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { DashboardSkeleton } from '@/components/dashboard/dashboard-skeleton';
 import { DashboardTiles } from '@/components/dashboard/dashboard-tiles';
 import { NoResidentsState } from '@/components/dashboard/no-residents-state';
 import { EmptyFilterState, ResidentFilters } from '@/components/dashboard/resident-filters';
@@ -15,6 +14,7 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ResidentScreen } from '@/components/residents/resident-screen';
 import { QueryState } from '@/components/ui/query-state';
+import { DashboardSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useFacultyDashboard } from '@/hooks/use-residents';
 import { queryClient } from '@/lib/api/query-client';

@@ -12,7 +12,7 @@ import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { FloatingButton } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { HomeSkeleton } from '@/components/ui/skeleton';
 import { useAccount, useResidentProfile } from '@/hooks/use-account';
 import { useResidentDashboard } from '@/hooks/use-queued-counts';
 import { queryClient } from '@/lib/api/query-client';
@@ -34,7 +34,7 @@ export default function HomeScreen(): ReactNode {
       <UnsyncedBanner />
       <AccountAlert />
       <UnfinishedEntryAlert />
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
+      <QueryState query={query} skeleton={<HomeSkeleton />}>
         {(dashboard) => <HomeSummary dashboard={dashboard} />}
       </QueryState>
       <Shortcuts />

@@ -13,7 +13,7 @@ import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ListGroup } from '@/components/ui/list-group';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { DashboardSkeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { useAccount } from '@/hooks/use-account';
 import { useCollegeOverview } from '@/hooks/use-college';
@@ -79,7 +79,7 @@ export function OverviewScreen(): ReactNode {
       actions={<NotificationBell />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<DashboardSkeleton />}>
         {(overview) => (
           <>
             {Object.values(overview.setup).includes(false) ? (
