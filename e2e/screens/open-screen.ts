@@ -22,8 +22,8 @@ export function fillPath(path: string, { params }: ScreenData) {
     .replace(/[?&]open\w+=\{.*/, '');
 }
 
-/** Loads `path` with the session of `role` already stored, which skips the sign-in screen. */
-export async function openPath(page: Page, path: string, role: Role, data: ScreenData) {
+/** Makes every later load of `page` start with the session of `role`, without signing in. */
+export async function storeSession(page: Page, role: Role, data: ScreenData) {
   const tokens = data.sessions[role];
   const session = tokens
     ? { userId: tokens.user_id, accessToken: tokens.access, refreshToken: tokens.refresh }
@@ -32,7 +32,6 @@ export async function openPath(page: Page, path: string, role: Role, data: Scree
     (value) => sessionStorage.setItem('countersign.session', value),
     JSON.stringify({ state: { session }, version: 1 }),
   );
-  await page.goto(fillPath(path, data));
 }
 
 export function waitForData(page: Page) {

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { fetchScreenData, fillPath, openPath, waitForData, waitForScreen } from './open-screen';
+import { fetchScreenData, fillPath, storeSession, waitForData, waitForScreen } from './open-screen';
 import { findUnlistedRouteFiles } from './route-files';
 import { getScreenName, SCREENS } from './route-table';
 import { isScreenRequest, STATES, type ScreenState } from './states';
@@ -42,15 +42,17 @@ for (const [stateName, state] of Object.entries(STATES)) {
     for (const role of screen.roles) {
       test(`${screenName} @${role} @${stateName}`, async ({ page }) => {
         const data = await fetchScreenData(state.college ?? 'demo');
+        const path = fillPath(screen.path, data);
         const changesData = Boolean(state.college ?? state.handleRequest);
         test.skip(changesData && ROLES_WITHOUT_RECORDS.includes(role), 'The role has no records.');
-        test.skip(fillPath(screen.path, data).includes('{'), 'The path needs a record.');
+        test.skip(path.includes('{'), 'The path needs a record.');
 
         if (state.handleRequest) await page.route(isScreenRequest, state.handleRequest);
         if (state.handleRequest && state.includesAccount) {
           await page.route('**/api/me', state.handleRequest);
         }
-        await openPath(page, screen.path, role, data);
+        await storeSession(page, role, data);
+        await page.goto(path);
         if (state.isLoading) await page.getByRole('heading').first().waitFor();
         else await waitForScreen(page, screen);
 
