@@ -5,6 +5,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags, Image
 
+from countersign.accounts.models import User
 from countersign.core.uploads.limits import MAX_UPLOAD_MEGABYTES, MEGABYTE
 from countersign.core.uploads.storage import MARKER_TIMEOUT
 from countersign.core.uploads.validation import validate_upload
@@ -177,3 +178,16 @@ def test_cleanup_keeps_the_attachment_of_a_worker_killed_after_its_commit(
     run_cleanup_job()
 
     assert read_stored_files() == [PDF_BYTES]
+
+
+@pytest.mark.parametrize(
+    ("account_changes", "expected_status"),
+    [({}, 200), ({"status": "pending_link", "approved_at": None}, 422)],
+)
+def test_attachment_count_is_limited_only_before_approval(
+    college, client, entry_path, account_changes, expected_status
+):
+    User.objects.filter(id=college.resident.id).update(**account_changes)
+    EntryFactory.create_batch(50, user=college.resident, status="draft", attachment_path="a.pdf")
+
+    assert upload_file(client, entry_path).status_code == expected_status
