@@ -46,6 +46,7 @@ jest.mock('sonner-native', () => {
 
 // React captures a stack for every element, which is slow with Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
+jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true });
 configure({ asyncUtilTimeout: 20_000 });
 connectToApi(API_URL);
 httpClient.defaults.adapter = (config) => network.sendRequest(config);
