@@ -55,7 +55,7 @@ test('a college goes from an empty database to a verified entry', async ({ openD
     await fillAffiliation(residentPage, 'Dr. Arjun Patil', COLLEGE_NAME);
     await fillCourse(residentPage);
     await getButton(residentPage, 'Save profile').click();
-    await expect(hodPage).toHaveURL('/awaiting-approval');
+    await expect(hodPage.getByText('Waiting for approval')).toBeVisible();
     await expect(residentPage).toHaveURL('/home');
   });
 

@@ -37,3 +37,16 @@ test('sign-out ends the session in the browser', async ({ openApp, college }) =>
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
+
+test('waiting faculty correct their details', async ({ page, college }) => {
+  await signUp(page, 'Faculty');
+  await fillAffiliation(page, 'Dr. Nisha Verma', getCollegeName(college));
+  await getField(page, 'Designation').fill('Tutor');
+  await getButton(page, 'Save profile').click();
+
+  await getButton(page, 'Edit details').click();
+  await getField(page, 'Designation').fill('Assistant Professor');
+  await getButton(page, 'Save profile').click();
+
+  await expect(page.getByText('Assistant Professor')).toBeVisible();
+});

@@ -24,7 +24,7 @@ export const SCREENS: readonly Screen[] = [
   { path: '/privacy', roles: ['visitor'] },
   { path: UNKNOWN_PATH, roles: ['visitor'] },
   { path: '/profile-setup', roles: ['registrant'] },
-  { path: '/awaiting-approval', roles: ['applicant'] },
+  { path: '/dashboard', roles: ['applicant'] },
 
   { path: '/notifications', roles: ALL_ACCOUNTS },
   { path: '/account/edit', roles: ALL_ACCOUNTS },

@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AwaitingApprovalScreen } from '@/components/account/awaiting-approval-screen';
 import { PushListener } from '@/components/notifications/push-listener';
 import { SessionGuard } from '@/components/session/session-guard';
 import { SyncProvider } from '@/components/sync/sync-provider';
@@ -9,10 +10,8 @@ import { useAccount } from '@/hooks/use-account';
 function AppStack(): ReactNode {
   const { college, role, status } = useAccount();
   if (!college) return <Redirect href="/profile-setup" />;
-  // A resident can save drafts before approval; faculty can do nothing yet.
-  if (status === 'pending_link' && role !== 'resident') {
-    return <Redirect href="/awaiting-approval" />;
-  }
+  // A resident can save drafts before approval; faculty wait at the route that they opened.
+  if (status === 'pending_link' && role !== 'resident') return <AwaitingApprovalScreen />;
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { getToday } from '@/lib/dates';
+import { HOME_PATHS } from '@/lib/roles';
 import { updateProfile } from '@/lib/session/account-query';
 import { signOut } from '@/lib/session/session-actions';
 import { showSuccessToast } from '@/lib/toast';
@@ -29,7 +30,7 @@ export default function ProfileSetupScreen(): ReactNode {
     onSubmit: async ({ isResident, ...profile }) => {
       await updateProfile(profile);
       showSuccessToast('Profile sent for approval');
-      router.dismissTo(isResident ? '/home' : '/awaiting-approval');
+      router.dismissTo(HOME_PATHS[isResident ? 'resident' : 'guide']);
     },
   });
   const { control } = form;

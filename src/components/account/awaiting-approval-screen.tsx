@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -20,7 +20,7 @@ function openProfileSetup(): void {
   router.push('/profile-setup');
 }
 
-export default function AwaitingApprovalScreen(): ReactNode {
+export function AwaitingApprovalScreen(): ReactNode {
   const account = useAccount();
   const { refetch } = useQuery({ ...ACCOUNT_QUERY, networkMode: 'always' });
 
@@ -30,7 +30,6 @@ export default function AwaitingApprovalScreen(): ReactNode {
     else if (data?.status === 'pending_link') showInfoToast('Not approved yet');
   }
 
-  if (!account.college || account.role === 'resident') return <Redirect href="/" />;
   return (
     <PlainScreen onRefresh={checkApproval} contentClassName="pt-3">
       {account.decline_reason ? (
