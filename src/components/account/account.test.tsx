@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
+import * as text from '@/lib/text';
 import { fillField, pressButton, renderApp } from '@test/jest/render-app';
 import { createCollege, PASSWORD, readLatestCode } from '@test/test-server';
 
@@ -54,4 +55,18 @@ it('denies a screen of another role', async () => {
   await renderApp({ user: (await createCollege()).resident, path: '/admin-profile' });
 
   expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
+});
+
+it('recovers from a render error with "Try again"', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const formatMobile = jest.spyOn(text, 'formatMobile').mockImplementation(() => {
+    throw new Error('Rendering failed.');
+  });
+  await renderApp({ user: (await createCollege()).resident, path: '/profile' });
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  formatMobile.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Dr. Meera Nair')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { FormField } from '@/components/ui/form-field';
 import { ListGroup } from '@/components/ui/list-group';
 import { Text } from '@/components/ui/text';
 import { ExportSection, type ExportPreview } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 export const ALL_SECTIONS = Object.values(ExportSection);
 
@@ -36,8 +36,8 @@ export function ContentSummary({ preview, sections }: ContentProps): ReactNode {
     0,
   );
   const omissions = [
-    preview.submitted_count > 0 && `${preview.submitted_count} awaiting verification`,
-    preview.returned_count > 0 && `${preview.returned_count} returned`,
+    preview.submitted_count > 0 && `${formatNumber(preview.submitted_count)} awaiting verification`,
+    preview.returned_count > 0 && `${formatNumber(preview.returned_count)} returned`,
     preview.draft_count > 0 && formatCount(preview.draft_count, 'draft'),
   ].filter(Boolean);
   return (

@@ -4,6 +4,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { SelectChip } from '@/components/ui/select-chip';
 import { useMonthSummary } from '@/hooks/use-months';
 import { formatMonth, formatShortMonth } from '@/lib/dates';
+import { formatNumber } from '@/lib/text';
 
 interface MonthChipsProps {
   /** A calendar month, or null for all the months that need the user's sign-off. */
@@ -18,7 +19,7 @@ export function MonthChips({ value, onChange }: MonthChipsProps): ReactNode {
   return (
     <ChipRow scrollable>
       <Chip
-        label={unsignedCount > 0 ? `To sign ${unsignedCount}` : 'To sign'}
+        label={unsignedCount > 0 ? `To sign ${formatNumber(unsignedCount)}` : 'To sign'}
         selected={value === null}
         onPress={() => onChange(null)}
       />

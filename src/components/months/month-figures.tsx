@@ -8,6 +8,7 @@ import { RowContent } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import type { MonthDetail } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 
 export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
   const { verification: month, guide } = detail;
@@ -23,10 +24,10 @@ export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
       <View className="gap-1.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="strong">
-            {entryCount > 0 ? `${reviewedCount} of ${entryCount} reviewed` : 'No entries submitted'}
+            {entryCount > 0 ? `${formatNumber(reviewedCount)} of ${formatNumber(entryCount)} reviewed` : 'No entries submitted'}
           </Text>
           {month.submitted_count > 0 && (
-            <Text variant="secondary">{`${month.submitted_count} left`}</Text>
+            <Text variant="secondary">{`${formatNumber(month.submitted_count)} left`}</Text>
           )}
         </View>
         <ProgressBar

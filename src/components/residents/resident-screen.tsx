@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { FigureRow } from '@/components/entries/figure-row';
 import { StackScreen } from '@/components/navigation/stack-screen';
@@ -29,8 +29,6 @@ const SEGMENT_OPTIONS = [
   { value: 'readiness', label: 'Exam' },
 ] as const;
 
-type Segment = (typeof SEGMENT_OPTIONS)[number]['value'];
-
 function ResidentCard({ overview }: { overview: ResidentOverview }): ReactNode {
   const { resident } = overview.standing;
   const { guide, specialty } = overview.profile;
@@ -48,13 +46,17 @@ function ResidentCard({ overview }: { overview: ResidentOverview }): ReactNode {
 
 interface ResidentScreenProps {
   residentId: string;
-  opensAtReadiness: boolean;
+  /** Applies while the route has no `segment` parameter. */
+  opensAtReadiness?: boolean;
 }
 
 /** The faculty's page for one resident. */
 export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenProps): ReactNode {
   const query = useResidentOverview(residentId);
-  const [segment, setSegment] = useState<Segment>(opensAtReadiness ? 'readiness' : 'activity');
+  const params = useLocalSearchParams<{ segment?: string }>();
+  const segment =
+    SEGMENT_OPTIONS.find(({ value }) => value === params.segment)?.value ??
+    (opensAtReadiness ? 'readiness' : 'activity');
   return (
     <StackScreen
       title={query.data?.standing.resident.full_name ?? 'Resident'}
@@ -80,7 +82,7 @@ export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenP
               label="Section"
               options={SEGMENT_OPTIONS}
               value={segment}
-              onChange={setSegment}
+              onChange={(value) => router.setParams({ segment: value })}
             />
             {segment === 'activity' && <ResidentActivity overview={overview} />}
             {segment === 'progress' && <ResidentProgress residentId={residentId} />}

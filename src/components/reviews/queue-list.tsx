@@ -11,7 +11,7 @@ import { useQueueSummary, useReviewQueue } from '@/hooks/use-review-queue';
 import type { ChangedEntry } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
 import type { QueueFilters } from '@/lib/reviews/filters';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 import { BulkVerifyBar } from './bulk-verify-bar';
 import { ChangedEntriesSheet } from './changed-entries-sheet';
@@ -83,7 +83,7 @@ export function QueueList({ filters, openEntryId, onOpenEntry }: QueueListProps)
                 <Text
                   variant="section"
                   className="shrink"
-                >{`${selection.selectedEntries.length} selected`}</Text>
+                >{`${formatNumber(selection.selectedEntries.length)} selected`}</Text>
                 <SelectAllButton filters={filters} selection={selection} />
               </View>
             )}

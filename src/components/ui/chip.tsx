@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { mergeClassNames } from '@/lib/class-names';
+import { formatNumber } from '@/lib/text';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -114,7 +115,7 @@ export function FilterChips<Value extends string | number | null>({
       {options.map((option) => (
         <Chip
           key={String(option.value)}
-          label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+          label={option.count === undefined ? option.label : `${option.label} ${formatNumber(option.count)}`}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) =>

@@ -6,10 +6,10 @@ import { RoleGuard } from '@/components/session/role-guard';
 import { FACULTY_ROLES } from '@/lib/roles';
 
 export default function ResidentRoute(): ReactNode {
-  const { id, segment } = useLocalSearchParams<{ id: string; segment?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RoleGuard roles={FACULTY_ROLES}>
-      <ResidentScreen residentId={id} opensAtReadiness={segment === 'readiness'} />
+      <ResidentScreen residentId={id} />
     </RoleGuard>
   );
 }
