@@ -7518,9 +7518,13 @@ components:
           type: string
         refresh:
           type: string
+        user_id:
+          type: string
+          format: uuid
       required:
       - access
       - refresh
+      - user_id
     UnreadCount:
       type: object
       properties:

@@ -8,22 +8,28 @@ import { dismissAllNotifications } from '@/lib/push/system-notifications';
 import { ACCOUNT_QUERY } from './account-query';
 import { useSessionStore } from './session-store';
 
-export async function startSession({ access, refresh }: TokenPair): Promise<void> {
-  const account = await getAccount({
-    skipsSession: true,
-    headers: { Authorization: `Bearer ${access}` },
-  });
-  if (account.id !== useSessionStore.getState().session?.userId) await clearQueryCache();
-  queryClient.setQueryData(ACCOUNT_QUERY.queryKey, account);
-  useSessionStore.setState({
-    session: { userId: account.id, accessToken: access, refreshToken: refresh },
+export async function startSession({ user_id: userId, access, refresh }: TokenPair): Promise<void> {
+  // The tokens may have consumed a one-time code, so a failure here must not discard them.
+  const [account] = await Promise.allSettled([
+    getAccount({ skipsSession: true, headers: { Authorization: `Bearer ${access}` } }),
+  ]);
+  if (userId !== useSessionStore.getState().session?.userId) await clearQueryCache();
+  if (account.status === 'fulfilled')
+    queryClient.setQueryData(ACCOUNT_QUERY.queryKey, account.value);
+  useSessionStore.setState(({ endReason, previousUserId, requestedPath }) => ({
+    session: { userId, accessToken: access, refreshToken: refresh },
     endReason: null,
-  });
+    requestedPath: endReason === 'expired' && previousUserId !== userId ? '/' : requestedPath,
+  }));
 }
 
 /** Removes the session and the cached data from this device. The offline queue stays. */
 export async function endSession(endReason: 'signed_out' | 'expired'): Promise<void> {
-  useSessionStore.setState({ session: null, endReason });
+  useSessionStore.setState(({ session }) => ({
+    session: null,
+    endReason,
+    previousUserId: session?.userId ?? null,
+  }));
   await clearQueryCache();
   clearDownloads();
   await dismissAllNotifications();

@@ -45,6 +45,7 @@ class AccessTokenSerializer(Serializer):
 
 class TokenPairSerializer(AccessTokenSerializer):
     refresh = serializers.CharField()
+    user_id = serializers.UUIDField()
 
 
 class PasswordResetCodeSerializer(Serializer):

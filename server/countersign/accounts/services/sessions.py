@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.contrib.auth.hashers import check_password, make_password
 from rest_framework_simplejwt.tokens import RefreshToken
@@ -11,6 +12,7 @@ from countersign.core.row_level_security import bypass_row_level_security
 
 @dataclass(frozen=True)
 class TokenPair:
+    user_id: UUID
     access: str
     refresh: str
 
@@ -33,7 +35,7 @@ def start_session(user: User) -> TokenPair:
         session = Session.objects.create(user=user)
     refresh_token = RefreshToken.for_user(user)
     refresh_token[SESSION_ID_CLAIM] = str(session.id)
-    return TokenPair(access=str(refresh_token.access_token), refresh=str(refresh_token))
+    return TokenPair(user.id, access=str(refresh_token.access_token), refresh=str(refresh_token))
 
 
 def create_access_token(refresh_token: RefreshToken) -> str:
