@@ -116,5 +116,9 @@ export function useEntry(entryId: string): LocalQuery<LocalEntry> {
 export function useEntryChanges(fetchedAt: number): EntryChange[] {
   return useEntryItems()
     .filter((item) => !isConflict(item) && (isUnsynced(item) || item.changedAt > fetchedAt))
-    .map((item) => ({ original: item.original, current: item.isRemoved ? null : item.record }));
+    .map(({ original, partialResult, record, isRemoved }) => ({
+      original:
+        partialResult && partialResult.confirmedAt <= fetchedAt ? partialResult.entry : original,
+      current: isRemoved ? null : record,
+    }));
 }

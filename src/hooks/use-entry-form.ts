@@ -49,7 +49,9 @@ export function useEntryForm({
   const autosaveKey = getAutosaveKey(useAccount().id, baseEntry?.id);
   const { admission_date } = useResidentProfile();
   const { saveEntry } = useEntryWrites();
-  const { queue } = useSyncEngine();
+  const engine = useSyncEngine();
+  const isNewEntry = baseEntry === undefined;
+  const revision = autosave?.revision ?? (baseEntry?.sync ? undefined : baseEntry?.revision);
   const [entryId] = useState(() => baseEntry?.id ?? autosave?.entryId ?? randomUUID());
   const [saveError, setSaveError] = useState<string | null>(null);
   const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
@@ -62,7 +64,7 @@ export function useEntryForm({
   });
   const hasInput = useWatch({
     control: form.control,
-    compute: (values: EntryValues) => hasNewInput(values, initialValues),
+    compute: (values: EntryValues) => hasNewInput(values, initialValues, isNewEntry),
   });
 
   useEffect(
@@ -71,11 +73,19 @@ export function useEntryForm({
         formState: { values: true },
         callback: ({ values }) => {
           if (hasSaveStarted.current) return;
-          const nextAutosave = hasNewInput(values, initialValues) ? { entryId, values } : null;
+          const nextAutosave = hasNewInput(values, initialValues, isNewEntry)
+            ? { entryId, revision, values }
+            : null;
           writeAutosave(autosaveKey, nextAutosave).catch(() => setHasAutosaveFailed(true));
         },
       }),
-    [form, autosaveKey, entryId, initialValues],
+    [form, autosaveKey, entryId, revision, initialValues, isNewEntry],
+  );
+
+  // An unsynced submission would become read-only if it were sent during its correction.
+  useEffect(
+    () => (baseEntry?.status === 'submitted' ? engine.pauseRecord(baseEntry.id) : undefined),
+    [engine, baseEntry],
   );
 
   function removeAutosave(): Promise<void> {
@@ -84,7 +94,7 @@ export function useEntryForm({
 
   function discardForm(): Promise<void> {
     const attachment = form.getValues('attachment');
-    if (typeof attachment === 'object') releaseFiles([attachment.id], queue.items);
+    if (typeof attachment === 'object') releaseFiles([attachment.id], engine.queue.items);
     return removeAutosave();
   }
 
@@ -99,7 +109,7 @@ export function useEntryForm({
     try {
       const outcome = await saveEntry({
         id: entryId,
-        baseEntry,
+        baseEntry: baseEntry && { ...baseEntry, revision: revision ?? baseEntry.revision },
         content: buildEntryContent(values),
         competencyTitle: findCompetencyTitle(values.competency_id),
         submit,

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { PeriodKind } from '@/lib/postings';
 import { QueueError } from '@/lib/sync/errors';
+import { isRefusedCreation } from '@/lib/sync/overlay';
 import { createPeriodHeader } from '@/lib/sync/period-writes';
 import type { LocalPeriod, PeriodContent } from '@/lib/sync/types';
 import { createPeriodSchema, type PeriodValues } from '@/lib/validation';
@@ -50,7 +51,7 @@ export function usePeriodForm(kind: PeriodKind, basePeriod?: LocalPeriod): Perio
   const hasSaveStarted = useRef(false);
 
   const otherPostings = (usePeriods().data ?? []).flatMap((period) =>
-    'kind' in period || period.id === header.id ? [] : [period],
+    'kind' in period || period.id === header.id || isRefusedCreation(period) ? [] : [period],
   );
   const form = useForm<PeriodValues>({
     resolver: zodResolver(createPeriodSchema(otherPostings)),

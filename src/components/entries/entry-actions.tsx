@@ -47,7 +47,7 @@ export function EntryActions({ entry, onRemoved }: EntryActionsProps): ReactNode
     onRemoved();
   });
 
-  function logAgain(): void {
+  function openPrefilledEntry(): void {
     const { type, title, competency_id } = entry;
     openNewEntry({ type, title, competencyId: competency_id ?? undefined });
   }
@@ -75,7 +75,7 @@ export function EntryActions({ entry, onRemoved }: EntryActionsProps): ReactNode
           variant={isLocked ? 'primary' : 'secondary'}
           label="Log again"
           icon={Copy}
-          onPress={logAgain}
+          onPress={openPrefilledEntry}
           className="grow"
         />
       </View>

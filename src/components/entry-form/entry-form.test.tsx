@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
 import type { PaginatedEntryList } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
 import { getToday, shiftDate } from '@/lib/dates';
 import { setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
@@ -18,6 +19,15 @@ async function openForm() {
   await pressButton('New entry');
   await screen.findByRole('radio', { name: 'Open appendicectomy' });
   return college;
+}
+
+async function openFormWithItem(item: Record<string, string | number>, path = '/entries/new') {
+  const college = await createCollege();
+  const residentApi = await createApiClient(college.resident);
+  const { specialty } = (await residentApi.get('/me')).data.resident_profile;
+  const adminApi = await createApiClient(college.admin);
+  const { id } = (await adminApi.post(`/modules/${specialty.id}/items`, item)).data;
+  await renderApp({ user: college.resident, path: path.replace('{id}', id) });
 }
 
 async function chooseProcedure() {
@@ -190,4 +200,24 @@ it('keeps the form and says so when the device cannot store the entry', async ()
 
   expect(await screen.findByText(/Couldn’t save on this device/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Performed' })).toBeChecked();
+});
+
+it('keeps a chosen competency’s topic when the session type changes', async () => {
+  const item = { title: 'Wound healing', category: 'knowledge', required_sessions: 1 };
+  await openFormWithItem(item, '/entries/new?type=seminar&title=Wound healing&competencyId={id}');
+  await screen.findByLabelText('Topic');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  await pressRadio('Case presentation');
+
+  expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Wound healing');
+});
+
+it('reverts to a procedure when a diagnostic item is deselected', async () => {
+  await openFormWithItem({ title: 'FAST scan', category: 'diagnostic', required_performed: 1 });
+  await pressRadio('FAST scan');
+
+  await pressRadio('FAST scan');
+
+  expect(screen.getByRole('checkbox', { name: /diagnostic/i })).not.toBeChecked();
 });

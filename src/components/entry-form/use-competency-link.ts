@@ -43,14 +43,22 @@ export function useCompetencyLink({
   function setCompetency(nextCompetency: Competency | null): void {
     fillTitle(nextCompetency?.title ?? '');
     setValue('competency_id', nextCompetency?.id ?? null);
-    if (nextCompetency && isClinicalType(type)) setValue('type', inferEntryType(nextCompetency));
+    if (isClinicalType(type) && (nextCompetency || competency)) {
+      setValue('type', nextCompetency ? inferEntryType(nextCompetency) : 'procedure');
+    }
     clearErrors('title');
   }
 
   function setType(nextType: EntryType): void {
     if (nextType === type) return;
-    fillTitle('');
-    setValue('competency_id', findDefaultCompetency(competencies, nextType)?.id ?? null);
+    const keepsChosenCompetency =
+      competency !== undefined &&
+      competency !== findDefaultCompetency(competencies, type) &&
+      getLinkableCompetencies(competencies, nextType).includes(competency);
+    if (!keepsChosenCompetency) {
+      fillTitle('');
+      setValue('competency_id', findDefaultCompetency(competencies, nextType)?.id ?? null);
+    }
     setValue('type', nextType);
     clearErrors();
   }

@@ -77,3 +77,16 @@ it('shows a guide the completed days and no way to add', async () => {
   expect(await screen.findByText(/^30 of (89|90) days$/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add posting' })).toBeNull();
 });
+
+it('does not count the days of a posting that the server refused', async () => {
+  await renderApp({ user: college.resident, path: '/postings' });
+  await screen.findByText('No DRP postings yet');
+  await setOnline(false);
+  await addPostingFromToday('Aundh');
+  const dates = { start_date: shiftDate(getToday(), -9), end_date: getToday() };
+  await api.post('/drp-postings', { district: 'Satara', facility: 'Wai', ...dates });
+
+  await setOnline(true);
+
+  expect(await screen.findByText('10 of 90 days')).toBeOnTheScreen();
+});

@@ -1,10 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { queryClient, queryPersister } from '@/lib/api/query-client';
+import { clearQueryCache, queryClient, queryPersister } from '@/lib/api/query-client';
 import { network, setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { FAULTS, sendToServer } from '@test/sync/faults';
-import { countUnsynced, fetchEntries, fetchTitles, openQueue, saveEntry } from '@test/sync/queue';
+import {
+  countUnsynced,
+  fetchEntries,
+  fetchTitles,
+  openQueue,
+  saveEntry,
+  sendQueue,
+  signIn,
+} from '@test/sync/queue';
 import {
   createApiClient,
   createCollege,
@@ -134,4 +142,49 @@ it('warns of unsynced items at sign-out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText(/^1 item hasn’t synced yet/)).toBeOnTheScreen();
+});
+
+it('does not send a submission while the resident corrects it', async () => {
+  await saveEntry(await openQueue(college.resident), 'Chest drian', { submit: true });
+  await signIn(college.resident);
+  await setOnline(false);
+  await renderApp({ path: '/unsynced' });
+  await pressButton('Edit');
+  await fillField('Procedure or diagnostic task', 'Chest drain');
+  await setOnline(true);
+  await waitFor(() => expect(queryClient.getQueryData(['dashboard'])).toBeDefined());
+
+  await pressButton('Submit');
+  await screen.findByText('Everything is synced');
+
+  expect(await fetchTitles(college.guide)).toEqual(['Chest drain']);
+});
+
+it('reports a conflict when a restored edit predates a change on another device', async () => {
+  const { id } = await createTestEntry(college, { status: 'draft' });
+  await renderApp({ user: college.resident, path: `/entries/${id}/edit` });
+  await fillField('Notes', 'From the phone');
+  await screen.unmount();
+  await (
+    await createApiClient(college.resident)
+  ).patch(`/entries/${id}`, { notes: 'From the web' });
+  await clearQueryCache();
+  await renderApp({ path: `/entries/${id}` });
+  await screen.findByText('From the web');
+  await pressButton('Edit');
+
+  await pressButton('Save draft');
+
+  expect(await screen.findAllByText(/changed on another device/)).not.toEqual([]);
+});
+
+it('counts an entry once when only its first write is accepted', async () => {
+  const queue = await openQueue(college.resident);
+  const baseEntry = await saveEntry(queue, 'Chest drain');
+  await saveEntry(queue, 'Chest drain', { baseEntry, patient_ref: '9876543210' });
+  await sendQueue(await signIn(college.resident));
+
+  await renderApp({ path: '/home' });
+
+  expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });

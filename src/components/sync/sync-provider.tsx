@@ -22,7 +22,7 @@ function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
   }
 }
 
-/** Keeps what the ward needs without a signal fetched, whichever screens the resident opens. */
+/** Fetches the queries required offline, whichever screens the resident opens. */
 function OfflineDataLoader(): null {
   useQuery(OFFLINE_ENTRIES_QUERY);
   useResidentDashboard();

@@ -17,7 +17,7 @@ import type { QueueItem } from '@/lib/sync/types';
 import { formatCount } from '@/lib/text';
 import { TINT_CLASS_NAMES } from '@/lib/theme/tones';
 
-/** With a good signal a write syncs sooner than this, and the banner never shifts the screen. */
+/** On a fast connection a write syncs sooner than this, and the banner never shifts the screen. */
 const SYNCING_DELAY_MS = 1500;
 
 const WAITING = { tone: 'muted', icon: CloudOff, detail: 'saved on this device' } as const;

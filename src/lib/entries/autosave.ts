@@ -5,8 +5,13 @@ import { cacheStorage } from '@/lib/storage/cache-storage';
 
 import { entryValuesSchema } from './form-values';
 
-// The id is stored too: a form restored after its entry was queued must not create a second one.
-const autosaveSchema = z.object({ entryId: z.string(), values: entryValuesSchema });
+const autosaveSchema = z.object({
+  // A form restored after its entry was queued must not create a second one.
+  entryId: z.string(),
+  // The server's revision when an edit began, so that a later change elsewhere is a conflict.
+  revision: z.number().optional(),
+  values: entryValuesSchema,
+});
 
 export type Autosave = z.infer<typeof autosaveSchema>;
 

@@ -4,6 +4,7 @@ import {
   buildEntryContent,
   createEntryValues,
   getLoggableDates,
+  hasNewInput,
   type EntryValues,
 } from './form-values';
 
@@ -57,4 +58,13 @@ it('blanks the fields of other types when saving', () => {
 
 it('offers only the days of a week from admission onward', () => {
   expect(getLoggableDates('2025-12-01', '2025-12-06')).toEqual(['2025-12-06', '2025-12-07']);
+});
+
+it.each([
+  { isNewEntry: true, expected: false },
+  { isNewEntry: false, expected: true },
+])('counts a changed competency as input only in an edit: %j', ({ isNewEntry, expected }) => {
+  const values = createEntryValues({ competency_id: 'item' });
+
+  expect(hasNewInput(values, createEntryValues(), isNewEntry)).toBe(expected);
 });

@@ -30,7 +30,7 @@ export const entryValuesSchema = z.object({
 
 export type EntryValues = z.infer<typeof entryValuesSchema>;
 
-// Browsing the tabs changes these fields, and that is not input worth keeping.
+// Switching tabs changes these fields, which alone does not make a new entry dirty.
 const BROWSING_FIELDS = ['type', 'competency_id'];
 
 export function createEntryValues(values: Partial<EntryValues> = {}): EntryValues {
@@ -52,12 +52,15 @@ export function createEntryValues(values: Partial<EntryValues> = {}): EntryValue
   };
 }
 
-export function hasNewInput(values: EntryValues, initialValues: EntryValues): boolean {
+export function hasNewInput(
+  values: EntryValues,
+  initialValues: EntryValues,
+  isNewEntry: boolean,
+): boolean {
+  const ignoredFields = isNewEntry ? BROWSING_FIELDS : [];
   return entryValuesSchema
     .keyof()
-    .options.some(
-      (name) => !BROWSING_FIELDS.includes(name) && values[name] !== initialValues[name],
-    );
+    .options.some((name) => !ignoredFields.includes(name) && values[name] !== initialValues[name]);
 }
 
 /** Blanks the fields of other types. The form keeps them in case the user switches back. */

@@ -22,7 +22,7 @@ export type SaveOutcome = 'saved' | 'submitted' | 'awaiting_link';
 type ItemChange = Pick<EntryItem, 'record' | 'writes' | 'isRemoved'>;
 
 /**
- * Returns the writes of `item` that a new write follows. A queued submission is taken back, so that
+ * Returns the writes of `item` that a new write follows. A queued submission is cancelled, so that
  * the entry stays editable; with `dropsUploads`, so is a queued upload. Each keeps its `mutationId`,
  * because the server may have applied it already: the replay then learns the resulting revision.
  */
@@ -55,6 +55,7 @@ function enqueueChange(
       kind: 'entry',
       changedAt: Date.now(),
       original: item && isUnsynced(item) ? item.original : serverEntry,
+      partialResult: item && isUnsynced(item) ? item.partialResult : undefined,
       rejection: null,
       ...buildChange(entry, item),
     };
@@ -133,6 +134,7 @@ export async function keepAsNewDraft(queue: Queue, item: EntryItem): Promise<voi
     changedAt: Date.now(),
     record: applyEntrySave(buildBlankEntry(save.id, resident, save.content), save),
     original: null,
+    partialResult: undefined,
     writes: buildSaveWrites(save),
     rejection: null,
   });

@@ -21,7 +21,7 @@ export function isConflict(item: QueueItem): boolean {
   return item.rejection?.isConflict === true;
 }
 
-/** False for a synced item that `record`, fetched later, has overtaken. */
+/** False for a synced item that `record`, fetched later, has superseded. */
 export function isCurrentItem(item: QueueItem, record: QueuedRecord): boolean {
   return isUnsynced(item) || item.record.revision >= record.revision;
 }
@@ -39,8 +39,14 @@ export function confirmFirstWrite<Item extends QueueItem>(
   const writes = item.writes.slice(1);
   const changedAt = Date.now();
   if (response === null) return { ...item, writes, changedAt };
-  const record = writes.length === 0 ? response : { ...item.record, revision: response.revision };
-  return { ...item, writes, changedAt, record };
+  if (writes.length === 0) return { ...item, writes, changedAt, record: response };
+  return {
+    ...item,
+    writes,
+    changedAt,
+    record: { ...item.record, revision: response.revision },
+    ...(item.kind === 'entry' && { partialResult: { entry: response, confirmedAt: changedAt } }),
+  };
 }
 
 /** Returns the writes that a new one follows. A new write replaces those that were refused. */

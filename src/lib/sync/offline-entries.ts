@@ -31,7 +31,7 @@ async function fetchOfflineEntries(): Promise<Entry[]> {
   return takeWithinBytes([...editableEntries, ...recentPage.results], MAX_BYTE_COUNT);
 }
 
-/** The resident's drafts, returned entries and recent entries, kept for use without a signal. */
+/** The resident's drafts, returned entries and recent entries, kept for offline use. */
 export const OFFLINE_ENTRIES_QUERY = queryOptions({
   ...OFFLINE_QUERY_OPTIONS,
   queryKey: [RECORDS_KEY, 'offline-entries'],

@@ -1,5 +1,5 @@
 import { getSyncStatus, isConflict, isUnsynced } from './items';
-import type { LocalRecord, QueuedRecord, QueueItem } from './types';
+import { NEW_RECORD_REVISION, type LocalRecord, type QueuedRecord, type QueueItem } from './types';
 
 /** Returns `serverRecords` with `items` applied, in no particular order. */
 export function applyQueuedItems<ApiRecord extends QueuedRecord>(
@@ -23,4 +23,9 @@ export function applyQueuedItems<ApiRecord extends QueuedRecord>(
     }
   }
   return [...records.values()];
+}
+
+/** True for a record that the server refused to create. */
+export function isRefusedCreation({ sync, revision }: LocalRecord<QueuedRecord>): boolean {
+  return sync?.state === 'rejected' && revision === NEW_RECORD_REVISION;
 }

@@ -20,6 +20,8 @@ const QUEUE_FULL_MESSAGE =
 export class Queue {
   readonly store = createStore(() => ({ items: new Array<QueueItem>(), isLoaded: false }));
   items: QueueItem[] = [];
+  /** Replay skips these records. */
+  readonly pausedRecordIds = new Set<string>();
   private publishedAt = 0;
   /** Maps `recordId:revision` to the revision that this device's write turned it into. */
   private readonly nextRevisions = new Map<string, number>();
@@ -84,7 +86,7 @@ export class Queue {
   }
 
   rejectWrite(sentItem: QueueItem, rejection: Rejection): Promise<void> {
-    // An upload that was taken back while in flight is sent again as its replacement.
+    // An upload that was cancelled while in flight is sent again as its replacement.
     return this.settleWrite(sentItem, (item) =>
       item.writes[0]?.action === sentItem.writes[0]?.action ? { ...item, rejection } : item,
     );

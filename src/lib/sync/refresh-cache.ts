@@ -14,7 +14,7 @@ function isOutdated({ state }: Query): boolean {
 /** Refetches what is on screen. Returns whether every cached list now has the synced writes. */
 export async function refreshCache(): Promise<boolean> {
   const queryKey = [RECORDS_KEY];
-  // A request that began before a write was confirmed would pass for fresh data.
+  // A request that began before a write was confirmed would be cached as fresh.
   await queryClient.cancelQueries({ type: 'active', predicate: (query) => !query.isStatic() });
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries();

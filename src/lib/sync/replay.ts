@@ -38,11 +38,12 @@ function isUnacceptedSubmission(item: QueueItem, response: QueuedRecord | null):
   return write?.action === 'save' && write.submit && response?.status !== 'submitted';
 }
 
-function findNextItem(items: QueueItem[], failedIds: Set<string>): QueueItem | undefined {
+function findNextItem(queue: Queue, failedIds: Set<string>): QueueItem | undefined {
   const getQueuedAt = (item?: QueueItem): number => item?.writes[0]?.queuedAt ?? Infinity;
   let nextItem: QueueItem | undefined;
-  for (const item of items) {
-    const isCandidate = isSendable(item) && !failedIds.has(item.id);
+  for (const item of queue.items) {
+    const isCandidate =
+      isSendable(item) && !failedIds.has(item.id) && !queue.pausedRecordIds.has(item.record.id);
     if (isCandidate && getQueuedAt(item) < getQueuedAt(nextItem)) nextItem = item;
   }
   return nextItem;
@@ -54,7 +55,7 @@ async function sendWrites(queue: Queue, signal: AbortSignal): Promise<ReplayResu
   if (!queue.store.getState().isLoaded) await queue.load();
 
   while (!signal.aborted) {
-    const nextItem = findNextItem(queue.items, failedIds);
+    const nextItem = findNextItem(queue, failedIds);
     if (!nextItem) break;
     const item = await queue.reloadItem(nextItem.id);
     if (!item || !isSendable(item)) continue;

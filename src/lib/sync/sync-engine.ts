@@ -54,7 +54,7 @@ export class SyncEngine {
         this.syncIfOnline();
       }),
       subscribeToOtherTabs(getKeyPrefix(this.queue.userId), () =>
-        this.followOtherTab().catch(this.reportError),
+        this.handleStorageChange().catch(this.reportError),
       ),
       warnBeforeTabCloses(() => this.queue.items.some(isUnsynced)),
       subscribeToSessionEnd(this.queue.userId, () => {
@@ -88,6 +88,15 @@ export class SyncEngine {
     }
     this.store.setState({ isSyncing: false, errorMessage });
     this.scheduleRetry();
+  }
+
+  /** Sends no write of `recordId` until the returned function is called. */
+  pauseRecord(recordId: string): () => void {
+    this.queue.pausedRecordIds.add(recordId);
+    return () => {
+      this.queue.pausedRecordIds.delete(recordId);
+      this.syncIfOnline();
+    };
   }
 
   async discardItem(itemId: string): Promise<void> {
@@ -131,7 +140,7 @@ export class SyncEngine {
     }
   }
 
-  private async followOtherTab(): Promise<void> {
+  private async handleStorageChange(): Promise<void> {
     const previousCount = this.queue.items.length;
     await this.queue.load();
     // The other tab has removed items that it synced, and only its own cache has their records.

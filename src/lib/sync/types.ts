@@ -88,6 +88,8 @@ interface Item<Kind, ApiRecord, Write> {
 export type EntryItem = Item<'entry', Entry, EntryWrite> & {
   /** The server's version before the first write, or null for a new entry. */
   original: Entry | null;
+  /** The server's version after some, but not all, of the writes. */
+  partialResult?: { entry: Entry; confirmedAt: number };
 };
 export type PeriodItem = Item<'period', Period, PeriodWrite>;
 export type QueueItem = EntryItem | PeriodItem;
