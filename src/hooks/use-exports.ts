@@ -54,7 +54,7 @@ export interface PdfExport {
   sharing: UseMutationResult<void, Error, LocalFile>;
   /** The downloaded share, from 0 to 1. It is 0 while the server builds the file. */
   progress: number;
-  cancel: () => void;
+  cancelExport: () => void;
 }
 
 /** Downloads the logbook of `residentName` as a PDF, then opens the share sheet. */
@@ -84,10 +84,10 @@ export function usePdfExport(residentName: string): PdfExport {
     },
   });
 
-  function cancel(): void {
+  function cancelExport(): void {
     controller.current?.abort();
     mutation.reset();
   }
 
-  return { mutation, sharing, progress, cancel };
+  return { mutation, sharing, progress, cancelExport };
 }

@@ -11,7 +11,7 @@ function isShortcut({ target, repeat, altKey, ctrlKey, metaKey }: KeyboardEvent)
   return !(isTyping || repeat || altKey || ctrlKey || metaKey);
 }
 
-/** In a browser, runs the handler of a pressed key (lower case) while the screen is in front. */
+/** In a browser, runs the handler of a pressed key (lower case) while the screen is focused. */
 export function useKeyboardShortcuts(handlers: Partial<Record<string, () => void>>): void {
   const isFocused = useIsFocused();
   const hasOpenModal = useHasOpenModal();

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 import { useIsFocused } from 'expo-router';
 
 /**
- * A query that refetches only while its screen is in front. A visited tab stays mounted, so with
+ * A query that refetches only while its screen is focused. A visited tab stays mounted, so with
  * `useQuery` it would refetch after every write on any other screen.
  */
 export function useScreenQuery<Response, Data = Response>(

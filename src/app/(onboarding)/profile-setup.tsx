@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/button';
 import { ControlledDateField, ControlledTextField } from '@/components/ui/controlled-fields';
 import { FormError } from '@/components/ui/form-error';
 import { Text } from '@/components/ui/text';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useAccount } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { getToday } from '@/lib/dates';
@@ -27,13 +28,15 @@ export default function ProfileSetupScreen(): ReactNode {
   const form = useApiForm({
     schema: profileSetupSchema,
     defaultValues: getProfileSetupValues(account),
-    onSubmit: async ({ isResident, ...profile }) => {
+    onSubmit: async ({ isResident, ...profile }): Promise<void> => {
       await updateProfile(profile);
       showSuccessToast('Profile sent for approval');
+      disableGuard();
       router.dismissTo(HOME_PATHS[isResident ? 'resident' : 'guide']);
     },
   });
   const { control } = form;
+  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty && hasProfile);
 
   return (
     <StackScreen
@@ -81,6 +84,7 @@ export default function ProfileSetupScreen(): ReactNode {
       ) : (
         <ControlledTextField control={control} name="designation" {...DESIGNATION_FIELD_PROPS} />
       )}
+      {discardDialog}
     </StackScreen>
   );
 }

@@ -11,7 +11,6 @@ import { useAccount } from '@/hooks/use-account';
 import type { ResidentQuarter } from '@/lib/api/generated/api.schemas';
 import {
   canWriteAppraisal,
-  formatQuarter,
   getAppraisalPath,
   getSubmittedAppraisal,
 } from '@/lib/appraisals/quarters';
@@ -24,7 +23,7 @@ import { AppraisalTrend } from './appraisal-trend';
 export function AppraisalHistory({ rows }: { rows: readonly ResidentQuarter[] }): ReactNode {
   const { role } = useAccount();
   const writableRows = rows.filter((row) => canWriteAppraisal(role, row));
-  const dueNames = rows.filter((row) => row.is_due).map((row) => formatQuarter(row.quarter));
+  const dueNames = rows.filter((row) => row.is_due).map((row) => row.quarter.display_name);
   const cards = rows.flatMap((row) => {
     const appraisal = getSubmittedAppraisal(row);
     return appraisal ? [{ title: row.quarter.display_name, appraisal }] : [];

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { TransferProgress } from '@/components/files/transfer-progress';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { useAccount } from '@/hooks/use-account';
 import { usePdfExport } from '@/hooks/use-exports';
 import { useOnline } from '@/hooks/use-online';
 import type { ExportOptionsRequest } from '@/lib/api/generated/api.schemas';
@@ -19,18 +20,22 @@ interface ExportActionsProps {
 }
 
 export function ExportActions({ residentName, options }: ExportActionsProps): ReactNode {
-  const { mutation, sharing, progress, cancel } = usePdfExport(residentName);
+  const { mutation, sharing, progress, cancelExport } = usePdfExport(residentName);
   const isOnline = useOnline();
+  const isApproved = useAccount().approved_at !== null;
   const file = mutation.data;
   const error = mutation.error ?? sharing.error;
 
+  if (!isApproved) {
+    return <Banner message="You can export the PDF once your college has approved your profile." />;
+  }
   if (mutation.isPending && progress > 0) {
-    return <TransferProgress label="Downloading" progress={progress} onCancel={cancel} />;
+    return <TransferProgress label="Downloading" progress={progress} onCancel={cancelExport} />;
   }
   if (mutation.isPending) {
     return (
       <View className="flex-row gap-2.5">
-        <Button variant="secondary" label="Cancel" onPress={cancel} />
+        <Button variant="secondary" label="Cancel" onPress={cancelExport} />
         <Button label="Building the logbook" loading className="flex-1" />
       </View>
     );

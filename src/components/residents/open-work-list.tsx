@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
-import { formatQuarter, getAppraisalPath } from '@/lib/appraisals/quarters';
+import { getAppraisalPath } from '@/lib/appraisals/quarters';
 import { formatMonth } from '@/lib/dates';
 import { listOpenWork } from '@/lib/residents/standing';
 import { formatCount } from '@/lib/text';
@@ -46,7 +46,7 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
         <SettingsRow
           icon={ClipboardPen}
           tone="warning"
-          title={`${formatQuarter(oldestQuarter)} appraisal is due`}
+          title={`${oldestQuarter.display_name} appraisal is due`}
           subtitle={describeOthers(quarters.length)}
           onPress={() => router.push(getAppraisalPath(resident.id, oldestQuarter))}
         />

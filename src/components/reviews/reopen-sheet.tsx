@@ -7,6 +7,7 @@ import { FormError } from '@/components/ui/form-error';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useMutationIds } from '@/hooks/use-mutation-ids';
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { reopenEntry } from '@/lib/api/generated/entries';
 import { formatMonth } from '@/lib/dates';
@@ -16,11 +17,16 @@ import { longTextSchema } from '@/lib/validation';
 const schema = z.object({ reason: longTextSchema });
 
 export function ReopenSheet({ entry, onClose }: { entry: Entry; onClose: () => void }): ReactNode {
+  const getMutationId = useMutationIds();
   const form = useApiForm({
     schema,
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
-      await reopenEntry(entry.id, { revision: entry.revision, reason });
+      await reopenEntry(entry.id, {
+        revision: entry.revision,
+        reason,
+        mutation_id: getMutationId(reason),
+      });
       onClose();
       showSuccessToast('Entry reopened');
     },

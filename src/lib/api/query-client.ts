@@ -1,9 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, onlineManager, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type Query,
+} from '@tanstack/react-query';
 
 import { cacheStorage } from '@/lib/storage/cache-storage';
 
-import { ApiError, createConnectionError } from './errors';
+import { ApiError, createConnectionError, isAccessDenied } from './errors';
 import { serializeCache } from './serialize-cache';
 
 const STALE_TIME_MS = 15_000;
@@ -12,6 +18,12 @@ const STALE_TIME_MS = 15_000;
 export const OFFLINE_QUERY_OPTIONS = { gcTime: Infinity, meta: { isPersisted: true } };
 
 export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // The user's access has ended, so no header or action may keep using the cached data.
+    onError: (error, query) => {
+      if (isAccessDenied(error)) query.setState({ data: undefined });
+    },
+  }),
   mutationCache: new MutationCache({
     onMutate: (_variables, mutation) => {
       if (!onlineManager.isOnline() && !mutation.meta?.isLocal) throw createConnectionError();

@@ -1,4 +1,4 @@
-/** Uploads of new versions. They live outside the screens, so they continue during navigation. */
+/** Uploads of new versions. They are stored at module scope, so they continue during navigation. */
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';

@@ -30,7 +30,12 @@ export function usePeopleSearch(): PeopleSearch {
   };
   const countsQuery = usePeopleCounts(criteria);
   const waitingCount = countsQuery.data?.waiting;
-  const defaultFilter = waitingCount === 0 ? 'total' : 'waiting';
+  // The first count chooses the default, so that polling and searching do not switch the filter.
+  const [initialWaitingCount, setInitialWaitingCount] = useState(waitingCount);
+  if (initialWaitingCount === undefined && waitingCount !== undefined) {
+    setInitialWaitingCount(waitingCount);
+  }
+  const defaultFilter = initialWaitingCount === 0 ? 'total' : 'waiting';
   const filter =
     PEOPLE_FILTERS.find(({ value }) => value === params.filter)?.value ?? defaultFilter;
   const query = usePeople({ ...criteria, group: filter === 'total' ? undefined : filter });
