@@ -24,7 +24,9 @@ export function MonthFigures({ detail }: { detail: MonthDetail }): ReactNode {
       <View className="gap-1.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="strong">
-            {entryCount > 0 ? `${formatNumber(reviewedCount)} of ${formatNumber(entryCount)} reviewed` : 'No entries submitted'}
+            {entryCount > 0
+              ? `${formatNumber(reviewedCount)} of ${formatNumber(entryCount)} reviewed`
+              : 'No entries submitted'}
           </Text>
           {month.submitted_count > 0 && (
             <Text variant="secondary">{`${formatNumber(month.submitted_count)} left`}</Text>

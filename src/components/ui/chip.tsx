@@ -115,7 +115,11 @@ export function FilterChips<Value extends string | number | null>({
       {options.map((option) => (
         <Chip
           key={String(option.value)}
-          label={option.count === undefined ? option.label : `${option.label} ${formatNumber(option.count)}`}
+          label={
+            option.count === undefined
+              ? option.label
+              : `${option.label} ${formatNumber(option.count)}`
+          }
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) =>
