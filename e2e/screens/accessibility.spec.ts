@@ -43,7 +43,7 @@ for (const [role, screens] of Map.groupBy(SCREENS, ({ roles }) => roles[0])) {
     for (const screen of screens) {
       await test.step(getScreenName(screen), async () => {
         await page.goto(fillPath(screen.path, data));
-        await waitForScreen(page, screen);
+        await waitForScreen(page);
 
         expect.soft(await findSeriousViolations(page)).toEqual([]);
         expect.soft(consoleErrors.splice(0)).toEqual([]);

@@ -2,8 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { serverClient } from '@test/test-server';
 
-import type { Role, Screen } from './route-table';
-import { getRadio } from '../support/fixtures';
+import type { Role } from './route-table';
 
 /** Mirrors `build_response` in server/dev/screen_routes.py. */
 export interface ScreenData {
@@ -39,9 +38,8 @@ export function waitForData(page: Page) {
 }
 
 /** Waits until the screen shows its data, in its `segment` if it has one. */
-export async function waitForScreen(page: Page, { segment }: Screen) {
+export async function waitForScreen(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
-  if (segment) await getRadio(page, segment).click();
   await waitForData(page);
 }

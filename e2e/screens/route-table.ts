@@ -6,8 +6,6 @@ export interface Screen {
   path: string;
   /** Every role that sees the screen. The accessibility test uses the first. */
   roles: readonly [Role, ...Role[]];
-  /** A segment to select after loading, for a view that has no path of its own. */
-  segment?: string;
 }
 
 const FACULTY = ['hod', 'guide'] as const;
@@ -65,9 +63,9 @@ export const SCREENS: readonly Screen[] = [
   { path: '/reviews/{submitted_entry}', roles: FACULTY },
   { path: '/appraisals/{resident}?year={year}&quarter={quarter}', roles: FACULTY },
   { path: '/residents/{resident}', roles: FACULTY },
-  { path: '/residents/{resident}', roles: FACULTY, segment: 'Progress' },
-  { path: '/residents/{resident}', roles: FACULTY, segment: 'Records' },
-  { path: '/residents/{resident}', roles: FACULTY, segment: 'Exam' },
+  { path: '/residents/{resident}?segment=progress', roles: FACULTY },
+  { path: '/residents/{resident}?segment=records', roles: FACULTY },
+  { path: '/residents/{resident}?segment=readiness', roles: FACULTY },
   { path: '/entries?residentId={resident}', roles: FACULTY },
   { path: '/competencies?residentId={resident}', roles: FACULTY },
   { path: '/competencies/{competency}?residentId={resident}', roles: FACULTY },
@@ -99,7 +97,6 @@ export const SCREENS: readonly Screen[] = [
 ];
 
 /** Omits the parameter that opens the detail pane of a wide screen. */
-export function getScreenName({ path, segment }: Screen) {
-  const listPath = path.replace(/[?&]open.*/, '');
-  return segment ? `${listPath} ${segment}` : listPath;
+export function getScreenName({ path }: Screen) {
+  return path.replace(/[?&]open.*/, '');
 }

@@ -54,7 +54,7 @@ for (const [stateName, state] of Object.entries(STATES)) {
         await storeSession(page, role, data);
         await page.goto(path);
         if (state.isLoading) await page.getByRole('heading').first().waitFor();
-        else await waitForScreen(page, screen);
+        else await waitForScreen(page);
 
         await saveScreenshots(page, state, `${stateName}/${role}-${slug}`);
         await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -46,7 +46,7 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
         <SettingsRow
           icon={ClipboardPen}
           tone="warning"
-          title={`${oldestQuarter.display_name} appraisal is due`}
+          title={`Appraisal due: ${oldestQuarter.display_name}`}
           subtitle={describeOthers(quarters.length)}
           onPress={() => router.push(getAppraisalPath(resident.id, oldestQuarter))}
         />
