@@ -76,9 +76,9 @@ test('a college goes from an empty database to a verified entry', async ({ openD
     await getField(residentPage, 'Procedure or diagnostic task').fill('append');
     await getButton(residentPage, /^Appendectomy/).click();
     await residentPage.getByRole('radio', { name: 'Performed', exact: true }).click();
-    const response = residentPage.waitForResponse((answer) => answer.status() === 201);
+    const pendingResponse = residentPage.waitForResponse((response) => response.status() === 201);
     await getButton(residentPage, 'Submit').click();
-    await response;
+    await pendingResponse;
   });
 
   await test.step('the guide verifies it', async () => {

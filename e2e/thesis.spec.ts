@@ -30,61 +30,61 @@ test('a thesis is uploaded, revised, accepted and archived, and readiness follow
   college,
   openApp,
 }) => {
-  const resident = await openApp(college.resident);
-  const guide = await openApp(college.guide);
+  const residentPage = await openApp(college.resident);
+  const guidePage = await openApp(college.guide);
 
   await test.step('the resident uploads from the checklist', async () => {
-    await openThesisRequirement(resident, 'To do');
-    await chooseFile(resident, /Add a file or photo/, FIRST_DRAFT);
-    await getField(resident, 'Title').fill(TITLE);
-    await getButton(resident, 'Upload for review').click();
-    await expect(getButton(resident, /^Final thesis/)).toContainText('In review');
+    await openThesisRequirement(residentPage, 'To do');
+    await chooseFile(residentPage, /Add a file or photo/, FIRST_DRAFT);
+    await getField(residentPage, 'Title').fill(TITLE);
+    await getButton(residentPage, 'Upload for review').click();
+    await expect(getButton(residentPage, /^Final thesis/)).toContainText('In review');
   });
 
   await test.step('the guide asks for a revision', async () => {
-    await guide.goto('/review');
-    await guide.getByRole('radio', { name: /^Thesis/ }).click();
-    await getButton(guide, new RegExp(TITLE)).click();
-    await getButton(guide, 'Revise').click();
-    await getField(guide, 'What needs to change').fill('Recheck the sample size.');
-    await getButton(guide, 'Send back version 1').click();
-    await expect(guide.getByText('Revision requested')).toBeVisible();
+    await guidePage.goto('/review');
+    await guidePage.getByRole('radio', { name: /^Thesis/ }).click();
+    await getButton(guidePage, new RegExp(TITLE)).click();
+    await getButton(guidePage, 'Revise').click();
+    await getField(guidePage, 'What needs to change').fill('Recheck the sample size.');
+    await getButton(guidePage, 'Send back version 1').click();
+    await expect(guidePage.getByText('Revision requested')).toBeVisible();
   });
 
   await test.step('the resident uploads a new version', async () => {
-    await openThesisRequirement(resident, 'Revise');
-    await expect(resident.getByText('Recheck the sample size.')).toBeVisible();
-    await chooseFile(resident, 'Upload new version', createPdf('Corrected.pdf'));
-    await getButton(resident, 'Upload version 2').click();
-    await expect(getButton(resident, /^Corrected.pdf/)).toContainText('Version 2');
+    await openThesisRequirement(residentPage, 'Revise');
+    await expect(residentPage.getByText('Recheck the sample size.')).toBeVisible();
+    await chooseFile(residentPage, 'Upload new version', createPdf('Corrected.pdf'));
+    await getButton(residentPage, 'Upload version 2').click();
+    await expect(getButton(residentPage, /^Corrected.pdf/)).toContainText('Version 2');
   });
 
   await test.step('the guide opens the first version and accepts the second', async () => {
     // Without a PDF viewer the browser saves the file, which makes its bytes readable here.
-    await guide.addInitScript(() =>
+    await guidePage.addInitScript(() =>
       Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }),
     );
-    await guide.reload();
-    const pendingDownload = guide.waitForEvent('download');
-    await getButton(guide, /Version 1/).click();
+    await guidePage.reload();
+    const pendingDownload = guidePage.waitForEvent('download');
+    await getButton(guidePage, /Version 1/).click();
     const download = await pendingDownload;
     expect(await readFile(await download.path())).toEqual(FIRST_DRAFT.buffer);
-    await getButton(guide, 'Accept').click();
-    await getButton(guide, 'Accept version 2').click();
-    await expect(guide.getByText('Item accepted')).toBeVisible();
+    await getButton(guidePage, 'Accept').click();
+    await getButton(guidePage, 'Accept version 2').click();
+    await expect(guidePage.getByText('Item accepted')).toBeVisible();
   });
 
   await test.step('the resident archives it', async () => {
-    await openThesisRequirement(resident, 'Accepted by Dr. Anil Rao');
-    await getButton(resident, 'Move to archive').click();
-    await getButton(resident, 'Archive').click();
-    await expect(resident.getByText('This item is read-only.')).toBeVisible();
-    await expect(getButton(resident, /Upload new version|Delete item/)).toHaveCount(0);
-    await getButton(resident, 'Back').click();
-    await expect(resident.getByText('1 of 11 requirements met')).toBeVisible();
-    await resident.getByRole('tab', { name: 'Thesis' }).click();
-    await getButton(resident, 'Open the archive').click();
-    await expect(getButton(resident, new RegExp(TITLE))).toContainText('Archived');
+    await openThesisRequirement(residentPage, 'Accepted by Dr. Anil Rao');
+    await getButton(residentPage, 'Move to archive').click();
+    await getButton(residentPage, 'Archive').click();
+    await expect(residentPage.getByText('This item is read-only.')).toBeVisible();
+    await expect(getButton(residentPage, /Upload new version|Delete item/)).toHaveCount(0);
+    await getButton(residentPage, 'Back').click();
+    await expect(residentPage.getByText('1 of 11 requirements met')).toBeVisible();
+    await residentPage.getByRole('tab', { name: 'Thesis' }).click();
+    await getButton(residentPage, 'Open the archive').click();
+    await expect(getButton(residentPage, new RegExp(TITLE))).toContainText('Archived');
   });
 });
 

@@ -72,7 +72,7 @@ export const STATES: Record<string, ScreenState> = {
   offline: { handleRequest: (route) => route.abort('internetdisconnected') },
   'no-access': {
     handleRequest: (route) =>
-      sendError(route, 403, 'permission_denied', 'You don’t have access to this.'),
+      sendError(route, 403, 'access_denied', 'You don’t have access to this.'),
   },
   'long-values': { handleRequest: sendLongValues, includesAccount: true },
   'large-text': { changePage: doubleFontSizes },

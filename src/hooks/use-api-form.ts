@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import {
   useForm,
+  useFormState,
   type DefaultValues,
   type FieldPath,
   type FieldValues,
@@ -20,6 +21,7 @@ interface ApiFormOptions<Values extends FieldValues, Output> {
 
 export interface FormSubmission {
   submit: () => Promise<void>;
+  isDirty: boolean;
   isSubmitting: boolean;
   /** The last failure, unless it is already shown beside a field. */
   error: Error | null;
@@ -32,6 +34,7 @@ export function useApiForm<Values extends FieldValues, Output>({
   onSubmit,
 }: ApiFormOptions<Values, Output>): UseFormReturn<Values, unknown, Output> & FormSubmission {
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty } = useFormState({ control: form.control });
   // A second tap can arrive before the button renders as disabled.
   const isRequestPending = useRef(false);
 
@@ -65,6 +68,7 @@ export function useApiForm<Values extends FieldValues, Output>({
   return {
     ...form,
     submit: () => form.handleSubmit(sendValues)(),
+    isDirty,
     isSubmitting: mutation.isPending,
     error: getFieldErrors(mutation.error).length > 0 ? null : mutation.error,
   };

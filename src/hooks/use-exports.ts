@@ -14,15 +14,11 @@ import type {
   GetExportPreviewParams,
   LogbookExport,
 } from '@/lib/api/generated/api.schemas';
-import {
-  exportLogbook,
-  getExportPreview,
-  listExports,
-  revokeExport,
-} from '@/lib/api/generated/exports';
+import { exportLogbook, getExportPreview, listExports } from '@/lib/api/generated/exports';
 import { getToday } from '@/lib/dates';
 import { shareFile } from '@/lib/files/device-files';
 import type { LocalFile } from '@/lib/files/local-file';
+import { PDF_TYPE } from '@/lib/files/prepare-upload';
 import { BUILD_TIMEOUT_MS, downloadFile } from '@/lib/files/transfer';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -42,17 +38,10 @@ export function useExports(residentId?: string): UseInfiniteQueryResult<LogbookE
   );
 }
 
-export function useExportRevocation(): UseMutationResult<void, Error, string> {
-  return useMutation({
-    mutationFn: (exportId) => revokeExport(exportId),
-    onSuccess: () => showSuccessToast('Export revoked'),
-  });
-}
-
 export interface PdfExport {
   mutation: UseMutationResult<LocalFile, Error, ExportOptionsRequest>;
   sharing: UseMutationResult<void, Error, LocalFile>;
-  /** The downloaded share, from 0 to 1. It is 0 while the server builds the file. */
+  /** The downloaded fraction, from 0 to 1. It is 0 while the server builds the file. */
   progress: number;
   cancelExport: () => void;
 }
@@ -69,7 +58,7 @@ export function usePdfExport(residentName: string): PdfExport {
       controller.current = new AbortController();
       setProgress(0);
       return downloadFile(
-        { name: `Logbook ${residentName} ${getToday()}.pdf`, type: 'application/pdf' },
+        { name: `Logbook ${residentName} ${getToday()}.pdf`, type: PDF_TYPE },
         (config) => exportLogbook(options, config),
         {
           signal: controller.current.signal,

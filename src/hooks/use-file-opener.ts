@@ -13,7 +13,7 @@ export interface RemoteFile extends Pick<LocalFile, 'name' | 'type'> {
 }
 
 export interface FileOpener {
-  /** The download in progress, with its completed share from 0 to 1. */
+  /** The download in progress, with its completed fraction from 0 to 1. */
   download: { id: string; progress: number } | null;
   /** The image to show in an ImageViewer. Other files open in the system's viewer. */
   image: LocalFile | null;

@@ -6,7 +6,7 @@ import { getPermission, requestPermission } from '@/lib/push/system-notification
 
 const PERMISSION_KEY = ['push-permission'];
 
-/** It is read again whenever the app returns to the foreground, as it does from Settings. */
+/** Reads the permission again whenever the app returns to the foreground, as from Settings. */
 export function usePushPermission(): PushPermission | undefined {
   return useQuery({
     queryKey: PERMISSION_KEY,

@@ -3,18 +3,18 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 import type { Entry, QueueSummary, ReviewItem } from '@/lib/api/generated/api.schemas';
 import { getQueueSummary, getReviewItem, listReviewQueue } from '@/lib/api/generated/reviews';
 import { getNextCursor, MAX_PAGE_SIZE } from '@/lib/api/pagination';
-import { toQueueParams, type QueueFilters } from '@/lib/reviews/filters';
+import { toQueueParams, type ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { usePagedQuery } from './use-paged-query';
 
-export function useReviewQueue(filters: QueueFilters): UseInfiniteQueryResult<ReviewItem[]> {
+export function useReviewQueue(filters: ReviewQueueFilters): UseInfiniteQueryResult<ReviewItem[]> {
   const params = toQueueParams(filters);
   return usePagedQuery(['review-queue', params], (cursor) =>
     listReviewQueue({ ...params, cursor }),
   );
 }
 
-export function useQueueSummary(filters: QueueFilters = {}): UseQueryResult<QueueSummary> {
+export function useQueueSummary(filters: ReviewQueueFilters = {}): UseQueryResult<QueueSummary> {
   const params = toQueueParams(filters);
   return useQuery({ queryKey: ['queue-summary', params], queryFn: () => getQueueSummary(params) });
 }
@@ -32,7 +32,10 @@ export function useReviewItem(
 }
 
 /** Loads pages of the queue until it ends or `maxCount` entries are loaded. */
-export async function fetchQueueEntries(filters: QueueFilters, maxCount: number): Promise<Entry[]> {
+export async function fetchReviewQueueEntries(
+  filters: ReviewQueueFilters,
+  maxCount: number,
+): Promise<Entry[]> {
   const entries: Entry[] = [];
   let cursor: string | undefined;
   do {

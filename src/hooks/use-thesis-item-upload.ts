@@ -10,7 +10,7 @@ import { useMutationIds } from './use-mutation-ids';
 type NewItem = Pick<ThesisItem, 'category' | 'title'> & { file: LocalFile };
 
 interface ThesisItemUpload {
-  /** The completed share of the running upload, from 0 to 1. */
+  /** The completed fraction of the running upload, from 0 to 1. */
   progress: number;
   /** Resolves to null if the upload is cancelled. */
   uploadItem: (values: NewItem) => Promise<ThesisItem | null>;

@@ -1,30 +1,17 @@
-import {
-  useMutation,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Feedback, ThesisItem, ThesisItemDetail } from '@/lib/api/generated/api.schemas';
 import { listFeedback } from '@/lib/api/generated/feedback';
-import {
-  archiveThesisItem,
-  deleteThesisItem,
-  getThesisItem,
-  listThesisItems,
-} from '@/lib/api/generated/thesis-items';
+import { getThesisItem, listThesisItems } from '@/lib/api/generated/thesis-items';
+import { MAX_PAGE_SIZE } from '@/lib/api/pagination';
 
 import { usePagedQuery } from './use-paged-query';
 
-/** The largest page, which is also the most items that a resident can have. */
-const PAGE_SIZE = 200;
-
-/** Every item of the signed-in resident, or of `residentId` for faculty. */
+/** Every item of the signed-in resident, or of `residentId`. One page holds the most allowed. */
 export function useThesisItems(residentId?: string): UseQueryResult<ThesisItem[]> {
   return useQuery({
     queryKey: ['thesis-items', residentId],
-    queryFn: () => listThesisItems({ resident_id: residentId, page_size: PAGE_SIZE }),
+    queryFn: () => listThesisItems({ resident_id: residentId, page_size: MAX_PAGE_SIZE }),
     select: (page) => page.results,
   });
 }
@@ -48,7 +35,7 @@ export function useThesisReviewQueue(residentId?: string): UseInfiniteQueryResul
     listThesisItems({
       awaiting_review: true,
       resident_id: residentId,
-      page_size: PAGE_SIZE,
+      page_size: MAX_PAGE_SIZE,
       cursor,
     }),
   );
@@ -56,12 +43,4 @@ export function useThesisReviewQueue(residentId?: string): UseInfiniteQueryResul
 
 export function useThesisReviewCount(residentId?: string): number | undefined {
   return useThesisReviewQueue(residentId).data?.length;
-}
-
-export function useThesisArchival(itemId: string): UseMutationResult<ThesisItem, Error, void> {
-  return useMutation({ mutationFn: () => archiveThesisItem(itemId) });
-}
-
-export function useThesisDeletion(itemId: string): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => deleteThesisItem(itemId) });
 }

@@ -1,9 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { ApiError } from '@/lib/api/errors';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
 import { createFeedback } from '@/lib/api/generated/feedback';
 import { acceptThesisItem, requestThesisRevision } from '@/lib/api/generated/thesis-items';
+import { queryClient } from '@/lib/api/query-client';
 
 import { useMutationIds } from './use-mutation-ids';
 
@@ -29,7 +28,6 @@ export function useThesisReview(
   item: ThesisItem,
   action: ReviewAction,
 ): (comment: string) => Promise<void> {
-  const queryClient = useQueryClient();
   const getMutationId = useMutationIds();
   return async (comment) => {
     try {

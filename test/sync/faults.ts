@@ -1,4 +1,4 @@
-/** Network faults. Each takes the place of one request of the app. */
+/** Network faults. Each replaces one request of the app. */
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { network } from '../jest/network';
@@ -39,7 +39,7 @@ export const FAULTS = {
   serverError: createErrorFault(500, { code: 'server_error', message: 'Try again.', fields: {} }),
 } satisfies Record<string, Fault>;
 
-/** The app's next requests meet `faults`, in order. */
+/** Applies `faults` to the app's next requests, in order. */
 export function injectFaults(...faults: Fault[]) {
   const spy = jest.spyOn(network, 'sendRequest');
   faults.forEach((fault) => spy.mockImplementationOnce(fault));

@@ -36,7 +36,7 @@ export default function ProfileSetupScreen(): ReactNode {
     },
   });
   const { control } = form;
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty && hasProfile);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty && hasProfile);
 
   return (
     <StackScreen

@@ -7,7 +7,7 @@ import type { Account, ResidentProfile } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/dates';
 import { formatMobile } from '@/lib/text';
 
-export function CourseDetails({ profile }: { profile: ResidentProfile }): ReactNode {
+function CourseDetails({ profile }: { profile: ResidentProfile }): ReactNode {
   return (
     <>
       <GroupLabel title="Course" />

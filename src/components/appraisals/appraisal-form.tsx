@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ControlledSegmentedField, ControlledTextField } from '@/components/ui/controlled-fields';
+import { FormError } from '@/components/ui/form-error';
 import { SCORE_OPTIONS } from '@/components/ui/segmented-control';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useAppraisalForm } from '@/hooks/use-appraisal-form';
@@ -39,7 +40,7 @@ export function AppraisalForm({ detail, onDuplicate }: AppraisalFormProps): Reac
       goBack();
     },
   });
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
   const status = useWatch({ control: form.control, name: 'status' });
   const isDuplicate = form.error instanceof ApiError && form.error.code === 'duplicate_appraisal';
 
@@ -68,7 +69,7 @@ export function AppraisalForm({ detail, onDuplicate }: AppraisalFormProps): Reac
       actions={<AppraisalBadge row={row} />}
       footer={
         <>
-          {form.error && <Banner tone="destructive" message={form.error.message} />}
+          <FormError form={form} />
           {isDuplicate && row.appraisal?.status === 'draft' && (
             <Banner message="Saving again replaces that draft with what you see here." />
           )}

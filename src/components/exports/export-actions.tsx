@@ -1,12 +1,12 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share2 from 'lucide-react-native/icons/share-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TransferProgress } from '@/components/files/transfer-progress';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { useAccount } from '@/hooks/use-account';
 import { usePdfExport } from '@/hooks/use-exports';
 import { useOnline } from '@/hooks/use-online';
@@ -42,7 +42,7 @@ export function ExportActions({ residentName, options }: ExportActionsProps): Re
   }
   return (
     <>
-      {!isOnline && <Banner tone="muted" icon={WifiOff} message="Export needs a connection." />}
+      <OfflineNotice feature="Export" />
       {isOnline && error && <Banner tone="destructive" message={getTransferMessage(error)} />}
       {file && (
         <Banner

@@ -7,22 +7,20 @@ import { Linking, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconTile } from '@/components/ui/icon';
 import { RowContent } from '@/components/ui/list-row';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
-import { useExportRevocation } from '@/hooks/use-exports';
 import type { LogbookExport } from '@/lib/api/generated/api.schemas';
+import { revokeExport } from '@/lib/api/generated/exports';
 import { formatDate, formatTimestamp } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
 export function ExportCard({ logbookExport }: { logbookExport: LogbookExport }): ReactNode {
   const { id, start_date, end_date, entry_count, revoked_at } = logbookExport;
   const isResident = useAccount().role === 'resident';
-  const revocation = useExportRevocation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = (): void => setIsDialogOpen(false);
 
   return (
     <Card>
@@ -57,17 +55,17 @@ export function ExportCard({ logbookExport }: { logbookExport: LogbookExport }):
           )}
         </View>
       )}
-      <ConfirmDialog
-        open={isDialogOpen}
-        destructive
-        title="Revoke this export?"
-        message="Anyone who scans its QR code will see that you withdrew this copy. This can’t be undone."
-        confirmLabel="Revoke export"
-        loading={revocation.isPending}
-        error={revocation.error?.message}
-        onConfirm={() => revocation.mutate(id, { onSuccess: closeDialog })}
-        onCancel={closeDialog}
-      />
+      {isDialogOpen && (
+        <RequestDialog
+          destructive
+          title="Revoke this export?"
+          message="Anyone who scans its QR code will see that you withdrew this copy. This can’t be undone."
+          confirmLabel="Revoke export"
+          successMessage="Export revoked"
+          onSubmit={() => revokeExport(id)}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
     </Card>
   );
 }

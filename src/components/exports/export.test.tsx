@@ -38,7 +38,7 @@ it('says that export needs a connection', async () => {
 
   await setOnline(false);
 
-  expect(screen.getByText('Export needs a connection.')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Export needs a connection.')).toBeOnTheScreen();
 });
 
 it('revokes a past export', async () => {

@@ -13,13 +13,13 @@ const SUBTITLE_NAME_COUNT = 2;
 
 interface NameListProps {
   icon: LucideIcon;
-  noun: string;
+  nouns: readonly [singular: string, plural: string];
   names: string[];
 }
 
-function NameList({ icon, noun, names }: NameListProps): ReactNode {
+function NameList({ icon, nouns, names }: NameListProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const title = formatCount(names.length, noun);
+  const title = formatCount(names.length, ...nouns);
   const firstNames = names.slice(0, SUBTITLE_NAME_COUNT).join(', ');
   const remainingCount = names.length - SUBTITLE_NAME_COUNT;
   return (
@@ -41,17 +41,22 @@ function NameList({ icon, noun, names }: NameListProps): ReactNode {
   );
 }
 
-/** The departments and courses that a roster adds to the college. */
+/** The departments and specialties that a roster adds to the college. */
 export function CollegeChanges({ report }: { report: ImportReport }): ReactNode {
-  const lists = [
-    { icon: Building2, noun: 'new department', names: report.new_departments },
-    { icon: GraduationCap, noun: 'new course', names: report.new_courses },
-  ].filter(({ names }) => names.length > 0);
+  const allLists: NameListProps[] = [
+    {
+      icon: Building2,
+      nouns: ['new department', 'new departments'],
+      names: report.new_departments,
+    },
+    { icon: GraduationCap, nouns: ['new specialty', 'new specialties'], names: report.new_courses },
+  ];
+  const lists = allLists.filter(({ names }) => names.length > 0);
   if (lists.length === 0) return null;
   return (
     <ListGroup>
       {lists.map((list) => (
-        <NameList key={list.noun} {...list} />
+        <NameList key={list.nouns[0]} {...list} />
       ))}
     </ListGroup>
   );

@@ -1,14 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { Badge } from '@/components/ui/badge';
-import { Banner } from '@/components/ui/banner';
 import { Button, type Action } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
 
@@ -62,7 +61,7 @@ export function ImportInstructions(props: ImportInstructionsProps): ReactNode {
         />
       }
     >
-      {!isOnline && <Banner tone="muted" icon={WifiOff} message="Importing needs a connection." />}
+      <OfflineNotice feature="Importing" />
       <Step number={1} title="Fill in the spreadsheet" message={props.templateMessage}>
         <Button
           {...props.templateAction}

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
-import { useDeleteModuleItem } from '@/hooks/use-modules';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import type { ModuleItem } from '@/lib/api/generated/api.schemas';
+import { deleteModuleItem } from '@/lib/api/generated/modules';
 
 interface DeleteItemButtonProps {
   specialtyId: string;
@@ -18,12 +18,6 @@ export function DeleteItemButton({
   onDeleted,
 }: DeleteItemButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteModuleItem(specialtyId);
-
-  function closeDialog(): void {
-    setIsConfirming(false);
-    deletion.reset();
-  }
 
   return (
     <>
@@ -33,17 +27,18 @@ export function DeleteItemButton({
         label="Delete item"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        open={isConfirming && !deletion.isSuccess}
-        destructive
-        title="Delete this item?"
-        message={`“${item.title}” leaves this module. Importing the curriculum again won’t bring it back.`}
-        confirmLabel="Delete"
-        loading={deletion.isPending}
-        error={deletion.error?.message}
-        onConfirm={() => deletion.mutate(item.id, { onSuccess: onDeleted })}
-        onCancel={closeDialog}
-      />
+      {isConfirming && (
+        <RequestDialog
+          destructive
+          title="Delete this item?"
+          message={`“${item.title}” leaves this module. Importing the curriculum again won’t bring it back.`}
+          confirmLabel="Delete"
+          successMessage="Item deleted"
+          onSubmit={() => deleteModuleItem(specialtyId, item.id)}
+          onSuccess={onDeleted}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -46,14 +46,14 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
     onSubmit: async ({ code, ...values }) => {
       if (item) await updateModuleItem(specialtyId, item.id, values);
       else await createModuleItem(specialtyId, { code, ...values });
-      closeForm(item ? 'Item saved' : 'Item added');
+      showSuccessToast(item ? 'Item saved' : 'Item added');
+      closeForm();
     },
   });
   const { control } = form;
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
 
-  function closeForm(message: string): void {
-    showSuccessToast(message);
+  function closeForm(): void {
     disableGuard();
     goBack();
   }
@@ -65,11 +65,7 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
       actions={
         item &&
         !item.has_entries && (
-          <DeleteItemButton
-            specialtyId={specialtyId}
-            item={item}
-            onDeleted={() => closeForm('Item deleted')}
-          />
+          <DeleteItemButton specialtyId={specialtyId} item={item} onDeleted={closeForm} />
         )
       }
       footer={

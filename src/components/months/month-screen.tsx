@@ -4,13 +4,12 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { QueryState } from '@/components/ui/query-state';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useMonthDetail } from '@/hooks/use-months';
-import { isAccessDenied } from '@/lib/api/errors';
 
 import { MonthContent } from './month-content';
 
 export function MonthScreen({ monthId }: { monthId: string }): ReactNode {
   const query = useMonthDetail(monthId);
-  if (query.data && !isAccessDenied(query.error)) return <MonthContent detail={query.data} />;
+  if (query.data) return <MonthContent detail={query.data} />;
   return (
     <StackScreen title="Monthly verification">
       <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>

@@ -2,9 +2,9 @@ import Signature from 'lucide-react-native/icons/signature';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OfflineNotice } from '@/components/reviews/offline-notice';
 import { Button } from '@/components/ui/button';
 import { CheckboxRow } from '@/components/ui/checkbox-row';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useOnline } from '@/hooks/use-online';
 import type { Month } from '@/lib/api/generated/api.schemas';
@@ -59,7 +59,7 @@ export function SignOffBar({ months }: { months: Month[] }): ReactNode {
   const [monthsToConfirm, setMonthsToConfirm] = useState<Month[] | null>(null);
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice feature="Verification" />
       <Button
         icon={Signature}
         label={`Sign off ${formatCount(months.length, 'reviewed month')}`}

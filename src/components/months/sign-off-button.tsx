@@ -1,9 +1,9 @@
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 
-import { OfflineNotice } from '@/components/reviews/offline-notice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { useMonthSignOff } from '@/hooks/use-months';
 import { useOnline } from '@/hooks/use-online';
 
@@ -19,7 +19,7 @@ export function SignOffButton({ label, monthIds, onSignedOff }: SignOffButtonPro
   const mutation = useMonthSignOff();
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice feature="Verification" />
       {mutation.error && <Banner tone="destructive" message={mutation.error.message} />}
       <Button
         icon={Signature}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { goBack } from '@/components/navigation/go-back';
 import { StackScreen } from '@/components/navigation/stack-screen';
@@ -24,8 +25,9 @@ interface PeriodFormProps {
 export function PeriodForm({ kind, period }: PeriodFormProps): ReactNode {
   const { admission_date } = useResidentProfile();
   const { form, saveError, saveForm } = usePeriodForm(kind, period);
-  const { control, formState, setFocus } = form;
-  const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { control, setFocus } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
   const { label, noun } = PERIOD_KINDS[kind];
 
   function closeSavedForm(): void {
@@ -43,7 +45,7 @@ export function PeriodForm({ kind, period }: PeriodFormProps): ReactNode {
           {saveError && <Banner tone="destructive" message={saveError} />}
           <Button
             label={`Save ${noun}`}
-            loading={formState.isSubmitting}
+            loading={isSubmitting}
             onPress={() => saveForm(closeSavedForm)}
           />
         </>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { ScorePicker } from '@/components/ui/segmented-control';
 import { useOnline } from '@/hooks/use-online';
 import { useBulkVerification } from '@/hooks/use-reviews';
@@ -14,8 +15,6 @@ import type {
 } from '@/lib/api/generated/api.schemas';
 import { formatCount } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toast';
-
-import { OfflineNotice } from './offline-notice';
 
 const SCORE_LABEL = 'Score for the selected entries';
 
@@ -58,7 +57,7 @@ export function BulkVerifyBar({ entries, onVerified }: BulkVerifyBarProps): Reac
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice feature="Verification" />
       <FormField label={SCORE_LABEL} optional>
         <ScorePicker
           label={SCORE_LABEL}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/navigation/split-view';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
-import { getReviewPath, type QueueFilters } from '@/lib/reviews/filters';
+import { getReviewPath, type ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { QueueList } from './queue-list';
 import { ReviewScreen } from './review-screen';
@@ -14,7 +14,7 @@ const PLACEHOLDER = {
   message: 'After each decision the next one opens here.',
 };
 
-export function EntryQueue({ filters }: { filters: QueueFilters }): ReactNode {
+export function EntryQueue({ filters }: { filters: ReviewQueueFilters }): ReactNode {
   const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', (entryId) =>
     getReviewPath(entryId, filters),
   );

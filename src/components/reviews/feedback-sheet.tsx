@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { FormError } from '@/components/ui/form-error';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useFeedbackPhrases, useReviewSender } from '@/hooks/use-reviews';
 import type { Entry } from '@/lib/api/generated/api.schemas';
@@ -32,20 +30,14 @@ export function FeedbackSheet({
     },
   });
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Add feedback"
       subtitle={entry.title}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Send feedback"
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Send feedback" loading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
     >
       <FeedbackFields control={form.control} phrases={phrases} />
-    </Sheet>
+    </FormSheet>
   );
 }

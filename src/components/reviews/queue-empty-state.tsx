@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 const FILTERED_STATE = {
   message: 'No waiting entry matches these filters.',
@@ -17,7 +17,7 @@ const UNFILTERED_STATE = {
   action: { label: 'Check monthly sign-offs', onPress: () => router.navigate('/monthly') },
 };
 
-export function QueueEmptyState({ residentId, type, month }: QueueFilters): ReactNode {
+export function QueueEmptyState({ residentId, type, month }: ReviewQueueFilters): ReactNode {
   const state = residentId || type || month ? FILTERED_STATE : UNFILTERED_STATE;
   return <EmptyState icon={CheckCheck} tone="success" title="Nothing to review." {...state} />;
 }

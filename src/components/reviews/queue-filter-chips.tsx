@@ -6,7 +6,7 @@ import { SelectChip } from '@/components/ui/select-chip';
 import { useQueueSummary } from '@/hooks/use-review-queue';
 import { formatShortMonth } from '@/lib/dates';
 import { ENTRY_TYPE_LABELS } from '@/lib/entries/labels';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { formatCount } from '@/lib/text';
 
 const NO_FILTER = '';
@@ -41,7 +41,7 @@ function FilterChip({ title, options, value, valueLabel, onChange }: FilterChipP
 }
 
 /** Sets the route parameters that filter the queue. Each offers the values that have entries. */
-export function QueueFilterChips({ residentId, type, month }: QueueFilters): ReactNode {
+export function QueueFilterChips({ residentId, type, month }: ReviewQueueFilters): ReactNode {
   const { residents = [], types = [], months = [] } = useQueueSummary().data ?? {};
   const residentName = residents.find((row) => row.resident_id === residentId)?.resident_name;
   return (

@@ -10,7 +10,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useQueueSummary, useReviewQueue } from '@/hooks/use-review-queue';
 import type { ChangedEntry } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { formatCount, formatNumber } from '@/lib/text';
 
 import { BulkVerifyBar } from './bulk-verify-bar';
@@ -23,7 +23,7 @@ import { SelectAllButton } from './select-all-button';
 import { useEntrySelection } from './use-entry-selection';
 
 interface QueueListProps {
-  filters: QueueFilters;
+  filters: ReviewQueueFilters;
   openEntryId: string | null;
   onOpenEntry: (entryId: string) => void;
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useThesisReviewCount } from '@/hooks/use-thesis-items';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 interface QueueSwitchProps {
   segment: 'entries' | 'thesis';
-  filters: QueueFilters;
+  filters: ReviewQueueFilters;
 }
 
 /** Switches the Review tab between entries and thesis items, through its `segment` parameter. */

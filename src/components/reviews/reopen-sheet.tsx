@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
-import { FormError } from '@/components/ui/form-error';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useMutationIds } from '@/hooks/use-mutation-ids';
@@ -32,18 +30,12 @@ export function ReopenSheet({ entry, onClose }: { entry: Entry; onClose: () => v
     },
   });
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Reopen this entry?"
       subtitle={entry.title}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Reopen entry"
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Reopen entry" loading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
     >
       <Text tone="muted">
         It goes back to {entry.resident_name} and stops counting until it is verified again. Any
@@ -56,6 +48,6 @@ export function ReopenSheet({ entry, onClose }: { entry: Entry; onClose: () => v
         placeholder="What needs to be corrected"
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AttachmentPreview } from '@/components/attachments/attachment-preview';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { Button } from '@/components/ui/button';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { SCORE_OPTIONS } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -18,7 +19,6 @@ import type { FeedbackPhrases, ReviewItem } from '@/lib/api/generated/api.schema
 
 import { EntryThread } from './entry-thread';
 import { FeedbackFields, PhraseField } from './feedback-fields';
-import { OfflineNotice } from './offline-notice';
 import { ReviewCard } from './review-card';
 import { useReviewForm } from './use-review-form';
 
@@ -105,7 +105,7 @@ export function ReviewForm({
       actions={headerActions}
       footer={
         <>
-          {isOnline ? notice : <OfflineNotice />}
+          {isOnline ? notice : <OfflineNotice feature="Verification" />}
           {canDecide ? decisionButtons : feedbackButton}
         </>
       }
@@ -125,7 +125,7 @@ export function ReviewForm({
         onClose={() => setReturnSheetOpen(false)}
         footer={
           <>
-            <OfflineNotice />
+            <OfflineNotice feature="Verification" />
             <Button
               icon={Undo2}
               label="Return entry"

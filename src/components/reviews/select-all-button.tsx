@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { fetchQueueEntries, useReviewQueue } from '@/hooks/use-review-queue';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import { fetchReviewQueueEntries, useReviewQueue } from '@/hooks/use-review-queue';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { formatCount } from '@/lib/text';
 import { showErrorToast, showInfoToast } from '@/lib/toast';
 
 import { MAX_SELECTION_SIZE, type EntrySelection } from './use-entry-selection';
 
 interface SelectAllButtonProps {
-  filters: QueueFilters;
+  filters: ReviewQueueFilters;
   selection: EntrySelection;
 }
 
@@ -20,7 +20,7 @@ export function SelectAllButton({ filters, selection }: SelectAllButtonProps): R
   const listedEntries = items.map((item) => item.entry);
   const { mutate: loadEntries, isPending } = useMutation({
     meta: { isLocal: true },
-    mutationFn: () => fetchQueueEntries(filters, MAX_SELECTION_SIZE),
+    mutationFn: () => fetchReviewQueueEntries(filters, MAX_SELECTION_SIZE),
     onError: (error) => showErrorToast(error.message),
   });
 

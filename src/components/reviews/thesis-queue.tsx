@@ -8,7 +8,7 @@ import { ThesisReviewList } from '@/components/thesis/thesis-review-list';
 import { ThesisSplitView } from '@/components/thesis/thesis-split-view';
 import { Banner } from '@/components/ui/banner';
 import { queryClient } from '@/lib/api/query-client';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { QueueSwitch } from './queue-switch';
 
@@ -17,7 +17,7 @@ const SHOW_ALL_ACTION = {
   onPress: () => router.setParams({ residentId: undefined }),
 };
 
-export function ThesisQueue({ filters }: { filters: QueueFilters }): ReactNode {
+export function ThesisQueue({ filters }: { filters: ReviewQueueFilters }): ReactNode {
   return (
     <ThesisSplitView>
       {(selection) => (

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { QueryResult } from '@/components/ui/query-state';
 import { useQueueSummary, useReviewItem, useReviewQueue } from '@/hooks/use-review-queue';
 import type { ReviewItem } from '@/lib/api/generated/api.schemas';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 const PRELOAD_DISTANCE = 5;
 
@@ -18,7 +18,7 @@ export interface QueuePosition {
 /** Locates `entryId` in the queue. `reviewedIds` count as done even while the queue lists them. */
 export function useQueuePosition(
   entryId: string,
-  filters: QueueFilters,
+  filters: ReviewQueueFilters,
   reviewedIds: readonly string[],
 ): QueuePosition {
   const {

@@ -8,7 +8,7 @@ import { feedbackDrafts } from '@/lib/reviews/drafts';
 import { EMPTY_FEEDBACK, hasFeedback, type FeedbackValues } from '@/lib/reviews/feedback';
 import { feedbackSchema } from '@/lib/validation';
 
-interface ReviewForm {
+interface ReviewFormState {
   control: Control<FeedbackValues>;
   setScore: (score: number) => void;
   /** Calls `onSubmit`, or shows the error of the field that `action` needs. */
@@ -19,7 +19,7 @@ interface ReviewForm {
 export function useReviewForm(
   entry: Entry,
   onSubmit: (review: Review) => Promise<void>,
-): ReviewForm {
+): ReviewFormState {
   const { control, handleSubmit, setError, setValue, subscribe } = useForm({
     resolver: zodResolver(feedbackSchema),
     defaultValues: feedbackDrafts.get(entry.id) ?? EMPTY_FEEDBACK,

@@ -6,7 +6,7 @@ import { toApiError } from '@/lib/api/errors';
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
 import { feedbackDrafts } from '@/lib/reviews/drafts';
-import type { QueueFilters } from '@/lib/reviews/filters';
+import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { playErrorHaptic, playSuccessHaptic, showErrorToast, showSuccessToast } from '@/lib/toast';
 
 import { useQueuePosition, type QueuePosition } from './use-queue-position';
@@ -19,7 +19,7 @@ const SUCCESS_MESSAGES = {
 
 export interface ReviewSessionOptions {
   entryId: string;
-  filters: QueueFilters;
+  filters: ReviewQueueFilters;
   onOpenEntry: (entryId: string) => void;
   /** Called when the last entry's review is saved. */
   onFinish: () => void;

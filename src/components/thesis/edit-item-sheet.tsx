@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { ControlledSelectField, ControlledTextField } from '@/components/ui/controlled-fields';
-import { FormError } from '@/components/ui/form-error';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useApiForm } from '@/hooks/use-api-form';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
 import { updateThesisItem } from '@/lib/api/generated/thesis-items';
@@ -27,13 +25,7 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps): ReactNode 
     },
   });
   return (
-    <Sheet
-      open
-      title="Edit item"
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={<Button label="Save" loading={form.isSubmitting} onPress={form.submit} />}
-    >
+    <FormSheet title="Edit item" form={form} submitLabel="Save" onClose={onClose}>
       <ControlledSelectField
         control={form.control}
         name="category"
@@ -47,7 +39,6 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps): ReactNode 
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

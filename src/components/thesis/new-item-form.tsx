@@ -1,18 +1,16 @@
 import Upload from 'lucide-react-native/icons/upload';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { TransferProgress } from '@/components/files/transfer-progress';
 import { goBack } from '@/components/navigation/go-back';
 import { StackScreen } from '@/components/navigation/stack-screen';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ControlledSelectField, ControlledTextField } from '@/components/ui/controlled-fields';
 import { FormError } from '@/components/ui/form-error';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useApiForm } from '@/hooks/use-api-form';
-import { useOnline } from '@/hooks/use-online';
 import { useThesisItemUpload } from '@/hooks/use-thesis-item-upload';
 import type { ThesisCategory } from '@/lib/api/generated/api.schemas';
 import { CATEGORY_OPTIONS, getDefaultTitle } from '@/lib/thesis/categories';
@@ -22,7 +20,6 @@ import { showSuccessToast } from '@/lib/toast';
 import { FileField } from './file-field';
 
 export function NewItemForm({ initialCategory }: { initialCategory?: ThesisCategory }): ReactNode {
-  const isOnline = useOnline();
   const { progress, uploadItem, cancelUpload } = useThesisItemUpload();
   const form = useApiForm({
     schema: newItemSchema,
@@ -36,7 +33,7 @@ export function NewItemForm({ initialCategory }: { initialCategory?: ThesisCateg
     },
   });
   const { control, getValues, setValue, isSubmitting } = form;
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
   const { field: fileField, fieldState: fileState } = useController({ control, name: 'file' });
   const category = useWatch({ control, name: 'category' });
 
@@ -69,13 +66,7 @@ export function NewItemForm({ initialCategory }: { initialCategory?: ThesisCateg
         )
       }
     >
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon={WifiOff}
-          message="You’re offline. Uploading needs a connection."
-        />
-      )}
+      <OfflineNotice feature="Uploading" />
       <FileField
         file={fileField.value}
         error={fileState.error?.message}

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 
@@ -10,8 +9,8 @@ import { CardSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useThesisItem } from '@/hooks/use-thesis-items';
-import { ApiError } from '@/lib/api/errors';
 import type { ThesisItemDetail } from '@/lib/api/generated/api.schemas';
+import { queryClient } from '@/lib/api/query-client';
 import { isCertificate, THESIS_CATEGORIES } from '@/lib/thesis/categories';
 
 import { ItemManagement } from './item-management';
@@ -28,11 +27,9 @@ interface ThesisItemScreenProps {
 
 export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): ReactNode {
   const isResident = useAccount().role === 'resident';
-  const queryClient = useQueryClient();
   const query = useThesisItem(itemId);
   const [openedVersion, setOpenedVersion] = useState<number>();
-  const isDenied = query.error instanceof ApiError && query.error.status === 403;
-  const loadedItem = isDenied ? undefined : query.data;
+  const loadedItem = query.data;
 
   function renderFooter(item: ThesisItemDetail): ReactNode {
     if (item.archived) return null;

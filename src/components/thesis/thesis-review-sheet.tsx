@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
-import { FormError } from '@/components/ui/form-error';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useThesisReview, type ReviewAction } from '@/hooks/use-thesis-review';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
@@ -62,22 +60,12 @@ export function ThesisReviewSheet({
     },
   });
   return (
-    <Sheet
-      open
+    <FormSheet
       title={title}
       subtitle={item.title}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel={getSubmitLabel(item.version)}
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={getSubmitLabel(item.version)}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       {openedVersion < item.version && (
         <Banner
@@ -93,6 +81,6 @@ export function ThesisReviewSheet({
         autoFocus={action !== 'accept'}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { FileError, type LocalFile } from '@/lib/files/local-file';
 export const BUILD_TIMEOUT_MS = 5 * 60_000;
 
 export interface TransferOptions {
-  /** Receives the completed share, from 0 to 1. */
+  /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   /** Cancels the transfer. It then rejects, so check `signal.aborted` before showing the error. */
   signal?: AbortSignal;

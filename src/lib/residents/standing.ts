@@ -3,7 +3,7 @@ import { formatMonthName } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
-interface Flag {
+interface OpenWorkBadge {
   label: string;
   tone: Tone;
 }
@@ -24,25 +24,25 @@ export function describeMissingWeeks(standing: ResidentStanding): string | null 
 }
 
 /** Lists the work that faculty have open for a resident, most urgent first. */
-export function listOpenWork(standing: ResidentStanding): Flag[] {
+export function listOpenWork(standing: ResidentStanding): OpenWorkBadge[] {
   const { overdue_months: months, due_quarters: quarters } = standing;
-  const flags: Flag[] = [];
+  const badges: OpenWorkBadge[] = [];
   if (months[0]) {
     const subject =
       months.length === 1 ? formatMonthName(months[0].month) : formatCount(months.length, 'month');
-    flags.push({ label: `${subject} overdue`, tone: 'destructive' });
+    badges.push({ label: `${subject} overdue`, tone: 'destructive' });
   }
   if (standing.pending_entry_count > 0) {
     const label = formatCount(standing.pending_entry_count, 'pending', 'pending');
-    flags.push({ label, tone: 'primary' });
+    badges.push({ label, tone: 'primary' });
   }
   if (quarters.length > 0) {
     const label = quarters.length === 1 ? 'Appraisal due' : `${quarters.length} appraisals due`;
-    flags.push({ label, tone: 'warning' });
+    badges.push({ label, tone: 'warning' });
   }
   if (standing.pending_thesis_count > 0) {
     const label = formatCount(standing.pending_thesis_count, 'thesis item');
-    flags.push({ label, tone: 'academic' });
+    badges.push({ label, tone: 'academic' });
   }
-  return flags;
+  return badges;
 }

@@ -12,7 +12,7 @@ import { useSessionStore } from '@/lib/session/session-store';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 /** The server refused this file or item, and would do so again. */
-const REFUSAL_STATUSES: (number | null)[] = [403, 409, 422];
+const REJECTION_STATUSES: (number | null)[] = [403, 409, 422];
 
 export interface VersionUpload {
   file: LocalFile;
@@ -58,7 +58,7 @@ export async function uploadVersion(
     setUpload(undefined);
     showSuccessToast(`Version ${item.version} uploaded`);
   } catch (error) {
-    const canRetry = error instanceof ApiError && !REFUSAL_STATUSES.includes(error.status);
+    const canRetry = error instanceof ApiError && !REJECTION_STATUSES.includes(error.status);
     setUpload({ ...upload, failure: { message: getTransferMessage(error), canRetry } });
     if (!signal.aborted) showErrorToast('Upload failed', file.name);
   }

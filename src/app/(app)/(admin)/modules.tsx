@@ -27,14 +27,14 @@ export default function ModulesScreen(): ReactNode {
       <EmptyState
         icon={SearchX}
         tone="muted"
-        title="No course matches"
-        message="A course appears here once a department offers it."
+        title="No specialty matches"
+        message="A specialty appears here once a department offers it."
       />
     ) : (
       <EmptyState
         icon={Library}
         title="No modules yet"
-        message="Add a department and the courses that it offers. Each course starts with a module of competencies that you can edit."
+        message="Add a department and the specialties that it offers. Each specialty starts with a module of competencies that you can edit."
         action={{ label: 'Set up departments', onPress: () => router.navigate('/college') }}
       />
     );
@@ -55,7 +55,7 @@ export default function ModulesScreen(): ReactNode {
           header={
             summaries.length > 0 && (
               <SearchField
-                placeholder="Search courses"
+                placeholder="Search specialties"
                 value={searchText}
                 onChangeText={setSearchText}
               />

@@ -39,7 +39,7 @@ export default function EditDetailsScreen(): ReactNode {
       goBack();
     },
   });
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
 
   return (
     <StackScreen

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { goBack } from '@/components/navigation/go-back';
 import { ReviewScreen } from '@/components/reviews/review-screen';
 import { RoleGuard } from '@/components/session/role-guard';
-import { queueFiltersSchema } from '@/lib/reviews/filters';
+import { reviewQueueFiltersSchema } from '@/lib/reviews/filters';
 import { FACULTY_ROLES } from '@/lib/roles';
 
 export default function ReviewRoute(): ReactNode {
@@ -13,7 +13,7 @@ export default function ReviewRoute(): ReactNode {
     <RoleGuard roles={FACULTY_ROLES}>
       <ReviewScreen
         entryId={params.id}
-        filters={queueFiltersSchema.parse(params)}
+        filters={reviewQueueFiltersSchema.parse(params)}
         onOpenEntry={(id) => router.setParams({ id })}
         onFinish={goBack}
       />

@@ -5,13 +5,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TextFormSheet } from '@/components/admin/form-sheet';
 import { openPeople } from '@/components/admin/open-people';
-import { RemovalDialog } from '@/components/admin/removal-dialog';
 import { StackScreen } from '@/components/navigation/stack-screen';
+import { TextFormSheet } from '@/components/ui/form-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import { GroupLabel } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
@@ -62,12 +62,14 @@ function DepartmentActions({ department, onRemoved }: DepartmentActionsProps): R
         />
       )}
       {action === 'remove' && (
-        <RemovalDialog
+        <RequestDialog
+          destructive
           title={`Remove ${department.name}?`}
           message="People can no longer choose it at sign-up. Its specialties’ modules are kept."
           confirmLabel="Remove"
           successMessage="Department removed"
-          onSubmit={() => deleteDepartment(department.id).then(onRemoved)}
+          onSubmit={() => deleteDepartment(department.id)}
+          onSuccess={onRemoved}
           onClose={() => setAction(null)}
         />
       )}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormSheet } from '@/components/admin/form-sheet';
 import { getEmptyMessage, toSpecialtyOption } from '@/components/admin/options';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useSpecialties } from '@/hooks/use-college';
@@ -28,6 +28,7 @@ export function NewDepartmentSheet({ onClose }: { onClose: () => void }): ReactN
     },
   });
   const specialtyIds = useWatch({ control: form.control, name: 'specialty_ids' });
+  const { errors } = useFormState({ control: form.control });
   const specialties = specialtiesQuery.data ?? [];
 
   /** The first specialty fills in an empty name. */
@@ -45,7 +46,7 @@ export function NewDepartmentSheet({ onClose }: { onClose: () => void }): ReactN
       <MultiSelectField
         label="Specialties"
         hint="Each comes with its module of competencies."
-        error={form.formState.errors.specialty_ids?.message}
+        error={errors.specialty_ids?.message}
         options={specialties.map(toSpecialtyOption)}
         emptyMessage={getEmptyMessage(specialtiesQuery, 'No specialties are available.')}
         value={specialtyIds}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TextFormSheet } from '@/components/admin/form-sheet';
+import { TextFormSheet } from '@/components/ui/form-sheet';
 import { useAccount } from '@/hooks/use-account';
 import { setPrivacyContact } from '@/lib/api/generated/college';
 import { createTitleSchema } from '@/lib/validation';

@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 
 import { getEmptyMessage, toSpecialtyOption } from '@/components/admin/options';
-import { RemovalDialog } from '@/components/admin/removal-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import { GroupLabel } from '@/components/ui/section-header';
 import { SelectSheet } from '@/components/ui/select-sheet';
 import { useSpecialties } from '@/hooks/use-college';
@@ -67,7 +67,8 @@ export function SpecialtiesSection({ department }: { department: DepartmentDetai
         onClose={() => setIsAdding(false)}
       />
       {specialtyToRemove && (
-        <RemovalDialog
+        <RequestDialog
+          destructive
           title={`Remove ${specialtyToRemove.display_name}?`}
           message="New residents can no longer choose it. Its module and your edits are kept."
           confirmLabel="Remove"

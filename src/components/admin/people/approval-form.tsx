@@ -1,16 +1,17 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TextFormSheet } from '@/components/admin/form-sheet';
 import { getFacultyOptions } from '@/components/admin/options';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { TextFormSheet } from '@/components/ui/form-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SelectField } from '@/components/ui/select-field';
 import { useDepartmentDetail } from '@/hooks/use-college';
 import type { DepartmentDetail, Person, UserRole } from '@/lib/api/generated/api.schemas';
 import { approvePerson, declinePerson } from '@/lib/api/generated/people';
+import { queryClient } from '@/lib/api/query-client';
 import { FACULTY_ROLES, USER_ROLE_LABELS } from '@/lib/roles';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 import { longTextSchema } from '@/lib/validation';
@@ -29,7 +30,6 @@ interface ApprovalFormProps {
 
 /** Approves a resident with their guide, or faculty with their role, or declines either. */
 export function ApprovalForm({ person, departmentId }: ApprovalFormProps): ReactNode {
-  const queryClient = useQueryClient();
   const departmentQuery = useDepartmentDetail(departmentId);
   const [guideId, setGuideId] = useState<string | null>(null);
   const [role, setRole] = useState<UserRole>(person.role);

@@ -38,7 +38,7 @@ function CorrectionForm({ person }: { person: Person }): ReactNode {
       goBack();
     },
   });
-  const { discardDialog, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.isDirty);
   // The device's autofill would offer the admin's own details.
   const textProps = { control: form.control, autoComplete: 'off' } as const;
 

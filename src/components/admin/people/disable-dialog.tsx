@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { getFacultyOptions } from '@/components/admin/options';
-import { RemovalDialog } from '@/components/admin/removal-dialog';
 import { Banner } from '@/components/ui/banner';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import { SelectField } from '@/components/ui/select-field';
 import { useDepartmentDetail } from '@/hooks/use-college';
 import type { Person } from '@/lib/api/generated/api.schemas';
@@ -40,7 +40,8 @@ export function DisableDialog({ person, onClose }: DisableDialogProps): ReactNod
   const { department } = person;
 
   return (
-    <RemovalDialog
+    <RequestDialog
+      destructive
       title={`Disable ${person.full_name}?`}
       message="They are signed out and can’t sign in until you enable them. Their records stay."
       confirmLabel="Disable"
@@ -62,6 +63,6 @@ export function DisableDialog({ person, onClose }: DisableDialogProps): ReactNod
           onChange={setSuccessorId}
         />
       )}
-    </RemovalDialog>
+    </RequestDialog>
   );
 }

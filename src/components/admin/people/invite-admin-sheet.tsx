@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { FormSheet } from '@/components/admin/form-sheet';
 import { EMAIL_FIELD_PROPS } from '@/components/auth/field-props';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useApiForm } from '@/hooks/use-api-form';
 import { inviteAdmin } from '@/lib/api/generated/people';
 import { showSuccessToast } from '@/lib/toast';

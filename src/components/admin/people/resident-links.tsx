@@ -7,10 +7,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 
 import { getFacultyOptions } from '@/components/admin/options';
-import { RemovalDialog } from '@/components/admin/removal-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
+import { RequestDialog } from '@/components/ui/request-dialog';
 import { GroupLabel } from '@/components/ui/section-header';
 import { SelectSheet } from '@/components/ui/select-sheet';
 import { useDepartmentDetail } from '@/hooks/use-college';
@@ -111,7 +111,8 @@ export function ResidentLinks({ person, course, departmentId }: ResidentLinksPro
         {...getFacultyOptions(departmentQuery, [guide?.id, ...coGuides.map(({ id }) => id)])}
       />
       {coGuideToRemove && (
-        <RemovalDialog
+        <RequestDialog
+          destructive
           title={`Remove ${coGuideToRemove.full_name}?`}
           message={`They can no longer read ${person.full_name}’s logbook. Their feedback stays in it.`}
           confirmLabel="Remove"

@@ -8,12 +8,12 @@ import { createModuleDatasetImport } from '@/lib/imports/operations';
 
 export default function ModuleDatasetImportScreen(): ReactNode {
   const { specialtyId } = useLocalSearchParams<{ specialtyId: string }>();
-  const courseName = useModule(specialtyId).data?.specialty.display_name ?? 'this course';
+  const specialtyName = useModule(specialtyId).data?.specialty.display_name ?? 'this specialty';
   return (
     <ImportPreview
       operation={createModuleDatasetImport(specialtyId)}
       wording={MODULE_IMPORT_WORDING}
-      sourceName={`Countersign’s list for ${courseName}`}
+      sourceName={`Countersign’s list for ${specialtyName}`}
     />
   );
 }

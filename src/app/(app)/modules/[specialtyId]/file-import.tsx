@@ -20,10 +20,10 @@ const COLUMNS = {
 
 export default function ModuleFileImportScreen(): ReactNode {
   const { specialtyId } = useLocalSearchParams<{ specialtyId: string }>();
-  const courseName = useModule(specialtyId).data?.specialty.display_name ?? 'course';
+  const specialtyName = useModule(specialtyId).data?.specialty.display_name ?? 'specialty';
   const { file, chooseFile } = useSpreadsheetPicker();
   const [replacesEdits, setReplacesEdits] = useState(false);
-  const download = useSpreadsheetDownload(`${courseName} module`, (config) =>
+  const download = useSpreadsheetDownload(`${specialtyName} module`, (config) =>
     exportModule(specialtyId, config),
   );
 
@@ -48,7 +48,7 @@ export default function ModuleFileImportScreen(): ReactNode {
   ) : (
     <ImportInstructions
       title="Import items"
-      templateMessage={`Export the ${courseName} module and change its counts in Excel, or use the department’s own list.`}
+      templateMessage={`Export the ${specialtyName} module and change its counts in Excel, or use the department’s own list.`}
       templateAction={{
         label: 'Export module',
         loading: download.isPending,

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
-import { ControlledTextField } from '@/components/ui/controlled-fields';
-import { FormError } from '@/components/ui/form-error';
-import { Sheet } from '@/components/ui/sheet';
-import type { TextFieldProps } from '@/components/ui/text-field';
 import { useApiForm, type FormSubmission } from '@/hooks/use-api-form';
 import { showSuccessToast } from '@/lib/toast';
+
+import { Button } from './button';
+import { ControlledTextField } from './controlled-fields';
+import { FormError } from './form-error';
+import { Sheet } from './sheet';
+import type { TextFieldProps } from './text-field';
 
 interface CommonProps {
   title: string;
@@ -17,7 +18,7 @@ interface CommonProps {
 }
 
 interface FormSheetProps extends CommonProps {
-  form: FormSubmission & { formState: { isDirty: boolean } };
+  form: FormSubmission;
   children: ReactNode;
 }
 
@@ -27,7 +28,7 @@ export function FormSheet({ form, submitLabel, ...sheetProps }: FormSheetProps):
     <Sheet
       {...sheetProps}
       open
-      dirty={form.formState.isDirty}
+      dirty={form.isDirty}
       footer={
         <>
           <FormError form={form} />
