@@ -20,6 +20,7 @@ const ACCOUNTS = [
   { label: 'Head of department', email: emails.hod },
   { label: 'Admin', email: emails.admin },
   { label: 'Guide in another department', email: emails.other_department_guide },
+  { label: 'Faculty awaiting approval', email: emails.applicant },
 ];
 
 async function switchAccount(email: string): Promise<void> {

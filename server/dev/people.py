@@ -14,11 +14,16 @@ from countersign.accounts.models import AccountStatus, ResidentProfile, User, Us
 from countersign.colleges.models import College, Department
 from countersign.curriculum.models import DepartmentSpecialty, Specialty
 
+DEMO_ACCOUNTS_PATH = settings.BASE_DIRECTORY.parent / "dev" / "demo-accounts.json"
+
 
 @cache
 def read_demo_password() -> str:
-    accounts_path = settings.BASE_DIRECTORY.parent / "dev" / "demo-accounts.json"
-    return str(json.loads(accounts_path.read_text())["password"])
+    return str(json.loads(DEMO_ACCOUNTS_PATH.read_text())["password"])
+
+
+def read_demo_email(account_name: str) -> str:
+    return str(json.loads(DEMO_ACCOUNTS_PATH.read_text())["emails"][account_name])
 
 
 @cache

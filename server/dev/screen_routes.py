@@ -16,21 +16,16 @@ from countersign.core.row_level_security import bypass_row_level_security
 from countersign.logbook.models import EntryStatus, LogEntry, MonthlyVerification
 from countersign.postings.models import DrpPosting
 from countersign.thesis.models import ThesisItem, ThesisStatus
+from dev.people import read_demo_email
 from dev.sample_college import create_sample_college
 
-DEMO_EMAILS = {
-    "resident": "meera.nair@example.edu",
-    "guide": "anil.rao@example.edu",
-    "hod": "kavita.shah@example.edu",
-    "admin": "ramesh.kulkarni@example.edu",
-    "applicant": "vivek.iyer@example.edu",
-}
+ROLES = ("resident", "guide", "hod", "admin", "applicant")
 
 
 @csrf_exempt
-def open_demo_college(request: HttpRequest) -> JsonResponse:
+def create_demo_sessions(request: HttpRequest) -> JsonResponse:
     with bypass_row_level_security():
-        users = {role: User.objects.get(email=email) for role, email in DEMO_EMAILS.items()}
+        users = {role: User.objects.get(email=read_demo_email(role)) for role in ROLES}
         users["registrant"] = User.objects.create(
             email=f"{uuid4()}@example.edu",
             mobile="+919876543210",
@@ -41,10 +36,10 @@ def open_demo_college(request: HttpRequest) -> JsonResponse:
 
 
 @csrf_exempt
-def open_empty_college(request: HttpRequest) -> JsonResponse:
+def create_empty_college_sessions(request: HttpRequest) -> JsonResponse:
     with bypass_row_level_security():
         records = vars(create_sample_college())
-        return build_response({role: records[role] for role in DEMO_EMAILS if role in records})
+        return build_response({role: records[role] for role in ROLES if role in records})
 
 
 def build_response(users: dict[str, User]) -> JsonResponse:
@@ -64,7 +59,8 @@ def get_path_params(user: User) -> dict[str, UUID | int | None]:
     entries = LogEntry.objects.filter(resident=resident).order_by("-activity_date")
     procedures = entries.exclude(role=None).exclude(competency=None)
     months = MonthlyVerification.objects.filter(resident=resident).order_by("-month")
-    thesis_items = ThesisItem.objects.filter(resident=resident)
+    thesis_items = ThesisItem.objects.filter(resident=resident, archived=False)
+    items = resident.specialty.competency_items.filter(college=user.college)
     last_quarter_date = get_today() - relativedelta(months=3)
     return {
         "resident": user.id,
@@ -72,12 +68,15 @@ def get_path_params(user: User) -> dict[str, UUID | int | None]:
         "department": user.department_id,
         "specialty": resident.specialty_id,
         "competency": procedures.values_list("competency_id", flat=True).first(),
+        "unused_competency": get_first_id(items.filter(entries=None)),
         "verified_entry": get_first_id(procedures.filter(status=EntryStatus.VERIFIED)),
         "submitted_entry": get_first_id(entries.filter(status=EntryStatus.SUBMITTED)),
         "returned_entry": get_first_id(entries.filter(status=EntryStatus.RETURNED)),
+        "attachment_entry": get_first_id(entries.exclude(attachment_path=None)),
         "month": get_first_id(months),
         "posting": get_first_id(DrpPosting.objects.filter(resident=resident).order_by("end_date")),
         "thesis_item": get_first_id(thesis_items.filter(status=ThesisStatus.UNDER_REVIEW)),
+        "accepted_thesis_item": get_first_id(thesis_items.filter(status=ThesisStatus.ACCEPTED)),
         "year": last_quarter_date.year,
         "quarter": (last_quarter_date.month + 2) // 3,
     }

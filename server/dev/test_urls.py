@@ -15,7 +15,7 @@ from dev.entry_routes import create_verified_entries
 from dev.month_routes import create_last_month
 from dev.reminder_routes import send_overdue_reminder
 from dev.sample_college import create_sample_college
-from dev.screen_routes import open_demo_college, open_empty_college
+from dev.screen_routes import create_demo_sessions, create_empty_college_sessions
 
 
 @csrf_exempt
@@ -48,8 +48,8 @@ urlpatterns = [
     path("dev/residents/<uuid:resident_id>/entries", create_verified_entries),
     path("dev/residents/<uuid:resident_id>/last-month", create_last_month),
     path("dev/residents/<uuid:resident_id>/overdue-reminder", send_overdue_reminder),
-    path("dev/screens/demo", open_demo_college),
-    path("dev/screens/empty", open_empty_college),
+    path("dev/screens/demo", create_demo_sessions),
+    path("dev/screens/empty", create_empty_college_sessions),
 ]
 
 handler400 = urls.handler400
