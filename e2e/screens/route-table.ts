@@ -19,6 +19,7 @@ export const SCREENS: readonly Screen[] = [
   { path: '/sign-up', roles: ['visitor'] },
   { path: '/verify-code?registrationId={resident}&email=new@example.edu', roles: ['visitor'] },
   { path: '/set-password', roles: ['visitor'] },
+  { path: '/new-password?email=new@example.edu', roles: ['visitor'] },
   { path: '/privacy', roles: ['visitor'] },
   { path: UNKNOWN_PATH, roles: ['visitor'] },
   { path: '/profile-setup', roles: ['registrant'] },
@@ -58,7 +59,7 @@ export const SCREENS: readonly Screen[] = [
   { path: '/review?segment=thesis', roles: FACULTY },
   { path: '/monthly?openMonth={month}', roles: FACULTY },
   { path: '/monthly?segment=resident&openResident={resident}', roles: FACULTY },
-  { path: '/appraisals', roles: FACULTY },
+  { path: '/appraisals?openResident={resident}', roles: FACULTY },
   { path: '/faculty-profile', roles: FACULTY },
   { path: '/reviews/{submitted_entry}', roles: FACULTY },
   { path: '/appraisals/{resident}?year={year}&quarter={quarter}', roles: FACULTY },
@@ -97,6 +98,6 @@ export const SCREENS: readonly Screen[] = [
 ];
 
 /** Omits the parameter that opens the detail pane of a wide screen. */
-export function getScreenName({ path }: Screen) {
+export function getScreenName({ path }: Pick<Screen, 'path'>) {
   return path.replace(/[?&]open.*/, '');
 }

@@ -14,9 +14,10 @@ import { listSpecialties } from '@/lib/api/generated/specialties';
 
 import { usePagedQuery } from './use-paged-query';
 import { SIGN_UP_POLL_INTERVAL_MS } from './use-people';
+import { useScreenQuery } from './use-screen-query';
 
 export function useCollegeOverview(): UseQueryResult<CollegeOverview> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['college', 'overview'],
     queryFn: () => getCollegeOverview(),
     refetchInterval: SIGN_UP_POLL_INTERVAL_MS,
@@ -24,7 +25,7 @@ export function useCollegeOverview(): UseQueryResult<CollegeOverview> {
 }
 
 export function useDepartmentDetails(): UseQueryResult<DepartmentDetail[]> {
-  return useQuery({ queryKey: ['departments'], queryFn: () => listDepartmentDetails() });
+  return useScreenQuery({ queryKey: ['departments'], queryFn: () => listDepartmentDetails() });
 }
 
 export function useDepartmentDetail(departmentId: string): UseQueryResult<DepartmentDetail> {

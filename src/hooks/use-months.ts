@@ -8,6 +8,7 @@ import {
 
 import type {
   Entry,
+  EntryStatus,
   ListMonthsParams,
   Month,
   MonthDetail,
@@ -46,13 +47,16 @@ export function useMonthDetail(monthId: string): UseQueryResult<MonthDetail> {
   return useQuery({ queryKey: ['month', monthId], queryFn: () => getMonthDetail(monthId) });
 }
 
-export function useMonthEntries({ resident_id, month }: Month): UseInfiniteQueryResult<Entry[]> {
-  return usePagedQuery(['month-entries', resident_id, month], (cursor) =>
+export function useMonthEntries(
+  { resident_id, month }: Month,
+  statuses: EntryStatus[],
+): UseInfiniteQueryResult<Entry[]> {
+  return usePagedQuery(['month-entries', resident_id, month, statuses], (cursor) =>
     listEntries({
       resident_id,
       start_date: month,
       end_date: getMonthEnd(month),
-      status: ['submitted', 'returned', 'verified'],
+      status: statuses,
       ordering: 'oldest',
       page_size: MAX_PAGE_SIZE,
       cursor,

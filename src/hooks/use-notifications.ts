@@ -12,20 +12,23 @@ import {
   markAllNotificationsRead,
   updateNotification,
 } from '@/lib/api/generated/notifications';
+import { BADGE_POLL_INTERVAL_MS, invalidateOnIncrease } from '@/lib/polling';
 
 import { usePagedQuery } from './use-paged-query';
-
-const UNREAD_COUNT_POLL_INTERVAL_MS = 120_000;
 
 export const NOTIFICATIONS_KEY = ['notifications'];
 
 export function useUnreadCount(): number {
   const { data } = useQuery({
     queryKey: [...NOTIFICATIONS_KEY, 'unread-count'],
-    queryFn: () => getUnreadCount(),
-    refetchInterval: UNREAD_COUNT_POLL_INTERVAL_MS,
+    queryFn: async ({ client, queryKey }) => {
+      const { unread_count: unreadCount } = await getUnreadCount();
+      invalidateOnIncrease(client.getQueryData<number>(queryKey), unreadCount);
+      return unreadCount;
+    },
+    refetchInterval: BADGE_POLL_INTERVAL_MS,
   });
-  return data?.unread_count ?? 0;
+  return data ?? 0;
 }
 
 export function useNotifications(unread: boolean): UseInfiniteQueryResult<Notification[]> {

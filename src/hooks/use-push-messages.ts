@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { deleteDeviceToken } from '@/lib/api/generated/device-token';
 import { queryClient } from '@/lib/api/query-client';
@@ -49,16 +49,17 @@ export function usePushMessageDisplay(): void {
   }, [isGranted, pushGateway]);
 }
 
-/** Opens the screen of a tapped notification, and marks its inbox item as read. */
-export function useNotificationTaps(): void {
+/** Passes the path of a tapped notification to `onOpen`, and marks its inbox item as read. */
+export function useNotificationTaps(onOpen: (path: string) => void): void {
   const { mutate: markRead } = useMarkRead();
+  const handleTap = useEffectEvent((id: string, path: string) => {
+    markRead(id);
+    onOpen(path);
+  });
   // After a cold start "/" redirects to the home tab, which would replace the opened screen.
   const isRedirecting = usePathname() === '/';
   useEffect(() => {
     if (isRedirecting) return;
-    return addTapListener(({ id, path }) => {
-      markRead(id);
-      router.push(path);
-    });
-  }, [isRedirecting, markRead]);
+    return addTapListener(({ id, path }) => handleTap(id, path));
+  }, [isRedirecting]);
 }

@@ -3,9 +3,11 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 import type { Entry, QueueSummary, ReviewItem } from '@/lib/api/generated/api.schemas';
 import { getQueueSummary, getReviewItem, listReviewQueue } from '@/lib/api/generated/reviews';
 import { getNextCursor, MAX_PAGE_SIZE } from '@/lib/api/pagination';
+import { BADGE_POLL_INTERVAL_MS, invalidateOnIncrease } from '@/lib/polling';
 import { toQueueParams, type ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { usePagedQuery } from './use-paged-query';
+import { useScreenQuery } from './use-screen-query';
 
 export function useReviewQueue(filters: ReviewQueueFilters): UseInfiniteQueryResult<ReviewItem[]> {
   const params = toQueueParams(filters);
@@ -16,7 +18,18 @@ export function useReviewQueue(filters: ReviewQueueFilters): UseInfiniteQueryRes
 
 export function useQueueSummary(filters: ReviewQueueFilters = {}): UseQueryResult<QueueSummary> {
   const params = toQueueParams(filters);
-  return useQuery({ queryKey: ['queue-summary', params], queryFn: () => getQueueSummary(params) });
+  return useScreenQuery({
+    queryKey: ['queue-summary', params],
+    queryFn: async ({ client, queryKey }) => {
+      const summary = await getQueueSummary(params);
+      invalidateOnIncrease(
+        client.getQueryData<QueueSummary>(queryKey)?.entry_count,
+        summary.entry_count,
+      );
+      return summary;
+    },
+    refetchInterval: BADGE_POLL_INTERVAL_MS,
+  });
 }
 
 export function useReviewItem(

@@ -6,10 +6,11 @@ import { getThesisItem, listThesisItems } from '@/lib/api/generated/thesis-items
 import { MAX_PAGE_SIZE } from '@/lib/api/pagination';
 
 import { usePagedQuery } from './use-paged-query';
+import { useScreenQuery } from './use-screen-query';
 
 /** Every item of the signed-in resident, or of `residentId`. One page holds the most allowed. */
 export function useThesisItems(residentId?: string): UseQueryResult<ThesisItem[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['thesis-items', residentId],
     queryFn: () => listThesisItems({ resident_id: residentId, page_size: MAX_PAGE_SIZE }),
     select: (page) => page.results,
@@ -39,8 +40,4 @@ export function useThesisReviewQueue(residentId?: string): UseInfiniteQueryResul
       cursor,
     }),
   );
-}
-
-export function useThesisReviewCount(residentId?: string): number | undefined {
-  return useThesisReviewQueue(residentId).data?.length;
 }

@@ -17,3 +17,15 @@ export async function setOnline(isOnline: boolean) {
   network.isOnline = isOnline;
   await act(() => onlineManager.setOnline(isOnline));
 }
+
+/** Makes every page of the list at `url` hold one item. */
+export function limitPageSize(url: string) {
+  const { sendRequest } = network;
+  jest
+    .spyOn(network, 'sendRequest')
+    .mockImplementation((config) =>
+      sendRequest(
+        config.url === url ? { ...config, params: { ...config.params, page_size: 1 } } : config,
+      ),
+    );
+}

@@ -1,6 +1,10 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { AuthScreen } from '@/components/auth/auth-screen';
+import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
+import { ResendCodeButton } from '@/components/auth/resend-code-button';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
 import { useApiForm } from '@/hooks/use-api-form';
 import { requestPasswordReset, resetPassword } from '@/lib/api/generated/auth';
@@ -8,18 +12,11 @@ import { startSession } from '@/lib/session/session-actions';
 import { showSuccessToast } from '@/lib/toast';
 import { codeSchema, newPasswordSchema } from '@/lib/validation';
 
-import { AuthScreen } from './auth-screen';
-import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './field-props';
-import { ResendCodeButton } from './resend-code-button';
-
 const schema = z.object({ code: codeSchema, password: newPasswordSchema });
 
-interface NewPasswordStepProps {
-  email: string;
-  onBack: () => void;
-}
-
-export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactNode {
+/** The second step of a password reset: the emailed code and the new password. */
+export default function NewPasswordScreen(): ReactNode {
+  const { email } = useLocalSearchParams<{ email: string }>();
   const form = useApiForm({
     schema,
     defaultValues: { code: '', password: '' },
@@ -29,13 +26,14 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps): ReactN
     },
   });
 
+  if (!email) return <Redirect href="/set-password" />;
   return (
     <AuthScreen
       title="Check your email"
       description={`If ${email} has an account, we sent it a code. It expires in 10 minutes.`}
       form={form}
       submitLabel="Set password"
-      onBack={onBack}
+
       links={<ResendCodeButton resendCode={() => requestPasswordReset({ email })} />}
     >
       <ControlledTextField

@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { AuthScreen } from '@/components/auth/auth-screen';
 import { EMAIL_FIELD_PROPS } from '@/components/auth/field-props';
-import { NewPasswordStep } from '@/components/auth/new-password-step';
 import { ControlledTextField } from '@/components/ui/controlled-fields';
 import { useApiForm } from '@/hooks/use-api-form';
 import { requestPasswordReset } from '@/lib/api/generated/auth';
@@ -15,19 +14,15 @@ const schema = z.object({ email: emailSchema });
 /** Resets a forgotten password, or sets the first password of an invited account. */
 export default function SetPasswordScreen(): ReactNode {
   const params = useLocalSearchParams<{ email?: string }>();
-  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
   const form = useApiForm({
     schema,
     defaultValues: { email: params.email ?? '' },
     onSubmit: async ({ email }) => {
       await requestPasswordReset({ email });
-      setCodeRecipient(email);
+      router.push({ pathname: '/new-password', params: { email } });
     },
   });
 
-  if (codeRecipient) {
-    return <NewPasswordStep email={codeRecipient} onBack={() => setCodeRecipient(null)} />;
-  }
   return (
     <AuthScreen
       title="Set a new password"

@@ -70,7 +70,13 @@ function CloseAccountDialog({ unsyncedCount, onCancel }: CloseAccountDialogProps
           message={`${formatCount(unsyncedCount, 'unsynced item')} on this device won’t reach your logbook.`}
         />
       )}
-      <ControlledTextField control={form.control} name="password" {...PASSWORD_FIELD_PROPS} />
+      <ControlledTextField
+        control={form.control}
+        name="password"
+        {...PASSWORD_FIELD_PROPS}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
     </ConfirmDialog>
   );
 }

@@ -1,34 +1,39 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { FilterChips } from '@/components/ui/chip';
 import { useQuarterAppraisals } from '@/hooks/use-appraisals';
 import type { Quarter } from '@/lib/api/generated/api.schemas';
-import { formatQuarter } from '@/lib/appraisals/quarters';
+import { formatQuarter, type QuarterKey } from '@/lib/appraisals/quarters';
+import { formatNumber } from '@/lib/text';
 
 interface QuarterPickerProps {
   /** Undefined selects the server's default quarter. */
-  quarter: Quarter | undefined;
+  quarter: QuarterKey | undefined;
   onChange: (quarter: Quarter) => void;
 }
 
-/** It reads the default quarter's query, so that the chips stay while another quarter loads. */
+/** Reads the default quarter's query, so that the chips stay while another quarter loads. */
 export function QuarterPicker({ quarter, onChange }: QuarterPickerProps): ReactNode {
   const { data } = useQuarterAppraisals();
   if (!data?.options.length) return null;
-  const selectedName = formatQuarter(quarter ?? data.quarter);
+  const options = data.options.map(({ quarter: option, due_count: dueCount }) => ({
+    quarter: option,
+    value: formatQuarter(option),
+    label:
+      dueCount > 0 ? `${option.display_name} · ${formatNumber(dueCount)} due` : option.display_name,
+  }));
+
+  function selectOption(value: string): void {
+    const selectedOption = options.find((option) => option.value === value);
+    if (selectedOption) onChange(selectedOption.quarter);
+  }
+
   return (
-    <ChipRow scrollable role="radiogroup" aria-label="Quarter">
-      {data.options.map((option) => {
-        const name = formatQuarter(option.quarter);
-        return (
-          <Chip
-            key={name}
-            label={option.due_count > 0 ? `${name} · ${option.due_count} due` : name}
-            selected={name === selectedName}
-            onPress={() => onChange(option.quarter)}
-          />
-        );
-      })}
-    </ChipRow>
+    <FilterChips
+      label="Quarter"
+      options={options}
+      value={formatQuarter(quarter ?? data.quarter)}
+      onChange={selectOption}
+    />
   );
 }

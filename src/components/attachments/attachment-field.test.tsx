@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { renderAsync } from '@test/files/image-manipulator';
 import { mockNextPick } from '@test/files/pickers';
 import { createDeviceFile, JPEG_BYTES } from '@test/files/sample-files';
 import { setOnline } from '@test/jest/network';
@@ -26,4 +27,16 @@ it('shows a photo taken offline, and sends it with the entry once online', async
   await waitFor(async () =>
     expect(await fetchEntries(college.guide)).toMatchObject([{ attachment_name: 'Photo.jpg' }]),
   );
+});
+
+it('keeps the source sheet open while a photo is being prepared', async () => {
+  await renderApp({ user: (await createCollege()).resident, path: '/entries/new' });
+  mockNextPick('photos', createDeviceFile('IMG_1.jpg', 'image/jpeg', JPEG_BYTES));
+  renderAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await pressButton('Add a photo or PDF');
+  await pressButton('Choose a photo');
+
+  await fireEvent(screen.getByText('Preparing…'), 'requestClose');
+
+  expect(screen.getByText('Preparing…')).toBeOnTheScreen();
 });

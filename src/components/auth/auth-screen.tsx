@@ -19,7 +19,6 @@ interface AuthScreenProps extends PropsWithChildren {
   submitLabel: string;
   /** Secondary actions below the card. */
   links?: ReactNode;
-  onBack?: () => void;
 }
 
 /** One step of sign-up or password reset: a heading, then `children` and a button in a card. */
@@ -29,14 +28,13 @@ export function AuthScreen({
   form,
   submitLabel,
   links,
-  onBack = goBack,
   children,
 }: AuthScreenProps): ReactNode {
   useDocumentTitle(title);
   return (
     <PlainScreen>
       <View className="flex-row pt-1">
-        <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
       </View>
       <View className="my-2 gap-1">
         <Text role="heading" variant="title">

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { setOnline } from '@test/jest/network';
 import { fillField, pressButton, renderApp } from '@test/jest/render-app';
@@ -27,6 +28,19 @@ it('shows the reason for a refused password', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'The email or password is not correct.',
+  );
+});
+
+it('announces a field’s error to a screen reader', async () => {
+  await renderApp();
+
+  await submitCredentials('meera@example.edu', '');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Password: Enter your password.',
+      { queue: true },
+    ),
   );
 });
 

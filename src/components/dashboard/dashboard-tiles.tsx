@@ -8,15 +8,14 @@ import { View } from 'react-native';
 
 import { StatTile } from '@/components/ui/stat-tile';
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
-import { formatNumber } from '@/lib/text';
 
 export function DashboardTiles({
   standings,
 }: {
   standings: readonly ResidentStanding[];
 }): ReactNode {
-  function formatTotal(getCount: (standing: ResidentStanding) => number): string {
-    return formatNumber(standings.reduce((sum, standing) => sum + getCount(standing), 0));
+  function getTotal(getCount: (standing: ResidentStanding) => number): number {
+    return standings.reduce((sum, standing) => sum + getCount(standing), 0);
   }
 
   return (
@@ -25,14 +24,14 @@ export function DashboardTiles({
         <StatTile
           icon={ListChecks}
           label="To review"
-          value={formatTotal((standing) => standing.pending_entry_count)}
+          value={getTotal((standing) => standing.pending_entry_count)}
           onPress={() => router.navigate('/review')}
         />
         <StatTile
           icon={CalendarClock}
           tone="destructive"
           label="Monthly overdue"
-          value={formatTotal((standing) => standing.overdue_months.length)}
+          value={getTotal((standing) => standing.overdue_months.length)}
           onPress={() => router.navigate('/monthly')}
         />
       </View>
@@ -41,14 +40,14 @@ export function DashboardTiles({
           icon={ClipboardPen}
           tone="warning"
           label="Appraisals due"
-          value={formatTotal((standing) => standing.due_quarters.length)}
+          value={getTotal((standing) => standing.due_quarters.length)}
           onPress={() => router.navigate('/appraisals')}
         />
         <StatTile
           icon={GraduationCap}
           tone="academic"
           label="Thesis items"
-          value={formatTotal((standing) => standing.pending_thesis_count)}
+          value={getTotal((standing) => standing.pending_thesis_count)}
           onPress={() => router.navigate('/review?segment=thesis')}
         />
       </View>

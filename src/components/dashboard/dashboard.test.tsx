@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { getToday, shiftDate } from '@/lib/dates';
+import { formatShortMonth, getToday, shiftDate } from '@/lib/dates';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
+import { createLastMonth } from '@test/months';
 import {
   createApiClient,
   createCollege,
@@ -73,4 +75,28 @@ it('draws a score trend point only for a month with a score', async () => {
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } });
 
   expect(chart.queryAll(({ type }) => type === 'RNSVGCircle')).toHaveLength(1);
+});
+
+it('returns to the open tabs from a resident’s pending entries', async () => {
+  const college = await createCollege();
+  await createTestEntry(college);
+  await renderApp({ user: college.guide, path: '/dashboard' });
+  await pressButton(/Meera Nair/);
+
+  await pressButton('1 entry to review');
+
+  expect(await screen.findByRole('button', { name: 'Resident: Dr. Meera Nair' })).toBeOnTheScreen();
+  expect(router.canDismiss()).toBe(false);
+});
+
+it('opens the months to sign from their tile, whichever month was viewed last', async () => {
+  const college = await createCollege();
+  const { month } = await createLastMonth(college);
+  await renderApp({ user: college.hod, path: '/monthly' });
+  await pressRadio(formatShortMonth(month));
+  await fireEvent.press(screen.getByRole('tab', { name: 'Dashboard' }));
+
+  await pressButton(/^Monthly overdue/);
+
+  expect(await screen.findByRole('radio', { name: /^To sign/ })).toBeChecked();
 });

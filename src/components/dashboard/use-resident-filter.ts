@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
@@ -8,6 +9,7 @@ import {
   COMMON_FILTERS,
   createReadinessFilter,
   groupResidents,
+  residentFilterSchema,
   type ResidentFilter,
   type ResidentGroup,
 } from '@/lib/residents/filters';
@@ -23,15 +25,19 @@ export interface ResidentFilterState {
   readinessQuery: UseQueryResult | null;
 }
 
+function setFilter(filter: ResidentFilter): void {
+  router.setParams({ filter });
+}
+
 /** Until the user chooses a filter, it shows those who need attention, and searches everyone. */
 export function useResidentFilter(standings: readonly ResidentStanding[]): ResidentFilterState {
   const { role } = useAccount();
   const [searchText, setSearchText] = useState('');
-  const [chosenFilter, setFilter] = useState<ResidentFilter | null>(null);
+  const { data: chosenFilter } = residentFilterSchema.safeParse(useLocalSearchParams().filter);
   const isAttentionNeeded = standings.some((standing) => standing.needs_attention);
   const filter = chosenFilter ?? (isAttentionNeeded && !searchText ? 'attention' : 'all');
 
-  const unreadyIdsQuery = useUnreadyResidentIds(filter === 'notReady');
+  const unreadyIdsQuery = useUnreadyResidentIds(role === 'hod' && filter === 'notReady');
   const readinessQuery = unreadyIdsQuery.isEnabled ? unreadyIdsQuery : null;
   const hodFilters = role === 'hod' ? [createReadinessFilter(readinessQuery?.data)] : [];
 

@@ -54,11 +54,22 @@ export function ContentSummary({ preview, sections }: ContentProps): ReactNode {
   );
 }
 
-export function SectionList({
-  preview,
+interface ExportSectionPickerProps {
+  /** Undefined while the counts of the chosen period are unknown. */
+  counts: ExportPreview['section_counts'] | undefined;
+  sections: ExportSection[];
+  onChange: (sections: ExportSection[]) => void;
+}
+
+function SectionCount({ count }: { count: number | undefined }): ReactNode {
+  return count !== undefined && <Text variant="secondary">{formatNumber(count)}</Text>;
+}
+
+export function ExportSectionPicker({
+  counts,
   sections,
   onChange,
-}: ContentProps & { onChange: (sections: ExportSection[]) => void }): ReactNode {
+}: ExportSectionPickerProps): ReactNode {
   return (
     <FormField
       label="Sections"
@@ -70,7 +81,7 @@ export function SectionList({
           <CheckboxRow
             key={section}
             title={SECTION_LABELS[section]}
-            trailing={<Text variant="secondary">{preview.section_counts[section]}</Text>}
+            trailing={<SectionCount count={counts?.[section]} />}
             checked={sections.includes(section)}
             onChange={(isChecked) =>
               onChange(

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { setOnline } from '@test/jest/network';
+import { network, setOnline } from '@test/jest/network';
 import { pressButton, pressRadio, renderApp } from '@test/jest/render-app';
+import { FAULTS } from '@test/sync/faults';
 import {
   createApiClient,
   createCollege,
@@ -50,4 +51,15 @@ it('revokes a past export', async () => {
   await pressButton('Revoke export');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
+});
+
+it('keeps the period chips when a period’s preview fails', async () => {
+  await renderApp({ user: (await createCollege()).resident, path: '/export' });
+  await screen.findByText(/^Included/);
+  jest.spyOn(network, 'sendRequest').mockImplementation(FAULTS.serverError);
+
+  await pressRadio('Last month');
+
+  expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Last month' })).toBeChecked();
 });

@@ -61,24 +61,29 @@ export function FileSourceSheet({
     onClose();
   }
 
+  function requestClose(): void {
+    // Otherwise the form could be submitted without the file that is being prepared.
+    if (activeSource === null) closeSheet();
+  }
+
   // The sheet stays open under the picker: iOS presents nothing while a modal is closing.
   async function pickFrom(source: FileSource): Promise<void> {
     setError(null);
     setActiveSource(source);
     try {
       const file = await pickUpload(source, pickerId);
-      if (!file) return;
-      closeSheet();
-      onPick(file);
+      if (file) {
+        closeSheet();
+        onPick(file);
+      }
     } catch (pickerError) {
       setError(pickerError);
-    } finally {
-      setActiveSource(null);
     }
+    setActiveSource(null);
   }
 
   return (
-    <Sheet open={open} title={title} subtitle={UPLOAD_FORMATS_HINT} onClose={closeSheet}>
+    <Sheet open={open} title={title} subtitle={UPLOAD_FORMATS_HINT} onClose={requestClose}>
       {error !== null && (
         <Banner
           tone="destructive"

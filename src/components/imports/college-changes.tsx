@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, SettingsRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { ImportReport } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 const SUBTITLE_NAME_COUNT = 2;
 
@@ -27,7 +27,9 @@ function NameList({ icon, nouns, names }: NameListProps): ReactNode {
       <SettingsRow
         icon={icon}
         title={title}
-        subtitle={remainingCount > 0 ? `${firstNames} and ${remainingCount} more` : firstNames}
+        subtitle={
+          remainingCount > 0 ? `${firstNames} and ${formatNumber(remainingCount)} more` : firstNames
+        }
         onPress={() => setIsOpen(true)}
       />
       <Sheet open={isOpen} title={title} onClose={() => setIsOpen(false)}>

@@ -55,8 +55,11 @@ export function ImportPreview({
   renderOption,
 }: ImportPreviewProps): ReactNode {
   const { preview, confirmation } = useImport(operation);
-  const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
+  const [chosenOutcome, setChosenOutcome] = useState<ImportOutcome | null>(null);
   const report = confirmation.data ?? preview.data;
+  // A new report can lack the chosen outcome, and then has no chip for it.
+  const outcome =
+    report && chosenOutcome && countRows(report, chosenOutcome) > 0 ? chosenOutcome : null;
 
   const source = (
     <ListGroup>
@@ -99,7 +102,7 @@ export function ImportPreview({
               label="Result"
               options={getFilterOptions(report)}
               value={outcome}
-              onChange={setOutcome}
+              onChange={setChosenOutcome}
             />
           )}
         </>

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { GradientCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ImportReport } from '@/lib/api/generated/api.schemas';
 import { countRows } from '@/lib/imports/report';
 import { formatCount } from '@/lib/text';
@@ -25,6 +26,8 @@ interface ImportSummaryProps {
 }
 
 export function ImportCompletion({ report, wording }: ImportSummaryProps): ReactNode {
+  const title = `${formatCount(countRows(report, 'added', 'updated'), ...wording.nouns)} imported`;
+  useAnnouncement(title);
   return (
     <GradientCard className="flex-row items-center gap-3.5">
       <View className="h-14 w-14 items-center justify-center rounded-full bg-white/20">
@@ -32,7 +35,7 @@ export function ImportCompletion({ report, wording }: ImportSummaryProps): React
       </View>
       <View className="flex-1 gap-0.5">
         <Text role="heading" aria-level={2} aria-live="polite" variant="heading" tone="white">
-          {formatCount(countRows(report, 'added', 'updated'), ...wording.nouns)} imported
+          {title}
         </Text>
         <Text tone="white">{wording.completionMessage}</Text>
       </View>

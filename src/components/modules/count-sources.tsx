@@ -6,6 +6,7 @@ import { CountSource, type ItemCountsBySource } from '@/lib/api/generated/api.sc
 import { mergeClassNames } from '@/lib/class-names';
 import { COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { COUNT_SOURCE_TONES } from '@/lib/modules/items';
+import { formatNumber } from '@/lib/text';
 import { FILL_CLASS_NAMES } from '@/lib/theme/tones';
 
 const LEGEND_CAPTIONS: Record<CountSource, string> = {
@@ -56,7 +57,7 @@ export function CountSourceLegend({ counts }: CountSourcesProps): ReactNode {
             <Text variant="label">{COUNT_SOURCE_LABELS[source]}</Text>
             <Text variant="caption">{LEGEND_CAPTIONS[source]}</Text>
           </View>
-          <Text variant="strong">{counts[source]}</Text>
+          <Text variant="strong">{formatNumber(counts[source])}</Text>
         </View>
       ))}
     </View>

@@ -79,6 +79,7 @@ export function ModuleDetail({ specialtyId }: { specialtyId: string }): ReactNod
 
   return (
     <StackListScreen
+      key={search.listKey}
       title={query.data?.specialty.display_name ?? 'Module'}
       actions={items.length > 0 && search.button}
       layout="grouped"

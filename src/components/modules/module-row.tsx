@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { ItemCountsBySource, ModuleSummary } from '@/lib/api/generated/api.schemas';
 import { COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { getTotalCount, isStarterList } from '@/lib/modules/items';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 interface ModuleRowProps {
   summary: ModuleSummary;
@@ -20,7 +20,7 @@ function describeCounts(counts: ItemCountsBySource): string {
   const details = [
     formatCount(getTotalCount(counts), 'item'),
     counts.curriculum > 0 && formatCount(counts.curriculum, 'national count'),
-    counts.college > 0 && `${counts.college} set by college`,
+    counts.college > 0 && `${formatNumber(counts.college)} set by college`,
   ];
   return details.filter(Boolean).join(' · ');
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockNextPick } from '@test/files/pickers';
 import { createDeviceFile } from '@test/files/sample-files';
-import { fillField, pressButton, renderApp } from '@test/jest/render-app';
+import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { createCollege, createTestEntry, type TestCollege } from '@test/test-server';
 
 async function openSurgeryModule(college: TestCollege) {
@@ -52,7 +52,7 @@ it('offers no deletion for an item with entries', async () => {
   expect(screen.queryByRole('button', { name: 'Delete item' })).toBeNull();
 });
 
-it('lets a file replace an edit only after the admin chooses so', async () => {
+async function previewConflictingFile() {
   const content = Buffer.from('Title,Performed\nOpen appendicectomy,9');
   await openSurgeryModule(await createCollege());
   await pressButton('Import');
@@ -60,6 +60,19 @@ it('lets a file replace an edit only after the admin chooses so', async () => {
   mockNextPick('documents', createDeviceFile('Counts.csv', 'text/csv', content));
   await pressButton('Choose file');
   await screen.findByText('There is nothing new to import.');
+}
+
+it('lists every row when the chosen outcome has none left', async () => {
+  await previewConflictingFile();
+  await pressRadio(/^Kept/);
+
+  await fireEvent.press(screen.getByRole('checkbox', { name: /Replace edits/ }));
+
+  expect(await screen.findByRole('radio', { name: 'All 1', checked: true })).toBeOnTheScreen();
+});
+
+it('lets a file replace an edit only after the admin chooses so', async () => {
+  await previewConflictingFile();
 
   await fireEvent.press(screen.getByRole('checkbox', { name: /Replace edits/ }));
   await pressButton('Import 1 item');

@@ -17,7 +17,7 @@ export function MonthChips({ value, onChange }: MonthChipsProps): ReactNode {
   const [latest, ...earlier] = counts;
   const unsignedCount = counts.reduce((sum, row) => sum + row.unsigned_count, 0);
   return (
-    <ChipRow scrollable>
+    <ChipRow scrollable role="radiogroup" aria-label="Month">
       <Chip
         label={unsignedCount > 0 ? `To sign ${formatNumber(unsignedCount)}` : 'To sign'}
         selected={value === null}
@@ -36,7 +36,7 @@ export function MonthChips({ value, onChange }: MonthChipsProps): ReactNode {
           options={earlier.map((row) => ({
             value: row.month,
             label: formatMonth(row.month),
-            description: `${row.done_count} of ${row.total_count} verified`,
+            description: `${formatNumber(row.done_count)} of ${formatNumber(row.total_count)} verified`,
           }))}
           value={value}
           valueLabel={value && value !== latest?.month ? formatShortMonth(value) : undefined}

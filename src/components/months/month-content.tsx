@@ -7,7 +7,6 @@ import { BulkVerifyBar } from '@/components/reviews/bulk-verify-bar';
 import { ChangedEntriesSheet } from '@/components/reviews/changed-entries-sheet';
 import { useEntrySelection } from '@/components/reviews/use-entry-selection';
 import { Button } from '@/components/ui/button';
-import { QueryState } from '@/components/ui/query-state';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useAccount } from '@/hooks/use-account';
 import { useMonthEntries } from '@/hooks/use-months';
@@ -34,8 +33,9 @@ export function MonthContent({ detail }: { detail: MonthDetail }): ReactNode {
   const account = useAccount();
   const isHod = account.role === 'hod';
   const canDecide = isHod || account.id === detail.guide?.id;
-  const query = useMonthEntries(month);
-  const submittedEntries = query.data?.filter((entry) => entry.status === 'submitted');
+  const submittedQuery = useMonthEntries(month, ['submitted']);
+  const reviewedQuery = useMonthEntries(month, ['returned', 'verified']);
+  const submittedEntries = submittedQuery.data;
   const selection = useEntrySelection(submittedEntries, { startsSelected: true });
   const [changedEntries, setChangedEntries] = useState<ChangedEntry[]>([]);
 
@@ -68,31 +68,17 @@ export function MonthContent({ detail }: { detail: MonthDetail }): ReactNode {
     >
       <MonthFigures detail={detail} />
       <MissingWeeksBanner weeks={detail.missing_weeks} />
-      <QueryState query={query}>
-        {(entries) => (
-          <>
-            <MonthEntries
-              title="Awaiting review"
-              entries={submittedEntries ?? []}
-              selection={isHod ? selection : undefined}
-              onOpen={canDecide ? openReview : openEntry}
-            />
-            <MonthSignatures detail={detail} />
-            <MonthEntries
-              title="Reviewed"
-              entries={entries.filter((entry) => entry.status !== 'submitted')}
-              onOpen={openEntry}
-            />
-          </>
-        )}
-      </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label="Load more"
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
+      <MonthEntries
+        title="Awaiting review"
+        query={submittedQuery}
+        selection={isHod ? selection : undefined}
+        onOpen={canDecide ? openReview : openEntry}
+      />
+      {submittedEntries && (
+        <>
+          <MonthSignatures detail={detail} />
+          <MonthEntries title="Reviewed" query={reviewedQuery} onOpen={openEntry} />
+        </>
       )}
       <ChangedEntriesSheet entries={changedEntries} onClose={() => setChangedEntries([])} />
     </StackScreen>

@@ -1,9 +1,12 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { EntryRow } from '@/components/entries/entry-row';
 import { SelectableEntryRow } from '@/components/reviews/selectable-entry-row';
 import type { EntrySelection } from '@/components/reviews/use-entry-selection';
+import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
+import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { formatDayAndMonth } from '@/lib/dates';
@@ -11,13 +14,15 @@ import { describeEntry } from '@/lib/entries/labels';
 
 interface MonthEntriesProps {
   title: string;
-  entries: readonly Entry[];
+  query: UseInfiniteQueryResult<Entry[]>;
   /** Makes the rows checkboxes. */
   selection?: EntrySelection;
   onOpen: (entry: Entry) => void;
 }
 
-export function MonthEntries({ title, entries, selection, onOpen }: MonthEntriesProps): ReactNode {
+export function MonthEntries({ title, query, selection, onOpen }: MonthEntriesProps): ReactNode {
+  const entries = query.data;
+  if (!entries) return <QueryState query={query}>{() => null}</QueryState>;
   if (entries.length === 0) return null;
   const isAllSelected = selection?.selectedEntries.length === entries.length;
   const selectionAction = selection && {
@@ -47,6 +52,14 @@ export function MonthEntries({ title, entries, selection, onOpen }: MonthEntries
           ),
         )}
       </ListGroup>
+      {query.hasNextPage && (
+        <Button
+          variant="ghost"
+          label="Load more"
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,9 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Signature from 'lucide-react-native/icons/signature';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { SplitView } from '@/components/navigation/split-view';
 import { TabListScreen } from '@/components/navigation/tab-screen';
@@ -22,9 +24,11 @@ import { MonthChips } from './month-chips';
 import { MonthScreen } from './month-screen';
 import { SignOffBar } from './sign-off-bar';
 
+const monthParamSchema = z.iso.date().nullable().catch(null);
+
 /** Every resident's record for one calendar month, or all the months that await the user. */
 export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
-  const [calendarMonth, setCalendarMonth] = useState<string | null>(null);
+  const calendarMonth = monthParamSchema.parse(useLocalSearchParams().month);
   const { selectedId, openDetail } = useDetailSelection(
     'openMonth',
     (monthId) => `/months/${monthId}`,
@@ -49,7 +53,10 @@ export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
           header={
             <>
               {viewSwitch}
-              <MonthChips value={calendarMonth} onChange={setCalendarMonth} />
+              <MonthChips
+                value={calendarMonth}
+                onChange={(month) => router.setParams({ month: month ?? undefined })}
+              />
             </>
           }
           layout="grouped"

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatDate, formatMonth, getMonthEnd, getToday, shiftDate } from '@/lib/dates';
+import { limitPageSize } from '@test/jest/network';
 import { pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { createLastMonth } from '@test/months';
-import { createCollege, createTestEntry } from '@test/test-server';
+import { createCollege, createTestEntry, verifyTestEntry } from '@test/test-server';
 
 it('leaves a deselected entry awaiting review', async () => {
   const college = await createCollege();
@@ -54,4 +55,16 @@ it('shows a resident their months and the next verification date', async () => {
   expect(await screen.findByText(`Next verification: ${nextDate}`)).toBeOnTheScreen();
   expect(await screen.findByText(formatMonth(month))).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Sign off/ })).toBeNull();
+});
+
+it('offers the submitted entries of a month whose first page is verified', async () => {
+  const college = await createCollege();
+  const { id, month } = await createLastMonth(college);
+  await verifyTestEntry(college, await createTestEntry(college, { activity_date: month }));
+  await createTestEntry(college, { activity_date: getMonthEnd(month) });
+  limitPageSize('/api/entries');
+
+  await renderApp({ user: college.hod, path: `/months/${id}` });
+
+  expect(await screen.findByRole('button', { name: 'Verify 1 entry' })).toBeOnTheScreen();
 });

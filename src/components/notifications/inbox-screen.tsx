@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactNode } from 'react';
@@ -21,6 +20,7 @@ import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 import { NotificationRow } from './notification-row';
 import { PushPrompt } from './push-prompt';
+import { useNotificationLink } from './use-notification-link';
 
 function showError(error: Error): void {
   showErrorToast('Not marked as read', error.message);
@@ -32,12 +32,13 @@ export function InboxScreen(): ReactNode {
   const unreadCount = useUnreadCount();
   const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
+  const openLink = useNotificationLink();
   const notifications = query.data ?? [];
   const [newestNotification] = notifications;
 
   function openNotification({ id, read, path }: Notification): void {
     if (!read) markRead.mutate(id);
-    router.push(path);
+    openLink(path);
   }
 
   function markReadUntil(notification: Notification): void {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useUnreadCount } from '@/hooks/use-notifications';
+import { formatNumber } from '@/lib/text';
 
 /** The header button that shows the unread count and opens the inbox. */
 export function NotificationBell(): ReactNode {
@@ -11,7 +12,9 @@ export function NotificationBell(): ReactNode {
   return (
     <IconButton
       icon={Bell}
-      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      label={
+        unreadCount > 0 ? `Notifications, ${formatNumber(unreadCount)} unread` : 'Notifications'
+      }
       count={unreadCount}
       onPress={() => router.push('/notifications')}
     />

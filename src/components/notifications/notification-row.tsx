@@ -20,6 +20,7 @@ import { PRESSABLE_ROW_CLASS_NAME } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Notification, NotificationKind } from '@/lib/api/generated/api.schemas';
 import { formatElapsedTime } from '@/lib/dates';
+import { formatNumber } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
 const MAX_DETAIL_LINES = 4;
@@ -42,7 +43,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
 function truncateLines(lines: string[]): string[] {
   if (lines.length <= MAX_DETAIL_LINES) return lines;
   const visibleLines = lines.slice(0, MAX_DETAIL_LINES - 1);
-  return [...visibleLines, `and ${lines.length - visibleLines.length} more`];
+  return [...visibleLines, `and ${formatNumber(lines.length - visibleLines.length)} more`];
 }
 
 interface NotificationRowProps {

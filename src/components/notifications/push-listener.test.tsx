@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { queryClient } from '@/lib/api/query-client';
 import { signOut, startSession } from '@/lib/session/session-actions';
 import { setAppState } from '@test/jest/app-state';
 import { pressButton, renderApp } from '@test/jest/render-app';
@@ -81,6 +83,26 @@ it('opens the screen of the notification that launched the app', async () => {
 
   expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
   expect(device.lastResponse).toBeNull();
+});
+
+it('opens no second copy of the current screen', async () => {
+  const { college } = await renderInbox();
+  await sendVerificationAlert(college);
+  const [alert] = await listInbox(college.resident);
+  const data = { ...alert, path: '/notifications' };
+
+  await act(() => device.tapNotification({ content: { data }, trigger: null }));
+
+  expect(router.canGoBack()).toBe(false);
+});
+
+it('refreshes the open screen when the polled unread count rises', async () => {
+  const { college } = await renderInbox();
+  await sendVerificationAlert(college);
+
+  await queryClient.refetchQueries({ queryKey: ['notifications', 'unread-count'] });
+
+  expect(await screen.findByText('Entry verified')).toBeOnTheScreen();
 });
 
 it('removes shown notifications at sign-out', async () => {

@@ -4,10 +4,12 @@ import {
   usePushMessageDisplay,
 } from '@/hooks/use-push-messages';
 
+import { useNotificationLink } from './use-notification-link';
+
 /** Connects the signed-in user to the push gateway. It is mounted once, beside the navigator. */
 export function PushListener(): null {
   useDeviceRegistration();
   usePushMessageDisplay();
-  useNotificationTaps();
+  useNotificationTaps(useNotificationLink());
   return null;
 }

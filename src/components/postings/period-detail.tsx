@@ -11,7 +11,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
-import { usePeriodWrites } from '@/hooks/use-periods';
+import { usePeriods, usePeriodWrites } from '@/hooks/use-periods';
 import { useResidentName } from '@/hooks/use-residents';
 import { countDays, formatTimestamp } from '@/lib/dates';
 import { countElapsedDays, getPeriodKind, getPostingStatus } from '@/lib/postings';
@@ -68,6 +68,7 @@ function PeriodActions({ period }: { period: LocalPeriod }): ReactNode {
 
 export function PeriodDetail({ period }: { period: LocalPeriod }): ReactNode {
   const isOwner = useAccount().id === period.resident_id;
+  const { refetch } = usePeriods(period.resident_id);
   const residentName = useResidentName(period.resident_id);
   const { label, tone } = PERIOD_KINDS[getPeriodKind(period)];
   const elapsedDays = countElapsedDays(period);
@@ -78,6 +79,7 @@ export function PeriodDetail({ period }: { period: LocalPeriod }): ReactNode {
       subtitle={residentName}
       actions={<PeriodBadge period={period} />}
       footer={isOwner && <PeriodActions period={period} />}
+      onRefresh={refetch}
     >
       <RejectionBanner sync={period.sync} />
       <View>

@@ -13,6 +13,7 @@ import { ProgressBar } from '@/components/ui/progress';
 import { GroupLabel } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import type { LaggingItem, Pace } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
 const STATUS_BADGES = {
@@ -69,8 +70,8 @@ export function LaggingItemList({ items, residentId }: LaggingItemListProps): Re
           <ListRow
             key={item.competency_id}
             title={item.title}
-            subtitle={`${item.achieved_count} of ${item.required_count} · ${item.expected_count} expected by now`}
-            trailing={<Badge tone="warning" label={`${item.shortfall} behind`} />}
+            subtitle={`${formatNumber(item.achieved_count)} of ${formatNumber(item.required_count)} · ${formatNumber(item.expected_count)} expected by now`}
+            trailing={<Badge tone="warning" label={`${formatNumber(item.shortfall)} behind`} />}
             onPress={() =>
               router.push({
                 pathname: `/competencies/${item.competency_id}`,

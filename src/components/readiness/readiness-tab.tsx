@@ -30,7 +30,13 @@ export function ReadinessTab({ header, ...heading }: ReadinessTabProps): ReactNo
   return (
     <SplitView
       placeholder={PLACEHOLDER}
-      detail={checklist && <StackScreen title={PLACEHOLDER.title}>{checklist}</StackScreen>}
+      detail={
+        checklist && (
+          <StackScreen title={PLACEHOLDER.title} onRefresh={query.refetch}>
+            {checklist}
+          </StackScreen>
+        )
+      }
       list={
         <TabScreen {...heading} onRefresh={query.refetch}>
           {header}

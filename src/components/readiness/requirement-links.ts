@@ -27,7 +27,7 @@ const FACULTY_PATHS: Partial<Record<RequirementKey, (residentId: string) => stri
   drp_posting: (residentId) => `/postings?residentId=${residentId}`,
   monthly_sign_offs: (residentId) => `/months?residentId=${residentId}`,
   appraisals: (residentId) => `/my-appraisals?residentId=${residentId}`,
-  competencies: (residentId) => `/review?residentId=${residentId}`,
+  competencies: (residentId) => `/competencies?residentId=${residentId}`,
 };
 
 /** Returns where `requirement` leads. `residentId` is set when faculty read the checklist. */

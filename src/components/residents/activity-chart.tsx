@@ -6,6 +6,7 @@ import { ChartLegend } from '@/components/charts/chart-legend';
 import { useThemeColors } from '@/hooks/use-theme';
 import type { MonthActivity } from '@/lib/api/generated/api.schemas';
 import { formatMonth, formatMonthName } from '@/lib/dates';
+import { formatNumber } from '@/lib/text';
 
 const MAX_BAR_WIDTH = 28;
 const SEGMENTS = [
@@ -23,15 +24,21 @@ function sumSegments(month: MonthActivity, segmentCount: number = SEGMENTS.lengt
   return SEGMENTS.slice(0, segmentCount).reduce((sum, { name }) => sum + month[name], 0);
 }
 
+/** Example: "December 2026: Procedures 21, Academic 8, Teaching 2." */
+function describeMonth(month: MonthActivity): string {
+  const counts = SEGMENTS.map(({ name, label }) => `${label} ${formatNumber(month[name])}`);
+  return `${formatMonth(month.month)}: ${counts.join(', ')}.`;
+}
+
 /** A stacked bar of the entries of each month. */
 export function ActivityChart({ activity }: { activity: readonly MonthActivity[] }): ReactNode {
   const colors = useThemeColors();
   const maxTick = Math.ceil(Math.max(1, ...activity.map((month) => sumSegments(month))) / 10) * 10;
-  const values = activity.map((month) => `${sumSegments(month)} in ${formatMonth(month.month)}`);
+
   return (
     <>
       <ChartFrame
-        description={`Entries: ${values.join(', ')}.`}
+        description={`Entries by month. ${activity.map(describeMonth).join(' ')}`}
         columns={activity.map(toMonthColumn)}
         ticks={[0, maxTick / 2, maxTick]}
       >

@@ -5,6 +5,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
+import { openTab } from '@/components/navigation/open-tab';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
@@ -39,7 +40,7 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
         <SettingsRow
           icon={ListChecks}
           title={`${formatCount(standing.pending_entry_count, 'entry', 'entries')} to review`}
-          onPress={() => router.navigate(queuePath)}
+          onPress={() => openTab(queuePath)}
         />
       )}
       {oldestQuarter && (
@@ -56,7 +57,7 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
           icon={GraduationCap}
           tone="academic"
           title={`${formatCount(standing.pending_thesis_count, 'thesis item')} to review`}
-          onPress={() => router.navigate(`${queuePath}&segment=thesis`)}
+          onPress={() => openTab(`${queuePath}&segment=thesis`)}
         />
       )}
     </ListGroup>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 
+import { openTab } from '@/components/navigation/open-tab';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
@@ -14,7 +15,7 @@ const FILTERED_STATE = {
 };
 const UNFILTERED_STATE = {
   message: 'Entries appear here when your residents submit them.',
-  action: { label: 'Check monthly sign-offs', onPress: () => router.navigate('/monthly') },
+  action: { label: 'Check monthly sign-offs', onPress: () => openTab('/monthly') },
 };
 
 export function QueueEmptyState({ residentId, type, month }: ReviewQueueFilters): ReactNode {

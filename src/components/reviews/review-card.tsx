@@ -18,6 +18,7 @@ import {
   PARTICIPATION_LABELS,
   SUPERVISION_LABELS,
 } from '@/lib/entries/labels';
+import { formatNumber } from '@/lib/text';
 
 /** Examples: "Performed · Supervised", "Seminar · Presented". */
 function describeParticipation(entry: Entry): string {
@@ -57,7 +58,9 @@ function EntryFacts({ entry }: { entry: Entry }): ReactNode {
 export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
   const { entry, achieved_count: achievedCount, required_count: requiredCount } = item;
   const isSubmitted = entry.status === 'submitted';
-  const progress = requiredCount > 0 ? `${achievedCount}/${requiredCount}` : achievedCount;
+  const achievedText = formatNumber(achievedCount);
+  const progress =
+    requiredCount > 0 ? `${achievedText}/${formatNumber(requiredCount)}` : achievedText;
   return (
     <Card className="gap-2">
       <RowContent

@@ -12,6 +12,7 @@ import { CardSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFeedbackPhrases } from '@/hooks/use-reviews';
 import { isAccessDenied } from '@/lib/api/errors';
+import { formatNumber } from '@/lib/text';
 
 import { ReviewForm } from './review-form';
 import {
@@ -52,8 +53,15 @@ export function ReviewScreen(options: ReviewSessionOptions): ReactNode {
 
   const headerActions = (
     <View className="max-w-[60%] flex-row flex-wrap items-center justify-end gap-x-2">
-      {savedCount > 0 && <Badge tone="success" icon={Check} label={`${savedCount} saved`} />}
-      {progress && <Text variant="secondary">{`${progress.position} of ${progress.total}`}</Text>}
+      {savedCount > 0 && (
+        <Badge tone="success" icon={Check} label={`${formatNumber(savedCount)} saved`} />
+      )}
+      {progress && (
+        <Text
+          aria-live="polite"
+          variant="secondary"
+        >{`${formatNumber(progress.position)} of ${formatNumber(progress.total)}`}</Text>
+      )}
       {nextEntryId !== undefined && <Button variant="link" label="Skip" onPress={openNextEntry} />}
     </View>
   );

@@ -4,7 +4,7 @@ import { useForm, type Control } from 'react-hook-form';
 
 import type { Review } from '@/hooks/use-reviews';
 import type { Entry } from '@/lib/api/generated/api.schemas';
-import { feedbackDrafts } from '@/lib/reviews/drafts';
+import { getFeedbackDraft, setFeedbackDraft } from '@/lib/reviews/drafts';
 import { EMPTY_FEEDBACK, hasFeedback, type FeedbackValues } from '@/lib/reviews/feedback';
 import { feedbackSchema } from '@/lib/validation';
 
@@ -15,14 +15,14 @@ interface ReviewFormState {
   submitAction: (action: Review['action']) => void;
 }
 
-/** The feedback form of one entry. Its values are kept in `feedbackDrafts`. */
+/** The feedback form of one entry. Its values are kept as a draft. */
 export function useReviewForm(
   entry: Entry,
   onSubmit: (review: Review) => Promise<void>,
 ): ReviewFormState {
   const { control, handleSubmit, setError, setValue, subscribe } = useForm({
     resolver: zodResolver(feedbackSchema),
-    defaultValues: feedbackDrafts.get(entry.id) ?? EMPTY_FEEDBACK,
+    defaultValues: getFeedbackDraft(entry.id) ?? EMPTY_FEEDBACK,
   });
   // A second tap can arrive before the next entry renders.
   const isSubmitting = useRef(false);
@@ -32,8 +32,7 @@ export function useReviewForm(
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          if (hasFeedback(values)) feedbackDrafts.set(entry.id, { ...values });
-          else feedbackDrafts.delete(entry.id);
+          setFeedbackDraft(entry.id, hasFeedback(values) ? { ...values } : undefined);
         },
       }),
     [subscribe, entry.id],

@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useReviewSender, type Review } from '@/hooks/use-reviews';
+import { announceMessage } from '@/lib/accessibility';
 import { toApiError } from '@/lib/api/errors';
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
-import { feedbackDrafts } from '@/lib/reviews/drafts';
+import { getFeedbackDraft, setFeedbackDraft } from '@/lib/reviews/drafts';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { playErrorHaptic, playSuccessHaptic, showErrorToast, showSuccessToast } from '@/lib/toast';
 
@@ -74,11 +75,14 @@ export function useReviewSession({
   }
 
   function handleSuccess({ entry, action }: Review): void {
-    feedbackDrafts.delete(entry.id);
+    setFeedbackDraft(entry.id, undefined);
     setReviewedIds((ids) => [...ids, entry.id]);
     const screen = screenState.current;
     // A toast would cover the next entry's resident; the header's count acknowledges it instead.
-    if (screen && screen.entryId !== entry.id) return playSuccessHaptic();
+    if (screen && screen.entryId !== entry.id) {
+      announceMessage(SUCCESS_MESSAGES[action]);
+      return playSuccessHaptic();
+    }
     showSuccessToast(SUCCESS_MESSAGES[action]);
     if (screen?.nextEntryId) onOpenEntry(screen.nextEntryId);
     else if (screen) onFinish();
@@ -90,7 +94,7 @@ export function useReviewSession({
     if (!screen) return showErrorToast(`Not saved: ${entry.title}`, message);
     playErrorHaptic();
     setFailures((others) => [...others, { entry, message }]);
-    if (screen.entryId === entry.id || !feedbackDrafts.has(screen.entryId)) onOpenEntry(entry.id);
+    if (screen.entryId === entry.id || !getFeedbackDraft(screen.entryId)) onOpenEntry(entry.id);
   }
 
   async function submitReview(review: Review): Promise<void> {

@@ -47,7 +47,9 @@ export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): 
       <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
         {(item) => (
           <>
-            <Text variant="title">{item.title}</Text>
+            <Text role="heading" aria-level={2} variant="title">
+              {item.title}
+            </Text>
             <Text tone="muted" className="-mt-2">
               {isResident ? '' : `${item.resident_name} · `}
               {THESIS_CATEGORIES[item.category].label}

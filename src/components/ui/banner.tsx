@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClassNames } from '@/lib/class-names';
 import { TINT_CLASS_NAMES, type Tone } from '@/lib/theme/tones';
 
@@ -28,6 +29,7 @@ export function Banner({
   className,
 }: BannerProps): ReactNode {
   const isAlert = tone === 'destructive';
+  useAnnouncement(isAlert ? message : null);
   return (
     <View
       className={mergeClassNames(

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
+import { announceMessage } from '@/lib/accessibility';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { RevealFieldContext } from './form-scroll-view';
@@ -15,7 +16,7 @@ export interface FormFieldProps {
   optional?: boolean;
   hint?: string;
   error?: string;
-  /** A change scrolls to the field again if it still has an error. */
+  /** A change reveals and announces the error again. */
   submitCount?: number;
   className?: string;
 }
@@ -38,6 +39,10 @@ export function FormField({
   useEffect(() => {
     if (hasError && fieldRef.current) revealField?.(fieldRef.current);
   }, [hasError, submitCount, revealField]);
+
+  useEffect(() => {
+    if (error) announceMessage(`${label}: ${error}`);
+  }, [label, error, submitCount]);
 
   return (
     <View ref={fieldRef} collapsable={false} className={mergeClassNames('gap-1.5', className)}>

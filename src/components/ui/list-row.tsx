@@ -77,6 +77,7 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={accessibilityLabel}
+          aria-current={selected}
           accessibilityState={{ selected }}
           disabled={disabled}
           onPress={onPress}

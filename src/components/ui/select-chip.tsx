@@ -18,6 +18,7 @@ export function SelectChip({ valueLabel, ...sheetProps }: SelectChipProps): Reac
       <Chip
         role="button"
         aria-checked={undefined}
+        aria-label={valueLabel && `${sheetProps.title}: ${valueLabel}`}
         trailingIcon={ChevronDown}
         label={valueLabel ?? sheetProps.title}
         selected={valueLabel !== undefined}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
@@ -25,6 +26,12 @@ interface SheetProps {
   /** Pass false when `children` scroll by themselves. They then get no padding. */
   scrollable?: boolean;
   children: ReactNode;
+}
+
+/** While mounted, blocks a browser's Back button and makes a reload ask first. */
+function NavigationBlocker({ onBlock }: { onBlock: () => void }): null {
+  usePreventRemove(true, onBlock);
+  return null;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wide screen. */
@@ -87,6 +94,7 @@ export function Sheet({
         children
       )}
       {footer ? <View className="gap-2.5 border-t border-border px-4 py-3">{footer}</View> : null}
+      {dirty && <NavigationBlocker onBlock={requestClose} />}
       <DiscardDialog
         open={isDiscardDialogOpen}
         onConfirm={discardChanges}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTextColumnStyle } from '@/hooks/use-text-column';
+import { formatNumber } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
 import { Card } from './card';
@@ -19,12 +20,13 @@ interface StatTileProps {
 
 /** A figure with its icon and label. Tiles in one `flex-row gap-3` view share its width. */
 export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): ReactNode {
+  const valueText = typeof value === 'number' ? formatNumber(value) : value;
   const labelStyle = useTextColumnStyle(72);
   return (
     <Card
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={`${label}: ${value}`}
+      aria-label={`${label}: ${valueText}`}
       onPress={onPress}
       className="flex-1 justify-between gap-1.5 p-3"
     >
@@ -37,7 +39,7 @@ export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): 
         </View>
       </View>
       <Text variant="title" maxFontSizeMultiplier={1.5}>
-        {value}
+        {valueText}
       </Text>
     </Card>
   );

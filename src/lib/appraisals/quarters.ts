@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type {
   Appraisal,
   Quarter,
@@ -6,6 +8,11 @@ import type {
 } from '@/lib/api/generated/api.schemas';
 
 export type QuarterKey = Pick<Quarter, 'year' | 'number'>;
+
+export const quarterParamsSchema = z.object({
+  year: z.coerce.number().int().positive(),
+  quarter: z.coerce.number().int().positive(),
+});
 
 /** Example: "Q4 2026". */
 export function formatQuarter({ year, number }: QuarterKey): string {

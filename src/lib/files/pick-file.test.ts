@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -44,6 +45,12 @@ describe('pickUpload', () => {
     await expect(pickFile({ ...createDeviceFile(), ...properties })).rejects.toThrow(
       expectedMessage,
     );
+  });
+
+  it('deletes the picker’s copy of a photo', async () => {
+    const file = createDeviceFile('Scan.jpeg', 'image/jpeg');
+    await pickFile(file, 'photos');
+    expect(new File(file.uri).exists).toBe(false);
   });
 
   it('downsamples and compresses a photo over 20 MB', async () => {

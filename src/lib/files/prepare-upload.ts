@@ -1,4 +1,5 @@
 import { compressImage } from '@/lib/files/compress-image';
+import { deleteFile } from '@/lib/files/device-files';
 import { FileError, MEGABYTE, isImageType, type LocalFile } from '@/lib/files/local-file';
 
 const MAX_UPLOAD_MEGABYTES = 20;
@@ -30,6 +31,8 @@ export async function prepareUpload(file: LocalFile): Promise<LocalFile> {
   if (!isImage && !isPdf) throw new FileError('Choose a PDF, JPG or PNG file.');
 
   const upload = isImage ? await prepareImage(file) : { ...file, type: PDF_TYPE };
+  // The picker's full-size copy still has its location metadata.
+  if (upload.uri !== file.uri) deleteFile(file.uri);
   if (upload.size > MAX_UPLOAD_MEGABYTES * MEGABYTE) {
     throw new FileError(`File exceeds ${MAX_UPLOAD_MEGABYTES} MB.`);
   }

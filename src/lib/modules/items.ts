@@ -5,7 +5,7 @@ import type {
   ModuleItem,
 } from '@/lib/api/generated/api.schemas';
 import { COUNT_LABELS, COUNT_NAMES } from '@/lib/competencies/labels';
-import { containsWords } from '@/lib/text';
+import { containsWords, formatNumber } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
 export type ItemFilter = CompetencyCategory | 'all' | 'inactive';
@@ -51,6 +51,6 @@ export function isStarterList(counts: ItemCountsBySource): boolean {
 /** Example: "Assisted 5 · Performed 10". */
 export function describeRequiredCounts(item: ModuleItem): string {
   return COUNT_NAMES.filter((name) => item[`required_${name}`] > 0)
-    .map((name) => `${COUNT_LABELS[name]}\u00a0${item[`required_${name}`]}`)
+    .map((name) => `${COUNT_LABELS[name]}\u00a0${formatNumber(item[`required_${name}`])}`)
     .join(' · ');
 }

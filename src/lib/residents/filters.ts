@@ -1,8 +1,19 @@
+import { z } from 'zod';
+
 import type { ResidentStanding } from '@/lib/api/generated/api.schemas';
 import { containsWords } from '@/lib/text';
 
-export type ResidentFilter =
-  'attention' | 'all' | 'pending' | 'overdue' | 'missingWeeks' | 'appraisalDue' | 'notReady';
+export const residentFilterSchema = z.enum([
+  'attention',
+  'all',
+  'pending',
+  'overdue',
+  'missingWeeks',
+  'appraisalDue',
+  'notReady',
+]);
+
+export type ResidentFilter = z.infer<typeof residentFilterSchema>;
 
 interface FilterDefinition {
   value: ResidentFilter;

@@ -1,4 +1,5 @@
 import type { Month } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 
 export function canSignOff(month: Month): boolean {
   return month.needs_my_sign_off && month.submitted_count === 0;
@@ -6,10 +7,10 @@ export function canSignOff(month: Month): boolean {
 
 /** Examples: "5 to review", "12 verified, 1 returned", "No entries". */
 export function describeMonthEntries(month: Month): string {
-  if (month.submitted_count > 0) return `${month.submitted_count} to review`;
+  if (month.submitted_count > 0) return `${formatNumber(month.submitted_count)} to review`;
   const counts = Object.entries({ verified: month.verified_count, returned: month.returned_count });
   const parts = counts
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${count} ${label}`);
+    .map(([label, count]) => `${formatNumber(count)} ${label}`);
   return parts.join(', ') || 'No entries';
 }

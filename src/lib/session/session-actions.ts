@@ -4,6 +4,7 @@ import { getAccount } from '@/lib/api/generated/me';
 import { clearQueryCache, queryClient } from '@/lib/api/query-client';
 import { clearDownloads } from '@/lib/files/device-files';
 import { dismissAllNotifications } from '@/lib/push/system-notifications';
+import { clearFeedbackDrafts } from '@/lib/reviews/drafts';
 
 import { ACCOUNT_QUERY } from './account-query';
 import { useSessionStore } from './session-store';
@@ -31,6 +32,7 @@ export async function endSession(endReason: 'signed_out' | 'expired'): Promise<v
     previousUserId: session?.userId ?? null,
   }));
   await clearQueryCache();
+  clearFeedbackDrafts();
   clearDownloads();
   await dismissAllNotifications();
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppraisalRow } from '@/components/appraisals/appraisal-row';
 import { AppraisalScreen } from '@/components/appraisals/appraisal-screen';
@@ -9,33 +9,47 @@ import { QuarterProgress } from '@/components/appraisals/quarter-progress';
 import { StaleDataBanner } from '@/components/dashboard/stale-data-banner';
 import { SplitView } from '@/components/navigation/split-view';
 import { TabListScreen } from '@/components/navigation/tab-screen';
+import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { useAccount } from '@/hooks/use-account';
 import { useQuarterAppraisals } from '@/hooks/use-appraisals';
-import { useWideLayout } from '@/hooks/use-wide-layout';
 import type { Quarter, ResidentQuarter } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
-import { canWriteAppraisal, getAppraisalPath } from '@/lib/appraisals/quarters';
+import {
+  canWriteAppraisal,
+  getAppraisalPath,
+  quarterParamsSchema,
+} from '@/lib/appraisals/quarters';
 
 function getRowPath({ resident, quarter }: ResidentQuarter): string {
   return getAppraisalPath(resident.id, quarter);
 }
 
+function selectQuarter({ year, number }: Quarter): void {
+  router.setParams({ year, quarter: number });
+}
+
 export default function AppraisalsTab(): ReactNode {
   const { role } = useAccount();
-  const isWide = useWideLayout();
-  const [quarter, setQuarter] = useState<Quarter>();
-  const [selectedPath, setSelectedPath] = useState<string>();
+  const { data: params } = quarterParamsSchema.safeParse(useLocalSearchParams());
+  const quarter = params && { year: params.year, number: params.quarter };
   const query = useQuarterAppraisals(quarter);
   const rows = query.data?.results ?? [];
-  const selectedRow = rows.find((row) => isWide && getRowPath(row) === selectedPath);
+  const { selectedId, openDetail } = useDetailSelection('openResident', getResidentPath);
+  const selectedRow = rows.find(
+    (row) => row.resident.id === selectedId && !canWriteAppraisal(role, row),
+  );
+
+  function getResidentPath(residentId: string): string {
+    return query.data ? getAppraisalPath(residentId, query.data.quarter) : '/appraisals';
+  }
 
   function openRow(row: ResidentQuarter): void {
     // The form is always a route, where leaving it with unsaved input asks first.
-    if (isWide && !canWriteAppraisal(role, row)) setSelectedPath(getRowPath(row));
-    else router.push(getRowPath(row));
+    if (canWriteAppraisal(role, row)) router.push(getRowPath(row));
+    else openDetail(row.resident.id);
   }
 
   return (
@@ -48,7 +62,7 @@ export default function AppraisalsTab(): ReactNode {
       detail={
         selectedRow && (
           <AppraisalScreen
-            key={selectedPath}
+            key={getRowPath(selectedRow)}
             residentId={selectedRow.resident.id}
             quarter={selectedRow.quarter}
           />
@@ -62,7 +76,7 @@ export default function AppraisalsTab(): ReactNode {
           header={
             <>
               {query.data && <StaleDataBanner query={query} />}
-              <QuarterPicker quarter={quarter} onChange={setQuarter} />
+              <QuarterPicker quarter={quarter} onChange={selectQuarter} />
               {query.data && rows.length > 0 && <QuarterProgress appraisals={query.data} />}
             </>
           }

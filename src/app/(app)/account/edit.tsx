@@ -26,14 +26,19 @@ const schema = z.object({
   designation: createTitleSchema('Enter your designation.').optional(),
 });
 
+/** An invited or imported account can lack a mobile number, and need not add one. */
+const optionalMobileSchema = schema.extend({
+  mobile: z.string().trim(),
+});
+
 export default function EditDetailsScreen(): ReactNode {
   const { full_name, mobile, designation, role } = useAccount();
   const isFaculty = FACULTY_ROLES.includes(role);
   const form = useApiForm({
-    schema,
+    schema: mobile ? schema : optionalMobileSchema,
     defaultValues: { full_name, mobile, designation: isFaculty ? designation : undefined },
     onSubmit: async (values): Promise<void> => {
-      await updateProfile(values);
+      await updateProfile({ ...values, mobile: values.mobile || undefined });
       showSuccessToast('Details saved');
       disableGuard();
       goBack();
@@ -61,7 +66,14 @@ export default function EditDetailsScreen(): ReactNode {
           onNext={() => form.setFocus('mobile')}
         />
       )}
-      <ControlledTextField control={form.control} name="mobile" {...MOBILE_FIELD_PROPS} />
+      <ControlledTextField
+        control={form.control}
+        name="mobile"
+        {...MOBILE_FIELD_PROPS}
+        optional={!mobile}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
       {role !== 'admin' && <Banner message="Ask your college’s admin to change anything else." />}
       {discardDialog}
     </StackScreen>

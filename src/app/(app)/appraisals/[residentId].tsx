@@ -4,13 +4,10 @@ import { z } from 'zod';
 
 import { AppraisalScreen } from '@/components/appraisals/appraisal-screen';
 import { RoleGuard } from '@/components/session/role-guard';
+import { quarterParamsSchema } from '@/lib/appraisals/quarters';
 import { FACULTY_ROLES } from '@/lib/roles';
 
-const paramsSchema = z.object({
-  residentId: z.uuid(),
-  year: z.coerce.number().int().positive(),
-  quarter: z.coerce.number().int().positive(),
-});
+const paramsSchema = quarterParamsSchema.extend({ residentId: z.uuid() });
 
 export default function AppraisalRoute(): ReactNode {
   const { data: params } = paramsSchema.safeParse(useLocalSearchParams());

@@ -4,11 +4,16 @@ import { useState, type ReactNode } from 'react';
 import { ExportActions } from '@/components/exports/export-actions';
 import { RangeFields } from '@/components/exports/range-fields';
 import { RecordsButton } from '@/components/exports/records-button';
-import { ALL_SECTIONS, ContentSummary, SectionList } from '@/components/exports/section-list';
+import {
+  ALL_SECTIONS,
+  ContentSummary,
+  ExportSectionPicker,
+} from '@/components/exports/export-sections';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { Button } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useExportPreview } from '@/hooks/use-exports';
 import type { DateRange } from '@/lib/exports/ranges';
 
@@ -17,13 +22,18 @@ export default function ExportScreen(): ReactNode {
   const [range, setRange] = useState<DateRange>({});
   const [sections, setSections] = useState(ALL_SECTIONS);
   const selection = { resident_id: params.residentId, ...range };
-  const query = useExportPreview(selection);
+  // The controls use the whole course's preview, so they stay if that of a period fails.
+  const query = useExportPreview({ resident_id: params.residentId });
+  const periodQuery = useExportPreview(selection);
+  // The previous period's counts are shown only while their replacement is on its way.
+  const periodPreview =
+    periodQuery.isPlaceholderData && periodQuery.isPaused ? undefined : periodQuery.data;
 
   return (
     <StackScreen
       title="Export logbook"
       subtitle={params.residentId && query.data?.resident_name}
-      onRefresh={query.refetch}
+      onRefresh={periodQuery.refetch}
       actions={
         <Button
           variant="link"
@@ -45,8 +55,17 @@ export default function ExportScreen(): ReactNode {
           <>
             {!params.residentId && <UnsyncedBanner />}
             <RangeFields preview={preview} range={range} onChange={setRange} />
-            <ContentSummary preview={preview} sections={sections} />
-            <SectionList preview={preview} sections={sections} onChange={setSections} />
+            <QueryState
+              query={{ ...periodQuery, data: periodPreview }}
+              skeleton={<Skeleton className="h-11 rounded-field" />}
+            >
+              {(data) => <ContentSummary preview={data} sections={sections} />}
+            </QueryState>
+            <ExportSectionPicker
+              counts={periodPreview?.section_counts}
+              sections={sections}
+              onChange={setSections}
+            />
             {!params.residentId && <RecordsButton />}
           </>
         )}

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { DepartmentDetail } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 function getWarning({ specialties, hod }: DepartmentDetail): string | null {
   if (specialties.length === 0) return 'No specialty';
@@ -22,7 +22,7 @@ interface DepartmentRowProps {
 
 export function DepartmentRow({ department, ...rowProps }: DepartmentRowProps): ReactNode {
   const warning = getWarning(department);
-  const counts = `${formatCount(department.resident_count, 'resident')} · ${department.faculty.length} faculty`;
+  const counts = `${formatCount(department.resident_count, 'resident')} · ${formatNumber(department.faculty.length)} faculty`;
   return (
     <ListRow
       {...rowProps}

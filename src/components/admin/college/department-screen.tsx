@@ -89,7 +89,9 @@ export function DepartmentScreen({ departmentId, onRemoved }: DepartmentScreenPr
       <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
         {(department) => (
           <>
-            <Text variant="title">{department.name}</Text>
+            <Text role="heading" aria-level={2} variant="title">
+              {department.name}
+            </Text>
             <View className="flex-row gap-3">
               <StatTile
                 icon={Stethoscope}

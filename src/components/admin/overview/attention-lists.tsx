@@ -10,6 +10,7 @@ import { SettingsRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { PeopleFilter } from '@/lib/admin/people';
 import type { CollegeOverview, Person } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
 
 /** The people waiting, the residents without a guide and the departments without an HOD. */
 export function AttentionLists({ overview }: { overview: CollegeOverview }): ReactNode {
@@ -17,7 +18,8 @@ export function AttentionLists({ overview }: { overview: CollegeOverview }): Rea
 
   function renderPeople(title: string, filter: PeopleFilter, people: Person[]): ReactNode {
     if (people.length === 0) return null;
-    const label = counts[filter] > people.length ? `See all ${counts[filter]}` : 'See all';
+    const label =
+      counts[filter] > people.length ? `See all ${formatNumber(counts[filter])}` : 'See all';
     return (
       <>
         <SectionHeader title={title} action={{ label, onPress: () => openPeople(filter) }} />

@@ -60,7 +60,7 @@ export function PeopleScreen(): ReactNode {
         <>
           <PeopleFilters search={search} />
           {isResidentList && (people.length > 0 || selection) && (
-            <SelectionBar residents={people} selection={selection} onChange={setSelection} />
+            <SelectionBar query={search.query} selection={selection} onChange={setSelection} />
           )}
         </>
       }

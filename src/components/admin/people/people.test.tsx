@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Person } from '@/lib/api/generated/api.schemas';
 import { createFacultyApplicant } from '@test/applicants';
-import { setOnline } from '@test/jest/network';
+import { limitPageSize, setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { createApiClient, createCollege, type TestCollege, type TestUser } from '@test/test-server';
 
@@ -97,4 +97,14 @@ it('saves a correction without undoing a concurrent edit', async () => {
 
   expect(await screen.findByText('KMC/77')).toBeOnTheScreen();
   expect(screen.getByText('Dr. Meera Menon')).toBeOnTheScreen();
+});
+
+it('selects the residents of every page', async () => {
+  limitPageSize('/api/people');
+  await renderApp({ user: (await createCollege()).admin, path: '/people?filter=residents' });
+  await pressButton('Select');
+
+  await pressButton('Select all');
+
+  expect(await screen.findByText('2 selected in General Surgery')).toBeOnTheScreen();
 });

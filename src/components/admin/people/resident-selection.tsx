@@ -1,52 +1,94 @@
 /** A selection holds residents of one department, because their guide must be from it. */
+import { useMutation, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Person } from '@/lib/api/generated/api.schemas';
+import { formatNumber } from '@/lib/text';
+import { showErrorToast } from '@/lib/toast';
 
 function isSelectable(resident: Person, selection: Person[]): boolean {
   return selection.every(({ department }) => department?.id === resident.department?.id);
+}
+
+function listUnselected(residents: Person[], selection: Person[]): Person[] {
+  return residents.filter(
+    (resident) =>
+      isSelectable(resident, selection) && !selection.some(({ id }) => id === resident.id),
+  );
 }
 
 function describeSelection(selection: Person[] | null): string {
   if (!selection) return 'Link several residents at once';
   const department = selection.at(0)?.department;
   return department
-    ? `${selection.length} selected in ${department.name}`
+    ? `${formatNumber(selection.length)} selected in ${department.name}`
     : 'Choose residents of one department';
 }
 
+type ResidentQuery = UseInfiniteQueryResult<Person[]>;
+
+async function fetchRemainingPages(query: ResidentQuery): Promise<Person[]> {
+  let result = query;
+  while (result.hasNextPage) result = await result.fetchNextPage({ throwOnError: true });
+  return result.data ?? [];
+}
+
+/** Adds the `residents` of the selected department, or else of the first resident's. */
+function extendSelection(selection: Person[], residents: Person[]): Person[] {
+  const initialSelection = selection.length > 0 ? selection : residents.slice(0, 1);
+  return [...initialSelection, ...listUnselected(residents, initialSelection)];
+}
+
+interface SelectAllButtonProps {
+  query: ResidentQuery;
+  selection: Person[];
+  onChange: (selection: Person[]) => void;
+}
+
+/** Selects a department's listed residents, including the pages that have not loaded. */
+function SelectAllButton({ query, selection, onChange }: SelectAllButtonProps): ReactNode {
+  const { mutate: loadResidents, isPending } = useMutation({
+    meta: { isLocal: true },
+    mutationFn: fetchRemainingPages,
+    onError: (error) => showErrorToast(error.message),
+  });
+  const unselected = listUnselected(query.data ?? [], selection);
+  const departmentIds = new Set(
+    [...selection, ...unselected].map(({ department }) => department?.id),
+  );
+  if (departmentIds.size !== 1 || (unselected.length === 0 && !query.hasNextPage)) return null;
+
+  function selectAll(): void {
+    loadResidents(query, {
+      onSuccess: (residents) => onChange(extendSelection(selection, residents)),
+    });
+  }
+
+  return <Button variant="link" label="Select all" loading={isPending} onPress={selectAll} />;
+}
+
 interface SelectionBarProps {
-  /** The loaded rows. */
-  residents: Person[];
+  query: ResidentQuery;
   /** Null outside selection mode. */
   selection: Person[] | null;
   onChange: (selection: Person[] | null) => void;
 }
 
-export function SelectionBar({ residents, selection, onChange }: SelectionBarProps): ReactNode {
-  const selected = selection ?? [];
-  const remaining = residents.filter(
-    (resident) =>
-      isSelectable(resident, selected) && !selected.some(({ id }) => id === resident.id),
-  );
-  const canSelectAll = new Set(remaining.map(({ department }) => department?.id)).size === 1;
+export function SelectionBar({ query, selection, onChange }: SelectionBarProps): ReactNode {
+  const description = describeSelection(selection);
+  useAnnouncement(selection && description);
 
   return (
     <View className="-my-2 flex-row items-center gap-3 px-1">
       <Text variant="secondary" aria-live="polite" className="flex-1">
-        {describeSelection(selection)}
+        {description}
       </Text>
-      {selection && canSelectAll && (
-        <Button
-          variant="link"
-          label="Select all"
-          onPress={() => onChange([...selection, ...remaining])}
-        />
-      )}
+      {selection && <SelectAllButton query={query} selection={selection} onChange={onChange} />}
       <Button
         variant="link"
         label={selection ? 'Cancel' : 'Select'}
