@@ -57,16 +57,15 @@ it('denies a screen of another role', async () => {
   expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
 });
 
-it('recovers from a render error with "Try again"', async () => {
+it('leads to the home screen from a screen that keeps failing to render', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  const formatMobile = jest.spyOn(text, 'formatMobile').mockImplementation(() => {
+  jest.spyOn(text, 'formatMobile').mockImplementation(() => {
     throw new Error('Rendering failed.');
   });
   await renderApp({ user: (await createCollege()).resident, path: '/profile' });
   await screen.findByRole('heading', { name: 'Something went wrong' });
-  formatMobile.mockRestore();
 
-  await pressButton('Try again');
+  await pressButton('Go to my home screen');
 
-  expect(await screen.findByText('Dr. Meera Nair')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
