@@ -2,7 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { serverClient } from '@test/test-server';
 
+import type { Overlay } from './overlay-table';
 import type { Role } from './route-table';
+import { getButton } from '../support/fixtures';
 
 /** Mirrors `build_response` in server/dev/screen_routes.py. */
 export interface ScreenData {
@@ -37,9 +39,28 @@ export function waitForData(page: Page) {
   return expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
-/** Waits until the screen shows its data, in its `segment` if it has one. */
+/** Waits until the screen shows its data. */
 export async function waitForScreen(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
   await waitForData(page);
+}
+
+/** Runs the steps of `overlay` on its loaded screen, and waits until it shows its data. */
+export async function openOverlay(page: Page, { steps, isFullScreen }: Overlay) {
+  for (const step of steps) {
+    await (typeof step === 'function' ? step(page) : getButton(page, step).first().click());
+  }
+  if (!isFullScreen) await page.getByRole('dialog').waitFor();
+  await waitForData(page);
+}
+
+/** Loads the screen of `overlay` in the demo college, then opens `overlay`. */
+export async function loadOverlay(page: Page, overlay: Overlay) {
+  const data = await fetchScreenData('demo');
+  await overlay.mockResponses?.(page);
+  await storeSession(page, overlay.role, data);
+  await page.goto(fillPath(overlay.path, data));
+  await waitForScreen(page);
+  await openOverlay(page, overlay);
 }

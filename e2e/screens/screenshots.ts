@@ -1,6 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { fetchScreenData, fillPath, storeSession, waitForData, waitForScreen } from './open-screen';
+import {
+  fetchScreenData,
+  fillPath,
+  loadOverlay,
+  storeSession,
+  waitForData,
+  waitForScreen,
+} from './open-screen';
+import { OVERLAYS } from './overlay-table';
 import { findUnlistedRouteFiles } from './route-files';
 import { getScreenName, SCREENS } from './route-table';
 import { isScreenRequest, STATES, type ScreenState } from './states';
@@ -13,6 +21,12 @@ const THEMES = (['light', 'dark'] as const).filter(
 const ROLES_WITHOUT_RECORDS = ['visitor', 'registrant', 'applicant'];
 // A virtualised list measures its rows over several frames after a resize.
 const LAYOUT_DELAY_MS = 200;
+
+async function routeRequests(page: Page, { handleRequest, includesAccount }: ScreenState) {
+  if (!handleRequest) return;
+  await page.route(isScreenRequest, handleRequest);
+  if (includesAccount) await page.route('**/api/me', handleRequest);
+}
 
 async function saveScreenshots(page: Page, state: ScreenState, fileName: string) {
   for (const size of SIZES) {
@@ -47,10 +61,7 @@ for (const [stateName, state] of Object.entries(STATES)) {
         test.skip(changesData && ROLES_WITHOUT_RECORDS.includes(role), 'The role has no records.');
         test.skip(path.includes('{'), 'The path needs a record.');
 
-        if (state.handleRequest) await page.route(isScreenRequest, state.handleRequest);
-        if (state.handleRequest && state.includesAccount) {
-          await page.route('**/api/me', state.handleRequest);
-        }
+        await routeRequests(page, state);
         await storeSession(page, role, data);
         await page.goto(path);
         if (state.isLoading) await page.getByRole('heading').first().waitFor();
@@ -60,5 +71,17 @@ for (const [stateName, state] of Object.entries(STATES)) {
         await page.unrouteAll({ behavior: 'ignoreErrors' });
       });
     }
+  }
+
+  for (const overlay of state.includesOverlays ? OVERLAYS : []) {
+    const { name, role } = overlay;
+
+    test(`overlay ${name} @${role} @${stateName}`, async ({ page }) => {
+      await routeRequests(page, state);
+      await loadOverlay(page, overlay);
+
+      await saveScreenshots(page, state, `${stateName}/overlay-${name}`);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    });
   }
 }

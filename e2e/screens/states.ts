@@ -19,6 +19,8 @@ export interface ScreenState {
   handleRequest?: (route: Route) => unknown;
   /** Passes the request for the account to `handleRequest` too. */
   includesAccount?: boolean;
+  /** Applies to the rows of the overlay table too. */
+  includesOverlays?: boolean;
   isLoading?: boolean;
   /** Changes the loaded page before each screenshot. */
   changePage?: (page: Page) => Promise<void>;
@@ -62,7 +64,7 @@ function doubleFontSizes(page: Page) {
 }
 
 export const STATES: Record<string, ScreenState> = {
-  default: {},
+  default: { includesOverlays: true },
   empty: { college: 'empty' },
   loading: { handleRequest: () => undefined, isLoading: true },
   error: {
@@ -74,6 +76,6 @@ export const STATES: Record<string, ScreenState> = {
     handleRequest: (route) =>
       sendError(route, 403, 'access_denied', 'You don’t have access to this.'),
   },
-  'long-values': { handleRequest: sendLongValues, includesAccount: true },
-  'large-text': { changePage: doubleFontSizes },
+  'long-values': { handleRequest: sendLongValues, includesAccount: true, includesOverlays: true },
+  'large-text': { changePage: doubleFontSizes, includesOverlays: true },
 };
