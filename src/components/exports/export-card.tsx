@@ -40,7 +40,7 @@ export function ExportCard({ logbookExport }: { logbookExport: LogbookExport }):
             variant="secondary"
             size="small"
             icon={QrCode}
-            label="Open its check page"
+            label="Check page"
             className="flex-1"
             onPress={() => Linking.openURL(logbookExport.authenticity_url)}
           />

@@ -68,8 +68,8 @@ export function Sheet({
       maxWidth={isWide ? DIALOG_MAX_WIDTH : undefined}
       onClose={requestClose}
     >
-      <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-        <View className="flex-1">
+      <View className="flex-row items-start gap-2 pb-1 pl-4 pr-2 pt-2.5">
+        <View className="flex-1 pt-2.5">
           <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>

@@ -101,7 +101,7 @@ describe('pickUpload', () => {
 describe('recoverPendingPhoto', () => {
   beforeEach(async () => {
     const photo = createDeviceFile('Pending.jpg', 'image/jpeg');
-    await pickFile(photo, 'camera');
+    await pickFile(createDeviceFile('Earlier.jpg', 'image/jpeg'), 'camera');
     jest.mocked(getPendingResultAsync).mockResolvedValue(toPhotoResult(photo));
   });
 

@@ -17,6 +17,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { FACULTY_ROLES } from '@/lib/roles';
 import { updateProfile } from '@/lib/session/account-query';
+import { formatMobile } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toast';
 import { createTitleSchema } from '@/lib/validation';
 
@@ -36,7 +37,11 @@ export default function EditDetailsScreen(): ReactNode {
   const isFaculty = FACULTY_ROLES.includes(role);
   const form = useApiForm({
     schema: mobile ? schema : optionalMobileSchema,
-    defaultValues: { full_name, mobile, designation: isFaculty ? designation : undefined },
+    defaultValues: {
+      full_name,
+      mobile: formatMobile(mobile),
+      designation: isFaculty ? designation : undefined,
+    },
     onSubmit: async (values): Promise<void> => {
       await updateProfile({ ...values, mobile: values.mobile || undefined });
       showSuccessToast('Details saved');

@@ -2,13 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ExportActions } from '@/components/exports/export-actions';
-import { RangeFields } from '@/components/exports/range-fields';
-import { RecordsButton } from '@/components/exports/records-button';
 import {
   ALL_SECTIONS,
   ContentSummary,
   ExportSectionPicker,
 } from '@/components/exports/export-sections';
+import { RangeFields } from '@/components/exports/range-fields';
+import { RecordsButton } from '@/components/exports/records-button';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { Button } from '@/components/ui/button';
