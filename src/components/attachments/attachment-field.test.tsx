@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderAsync } from '@test/files/image-manipulator';
 import { mockNextPick } from '@test/files/pickers';

@@ -119,7 +119,7 @@ export function SelectSheet<Value extends string | number>({
         }}
         className={mergeClassNames(
           PRESSABLE_ROW_CLASS_NAME,
-          'rounded-field',
+          'rounded-field px-2',
           isSelected && 'bg-input',
         )}
       >
@@ -155,7 +155,7 @@ export function MultiSelectSheet<Value extends string | number>({
         subtitle={option.description}
         checked={value.includes(option.value)}
         onChange={(checked) => onChange(checked ? [...otherValues, option.value] : otherValues)}
-        className="rounded-field"
+        className="rounded-field px-2"
       />
     );
   }
