@@ -65,10 +65,9 @@ interface ChipRowProps extends Omit<ViewProps, 'className'> {
 /** Lays out chips in rows that wrap. */
 export function ChipRow({ scrollable, scrollViewRef, ...props }: ChipRowProps): ReactNode {
   const isWide = useWideLayout();
-  // A mouse cannot drag a row sideways.
-  if (!scrollable || isWide)
-    return <View className="flex-row flex-wrap gap-x-2 gap-y-0.5" {...props} />;
+  if (!scrollable) return <View className="flex-row flex-wrap gap-x-2 gap-y-0.5" {...props} />;
 
+  // A mouse cannot drag a row sideways, so a wide row wraps. The ScrollView stays, to keep state.
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -76,8 +75,15 @@ export function ChipRow({ scrollable, scrollViewRef, ...props }: ChipRowProps): 
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
+      contentContainerStyle={isWide && { width: '100%' }}
     >
-      <View className="flex-row gap-2 px-4 py-0.5" {...props} />
+      <View
+        className={mergeClassNames(
+          'flex-row gap-x-2 gap-y-0.5 px-4 py-0.5',
+          isWide && 'flex-1 flex-wrap',
+        )}
+        {...props}
+      />
     </ScrollView>
   );
 }
