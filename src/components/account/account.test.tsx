@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import * as text from '@/lib/text';
 import { fillField, pressButton, renderApp } from '@test/jest/render-app';
-import { createCollege, PASSWORD, readLatestCode } from '@test/test-server';
+import { createApiClient, createCollege, PASSWORD, readLatestCode } from '@test/test-server';
 
 async function submitSignUp(email: string, mobile: string) {
   await renderApp({ path: '/sign-up' });
@@ -38,6 +38,21 @@ it('shows an edited name on the profile', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Dr. Anil K. Rao')).toBeOnTheScreen();
+});
+
+it('saves the name of an account without a mobile number', async () => {
+  const email = `${randomUUID()}@example.edu`;
+  const adminApi = await createApiClient((await createCollege()).admin);
+  await adminApi.post('/people/invite-admin', { email, full_name: 'Asha Pilai' });
+  await adminApi.post('/auth/request-password-reset', { email });
+  const code = await readLatestCode(email);
+  const { data } = await adminApi.post('/auth/reset-password', { email, code, password: PASSWORD });
+  await renderApp({ user: { id: data.user_id, email }, path: '/account/edit' });
+
+  await fillField('Full name', 'Asha Pillai');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Details saved')).toBeOnTheScreen();
 });
 
 it('stays signed in after a password change', async () => {

@@ -100,3 +100,12 @@ it('opens the months to sign from their tile, whichever month was viewed last', 
 
   expect(await screen.findByRole('radio', { name: /^To sign/ })).toBeChecked();
 });
+
+it('opens a resident’s competencies from their exam readiness', async () => {
+  const { hod, resident } = await createCollege();
+  await renderApp({ user: hod, path: `/residents/${resident.id}?segment=readiness` });
+
+  await pressButton(/^Competencies/);
+
+  expect(await screen.findByRole('heading', { name: 'Competencies' })).toBeOnTheScreen();
+});

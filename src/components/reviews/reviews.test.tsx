@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/lib/api/query-client';
 import { network, setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import {
@@ -179,4 +180,15 @@ it('shows the reason in the thread after the HOD reopens an entry', async () => 
 
   expect(await screen.findByText('Dr. Kavita Shah reopened')).toBeOnTheScreen();
   expect(screen.getByText('You assisted')).toBeOnTheScreen();
+});
+
+it('lists a new submission once the badge’s poll finds it', async () => {
+  const college = await createCollege();
+  await renderApp({ user: college.guide, path: '/review' });
+  await screen.findByText('Nothing to review.');
+  await createTestEntry(college);
+
+  await queryClient.refetchQueries({ queryKey: ['queue-summary'] });
+
+  expect(await screen.findByText('Open appendicectomy')).toBeOnTheScreen();
 });
