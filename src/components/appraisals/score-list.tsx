@@ -22,7 +22,7 @@ export function ScoreList({ scores }: { scores: AppraisalScores }): ReactNode {
             className="flex-row flex-wrap items-center gap-x-3"
           >
             <Text className="grow">{SCORE_LABELS[name]}</Text>
-            <View className="w-1/2 flex-row items-center gap-1">
+            <View className="ml-auto w-1/2 flex-row items-center gap-1">
               {SCORE_OPTIONS.map(({ value }) => (
                 <View
                   key={value}

@@ -48,7 +48,7 @@ export function ConfirmDialog({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-2.5 p-5"
+        contentContainerClassName="gap-2.5 px-5 pb-2 pt-5"
       >
         <Text role="heading" variant="heading">
           {title}
@@ -57,7 +57,7 @@ export function ConfirmDialog({
         {children}
         {error ? <Banner tone="destructive" message={error} /> : null}
       </ScrollView>
-      <View className="flex-row flex-wrap-reverse gap-2.5 px-5 pb-5">
+      <View className="flex-row flex-wrap-reverse gap-2.5 px-5 pb-5 pt-3">
         <Button
           variant="secondary"
           label={cancelLabel}

@@ -74,7 +74,7 @@ export function Sheet({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={2}>
+            <Text variant="secondary" numberOfLines={4} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           ) : null}
