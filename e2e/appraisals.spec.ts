@@ -6,7 +6,8 @@ import { expect, getButton, getField, test } from './support/fixtures';
 
 /** The sample course is over a year old, so the latest Q1 is always one of its quarters. */
 async function fillLatestQ1Appraisal(page: Page, score: string) {
-  await page.getByRole('radio', { name: /^Q1/ }).first().click();
+  await getButton(page, /^All quarters/).click();
+  await page.getByRole('dialog').getByRole('radio', { name: /^Q1/ }).first().click();
   await page.getByRole('button', { name: /Meera Nair/ }).click();
   for (const name of Object.values(SCORE_LABELS)) {
     await page.getByRole('radiogroup', { name }).getByRole('radio', { name: score }).click();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { FilterChips } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { SelectChip } from '@/components/ui/select-chip';
 import { useQuarterAppraisals } from '@/hooks/use-appraisals';
 import type { Quarter } from '@/lib/api/generated/api.schemas';
 import { formatQuarter, type QuarterKey } from '@/lib/appraisals/quarters';
@@ -12,28 +13,53 @@ interface QuarterPickerProps {
   onChange: (quarter: Quarter) => void;
 }
 
-/** Reads the default quarter's query, so that the chips stay while another quarter loads. */
+/** Example: "Q4 2026 · Oct–Dec · 3 due". */
+function describeQuarter({ display_name: name }: Quarter, dueCount: number): string {
+  return dueCount > 0 ? `${name} · ${formatNumber(dueCount)} due` : name;
+}
+
+/** Chips for the default quarter and those with due appraisals, and a sheet of every quarter. */
 export function QuarterPicker({ quarter, onChange }: QuarterPickerProps): ReactNode {
+  // The default quarter's query keeps the chips in place while another quarter loads.
   const { data } = useQuarterAppraisals();
   if (!data?.options.length) return null;
-  const options = data.options.map(({ quarter: option, due_count: dueCount }) => ({
-    quarter: option,
-    value: formatQuarter(option),
-    label:
-      dueCount > 0 ? `${option.display_name} · ${formatNumber(dueCount)} due` : option.display_name,
-  }));
+  const defaultValue = formatQuarter(data.quarter);
+  const selectedValue = quarter ? formatQuarter(quarter) : defaultValue;
+  const options = data.options.map((option) => {
+    const value = formatQuarter(option.quarter);
+    return {
+      value,
+      quarter: option.quarter,
+      label: describeQuarter(option.quarter, option.due_count),
+      hasChip: option.due_count > 0 || value === defaultValue,
+    };
+  });
+  const selectedOption = options.find(({ value }) => value === selectedValue);
 
-  function selectOption(value: string): void {
-    const selectedOption = options.find((option) => option.value === value);
-    if (selectedOption) onChange(selectedOption.quarter);
+  function selectValue(value: string): void {
+    const option = options.find((candidate) => candidate.value === value);
+    if (option) onChange(option.quarter);
   }
 
   return (
-    <FilterChips
-      label="Quarter"
-      options={options}
-      value={formatQuarter(quarter ?? data.quarter)}
-      onChange={selectOption}
-    />
+    <ChipRow scrollable role="radiogroup" aria-label="Quarter">
+      {options
+        .filter(({ hasChip }) => hasChip)
+        .map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={value === selectedValue}
+            onPress={() => selectValue(value)}
+          />
+        ))}
+      <SelectChip
+        title="All quarters"
+        options={options}
+        value={selectedValue}
+        valueLabel={selectedOption?.hasChip ? undefined : selectedOption?.label}
+        onChange={selectValue}
+      />
+    </ChipRow>
   );
 }
