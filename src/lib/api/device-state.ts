@@ -8,8 +8,13 @@ export function observeDeviceState(apiUrl: string): void {
     // The default probe is a Google host, which says nothing about a hospital's own server.
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/api/health`,
-    reachabilityTest: async (response) =>
-      response.headers.get('Content-Type') === 'application/json',
+    reachabilityTest: async (response) => {
+      const isApiResponse = response.headers.get('Content-Type') === 'application/json';
+      // Android's events carry the system's internet check instead of the probe's result, and
+      // NetInfo reports a probe only if its result changed. Every event starts a probe.
+      onlineManager.setOnline(isApiResponse);
+      return isApiResponse;
+    },
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Both values are null until the first probe ends.
