@@ -99,3 +99,13 @@ test('keys score and verify beside the list, except while typing', async ({ open
     { score: 5, strengths: 'Very neat, 2 layers' },
   ]);
 });
+
+test('the text typed after the R key is the comment', async ({ openApp, college }) => {
+  const entry = await createTestEntry(college);
+  const page = await openApp(college.guide, `/reviews/${entry.id}`);
+  await expect(getRadio(page, '5')).toBeVisible();
+
+  await page.keyboard.type('rAttach the 2 views');
+
+  await expect(getField(page, 'Comment')).toHaveValue('Attach the 2 views');
+});

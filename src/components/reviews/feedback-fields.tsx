@@ -17,6 +17,7 @@ interface PhraseFieldProps {
   name: keyof FeedbackPhrases;
   label: string;
   placeholder: string;
+  autoFocus?: boolean;
   phrases?: FeedbackPhrases;
 }
 

@@ -47,6 +47,7 @@ export function ReopenSheet({ entry, onClose }: { entry: Entry; onClose: () => v
         label="Reason"
         placeholder="What needs to be corrected"
         multiline
+        autoFocus
       />
     </FormSheet>
   );

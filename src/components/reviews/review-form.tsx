@@ -141,6 +141,7 @@ export function ReviewForm({
           name="comment"
           label="Comment"
           placeholder="What should change"
+          autoFocus
         />
       </Sheet>
     </StackScreen>
