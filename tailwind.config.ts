@@ -2,7 +2,13 @@ import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
-import { COLORS, FONT_FAMILIES, parseChannels, type ThemeColors } from './src/lib/theme/tokens';
+import {
+  COLORS,
+  FONT_FAMILIES,
+  MAX_CONTENT_WIDTH,
+  parseChannels,
+  type ThemeColors,
+} from './src/lib/theme/tokens';
 
 function createVariables(colors: ThemeColors): Record<string, string> {
   return Object.fromEntries(
@@ -15,6 +21,8 @@ export default {
   presets: [nativewindPreset],
   darkMode: 'class',
   safelist: ['dark'],
+  // By default every element gets about 50 variables, which slows a browser's style calculation.
+  experimental: { optimizeUniversalDefaults: true },
   // Android needs one font family per weight, so `font-bold` selects a family.
   corePlugins: { fontWeight: false },
   theme: {
@@ -24,7 +32,7 @@ export default {
       ),
       fontFamily: FONT_FAMILIES,
       borderRadius: { card: '18px', field: '14px' },
-      maxWidth: { content: '760px', form: '460px' },
+      maxWidth: { content: `${MAX_CONTENT_WIDTH}px`, form: '460px' },
     },
   },
   plugins: [

@@ -143,3 +143,16 @@ test('an unfinished entry survives a reload and is not stored beyond the tab', a
   await expect(getField(page, 'Notes')).toHaveValue('Perforated tip');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Perforated tip');
 });
+
+test('deleting a draft returns to a Logbook with the others', async ({ openApp, college }) => {
+  for (const title of PROCEDURES.slice(0, 3)) {
+    await createTestEntry(college, { title, status: 'draft' });
+  }
+  const page = await openApp(college.resident, '/logbook');
+  await getButton(page, /^Circumcision/).click();
+
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete draft').click();
+
+  await expect(getButton(page, /Draft$/)).toHaveText([/^Colostomy/, /^Chest drain/]);
+});

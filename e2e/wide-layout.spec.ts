@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createTestEntry } from '@test/test-server';
 
-import { expect, getButton, test } from './support/fixtures';
+import { expect, getButton, getField, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -50,4 +50,33 @@ test('an inactive tab hides its controls', async ({ openApp, college }) => {
   await selectTab(page, 'Logbook');
 
   await expect(page.getByText('Change password')).toBeHidden();
+});
+
+test('a tab keeps its filter while another is open', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/logbook?status=draft');
+  await selectTab(page, 'Thesis');
+  await expect(page).toHaveURL('/thesis');
+
+  await selectTab(page, 'Logbook');
+
+  await expect(page).toHaveURL('/logbook?status=draft');
+});
+
+test('the side rail leads out of a screen that a link opened', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/postings');
+
+  await selectTab(page, 'Thesis');
+
+  await expect(page).toHaveTitle('Thesis & research · Countersign');
+});
+
+test('the side rail asks before it closes an unsaved form', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/logbook');
+  await getButton(page, 'New entry').first().click();
+  await getField(page, 'Notes').fill('Perforated tip');
+
+  await selectTab(page, 'Thesis');
+  await getButton(page, 'Discard').click();
+
+  await expect(page).toHaveURL('/thesis');
 });

@@ -11,6 +11,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* The router marks a covered screen as inert. The browser then skips it, but keeps its layout. */
+[inert] {
+  content-visibility: hidden;
+}
+
 body :focus-visible {
   outline: 2px solid rgb(var(--primary));
   outline-offset: 2px;

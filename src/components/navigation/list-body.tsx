@@ -1,16 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, use, type PropsWithChildren, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { mergeClassNames } from '@/lib/class-names';
+import { MAX_CONTENT_WIDTH } from '@/lib/theme/tokens';
 
 import { BodyInsetsContext } from './screen-frame';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
-const COLUMN_CLASS_NAME = 'w-full max-w-content self-center px-4';
+const COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: 16,
+} as const;
+/** FlashList's default on a phone. Its default in a browser is twice this. */
+const DRAW_DISTANCE = 250;
 
 /** The part of an infinite query's result that loads further pages. */
 interface Pagination {
@@ -49,15 +56,6 @@ function NextPageFooter({ pagination }: { pagination: Pagination }): ReactNode {
   );
 }
 
-/**
- * In a browser, the rows of a covered screen have no height, so FlashList would mount them all.
- * Phones need no pause, and NativeWind's native styles would stop updating after one.
- */
-function PauseWhileCovered({ children }: PropsWithChildren): ReactNode {
-  const isPaused = !useIsFocused() && Platform.OS === 'web';
-  return <Activity mode={isPaused ? 'hidden' : 'visible'}>{children}</Activity>;
-}
-
 /** The virtualised body of a screen, with infinite scroll. */
 export function ListBody<Item>({
   items,
@@ -73,53 +71,43 @@ export function ListBody<Item>({
   const { paddingBottom } = use(BodyInsetsContext);
   const refreshControl = useRefreshControl(onRefresh);
 
+  function renderCell(item: Item, index: number): ReactElement {
+    const content = renderItem(item, index);
+    if (layout === 'plain') return <>{content}</>;
+    if (layout === 'cards') return <View className="pb-3">{content}</View>;
+    return (
+      <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+        {content}
+      </ListGroupItem>
+    );
+  }
+
   return (
-    <PauseWhileCovered>
-      <FlashList
-        data={items}
-        keyExtractor={getKey}
-        getItemType={getItemType}
-        renderItem={({ item, index }) => (
-          <View className={mergeClassNames(COLUMN_CLASS_NAME, layout === 'cards' && 'pb-3')}>
-            {layout === 'grouped' ? (
-              <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-                {renderItem(item, index)}
-              </ListGroupItem>
-            ) : (
-              renderItem(item, index)
-            )}
-          </View>
-        )}
-        ListHeaderComponent={
-          <View
-            className={mergeClassNames(
-              COLUMN_CLASS_NAME,
-              'gap-3 pt-1.5',
-              Boolean(header) && 'pb-3',
-            )}
-          >
-            {header}
-          </View>
-        }
-        ListEmptyComponent={
-          <View className={mergeClassNames(COLUMN_CLASS_NAME, 'gap-3')}>{empty}</View>
-        }
-        ListFooterComponent={
-          pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : null
-        }
-        onEndReached={() => {
-          if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
-        }}
-        onEndReachedThreshold={1}
-        // The default keeps the old first item in position, which hides an item added above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        // In a browser `on-drag` blurs the search field whenever filtering changes the offset.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerStyle={{ paddingBottom }}
-      />
-    </PauseWhileCovered>
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => renderCell(item, index)}
+      ListHeaderComponent={
+        <View className={mergeClassNames('gap-3 pt-1.5', Boolean(header) && 'pb-3')}>{header}</View>
+      }
+      ListEmptyComponent={<View className="gap-3">{empty}</View>}
+      ListFooterComponent={
+        pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : null
+      }
+      onEndReached={() => {
+        if (pagination?.hasNextPage && !pagination.isFetching) pagination.fetchNextPage();
+      }}
+      onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
+      // The default keeps the old first item in position, which hides an item added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // In a browser `on-drag` blurs the search field whenever filtering changes the offset.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      contentContainerStyle={{ ...COLUMN_STYLE, paddingBottom }}
+    />
   );
 }

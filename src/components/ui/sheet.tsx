@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { useWideLayout } from '@/hooks/use-wide-layout';
+import { useWideLayout, useWideLayoutLock } from '@/hooks/use-wide-layout';
 
 import { DiscardDialog } from './confirm-dialog';
 import { FormScrollView } from './form-scroll-view';
@@ -31,6 +31,7 @@ interface SheetProps {
 /** While mounted, blocks a browser's Back button and makes a reload ask first. */
 function NavigationBlocker({ onBlock }: { onBlock: () => void }): null {
   usePreventRemove(true, onBlock);
+  useWideLayoutLock(true);
   return null;
 }
 

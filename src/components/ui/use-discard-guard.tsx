@@ -1,25 +1,35 @@
 import { usePreventRemove } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+
+import { useWideLayoutLock } from '@/hooks/use-wide-layout';
 
 import { DiscardDialog } from './confirm-dialog';
 
-interface DiscardGuard {
-  /** Render this anywhere in the screen. */
-  discardDialog: ReactNode;
+interface GuardHandle {
   /** Turns the guard off. Call it after a successful save, just before navigating away. */
   disableGuard: () => void;
 }
 
-/** Asks before any navigation, Android Back and the iOS swipe included, drops unsaved input. */
-export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): DiscardGuard {
+interface DiscardGuardProps {
+  ref: Ref<GuardHandle>;
+  isDirty: boolean;
+  onDiscard?: () => void;
+}
+
+/** Holds the guard's state, so that disabling it does not render the form that is closing. */
+function DiscardGuard({ ref, isDirty, onDiscard }: DiscardGuardProps): ReactNode {
   const [isDisabled, setIsDisabled] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const disablePrevention = usePreventRemove(isDirty && !isDisabled, setBlockedNavigation);
+  const isActive = isDirty && !isDisabled;
+  const disablePrevention = usePreventRemove(isActive, setBlockedNavigation);
+  useWideLayoutLock(isActive);
 
-  function disableGuard(): void {
-    setIsDisabled(true);
-    disablePrevention();
-  }
+  useImperativeHandle(ref, () => ({
+    disableGuard() {
+      setIsDisabled(true);
+      disablePrevention();
+    },
+  }));
 
   function discardChanges(): void {
     onDiscard?.();
@@ -28,14 +38,26 @@ export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): Disca
     blockedNavigation?.repeat();
   }
 
+  return (
+    <DiscardDialog
+      open={blockedNavigation !== null}
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedNavigation(null)}
+    />
+  );
+}
+
+/**
+ * Asks before any navigation, Android Back and the iOS swipe included, drops unsaved input.
+ * The guard works while `discardDialog` is rendered, anywhere in the screen.
+ */
+export function useDiscardGuard(
+  isDirty: boolean,
+  onDiscard?: () => void,
+): GuardHandle & { discardDialog: ReactNode } {
+  const guardRef = useRef<GuardHandle>(null);
   return {
-    disableGuard,
-    discardDialog: (
-      <DiscardDialog
-        open={blockedNavigation !== null}
-        onConfirm={discardChanges}
-        onCancel={() => setBlockedNavigation(null)}
-      />
-    ),
+    disableGuard: () => guardRef.current?.disableGuard(),
+    discardDialog: <DiscardGuard ref={guardRef} isDirty={isDirty} onDiscard={onDiscard} />,
   };
 }

@@ -2,6 +2,8 @@
 
 export type ThemeName = 'light' | 'dark';
 
+export const MAX_CONTENT_WIDTH = 760;
+
 export const FONT_FAMILIES = {
   medium: 'PlusJakartaSans_500Medium',
   semibold: 'PlusJakartaSans_600SemiBold',
