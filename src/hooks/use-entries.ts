@@ -1,19 +1,18 @@
 /** Reads entries with the queued writes applied. Faculty have no queue, so they read the server. */
-import { useQuery, type FetchStatus } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type FetchStatus } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { getEntry, listEntries } from '@/lib/api/generated/entries';
+import { createPagedQueryOptions, MAX_PAGE_SIZE } from '@/lib/api/pagination';
 import { buildEntryList, matchesFilters, type EntryFilters } from '@/lib/sync/entry-list';
-import { isConflict, isUnsynced } from '@/lib/sync/items';
-import { getUnsubmittedStatus } from '@/lib/sync/local-entry';
+import { getEntryItems } from '@/lib/sync/local-entry';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
 import { applyQueuedItems } from '@/lib/sync/overlay';
 import { RECORDS_KEY } from '@/lib/sync/refresh-cache';
 import { NEW_RECORD_REVISION, type EntryItem, type LocalEntry } from '@/lib/sync/types';
 
 import { useAccount } from './use-account';
-import { usePagedQuery } from './use-paged-query';
 import { useQueueItems } from './use-sync';
 
 export interface LocalQuery<Data> {
@@ -32,25 +31,9 @@ export interface EntryListQuery extends LocalQuery<LocalEntry[]> {
   isPartial: boolean;
 }
 
-export interface EntryChange {
-  /** Null for a new entry. */
-  original: Entry | null;
-  /** Null for a deleted or withdrawn entry. */
-  current: Entry | null;
-}
-
-/** A refused submission is editable again. */
-function revertRefusedSubmission(item: EntryItem): EntryItem {
-  if (!item.rejection) return item;
-  return { ...item, record: { ...item.record, status: getUnsubmittedStatus(item.record) } };
-}
-
 function useEntryItems(): EntryItem[] {
   const items = useQueueItems();
-  return useMemo(
-    () => items.filter((item) => item.kind === 'entry').map(revertRefusedSubmission),
-    [items],
-  );
+  return useMemo(() => getEntryItems(items), [items]);
 }
 
 function useOfflineEntries(): Entry[] | undefined {
@@ -59,8 +42,12 @@ function useOfflineEntries(): Entry[] | undefined {
 }
 
 export function useEntries(filters: EntryFilters = {}): EntryListQuery {
-  const query = usePagedQuery([RECORDS_KEY, 'entries', filters], (cursor) =>
-    listEntries({ ...filters, cursor }),
+  // A covered list stays subscribed, because a sync drops the pages of one that is not.
+  const query = useInfiniteQuery(
+    createPagedQueryOptions([RECORDS_KEY, 'entries', filters], (cursor) =>
+      // A sync refetches every loaded page in turn, so those after the first are large.
+      listEntries({ ...filters, cursor, page_size: cursor ? MAX_PAGE_SIZE : undefined }),
+    ),
   );
   const offlineEntries = useOfflineEntries();
   const items = useEntryItems();
@@ -110,15 +97,4 @@ export function useEntry(entryId: string): LocalQuery<LocalEntry> {
   }, [allItems, entryId, fetchedEntry, offlineEntries]);
 
   return { data, error: isOnlyLocal ? null : error, fetchStatus, refetch };
-}
-
-/** Returns the changes that server data fetched at `fetchedAt` (epoch milliseconds) lacks. */
-export function useEntryChanges(fetchedAt: number): EntryChange[] {
-  return useEntryItems()
-    .filter((item) => !isConflict(item) && (isUnsynced(item) || item.changedAt > fetchedAt))
-    .map(({ original, partialResult, record, isRemoved }) => ({
-      original:
-        partialResult && partialResult.confirmedAt <= fetchedAt ? partialResult.entry : original,
-      current: isRemoved ? null : record,
-    }));
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { Competency } from '@/lib/api/generated/api.schemas';
@@ -8,12 +8,12 @@ import { getAutosaveKey, writeAutosave, type Autosave } from '@/lib/entries/auto
 import { buildEntryContent, hasNewInput, type EntryValues } from '@/lib/entries/form-values';
 import { releaseFiles } from '@/lib/sync/attachment-files';
 import type { SaveOutcome } from '@/lib/sync/entry-writes';
-import { QueueError } from '@/lib/sync/errors';
 import type { LocalEntry } from '@/lib/sync/types';
 import { createEntrySchema } from '@/lib/validation';
 
 import { useAccount, useResidentProfile } from './use-account';
 import { useEntryWrites } from './use-entry-writes';
+import { useSaveOnce } from './use-save-once';
 import { useSyncEngine } from './use-sync';
 
 export interface EntryFormOptions {
@@ -53,13 +53,13 @@ export function useEntryForm({
   const isNewEntry = baseEntry === undefined;
   const revision = autosave?.revision ?? (baseEntry?.sync ? undefined : baseEntry?.revision);
   const [entryId] = useState(() => baseEntry?.id ?? autosave?.entryId ?? randomUUID());
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveError, saveOnce } = useSaveOnce();
   const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
-  // A second tap can arrive before the buttons render as disabled.
-  const hasSaveStarted = useRef(false);
+  const isSaved = useRef(false);
 
+  const schema = useMemo(() => createEntrySchema(admission_date), [admission_date]);
   const form = useForm<EntryValues>({
-    resolver: zodResolver(createEntrySchema(admission_date)),
+    resolver: zodResolver(schema),
     defaultValues: autosave?.values ?? initialValues,
   });
   const hasInput = useWatch({
@@ -72,7 +72,7 @@ export function useEntryForm({
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          if (hasSaveStarted.current) return;
+          if (isSaved.current) return;
           const nextAutosave = hasNewInput(values, initialValues, isNewEntry)
             ? { entryId, revision, values }
             : null;
@@ -104,32 +104,26 @@ export function useEntryForm({
   }
 
   async function saveValues(values: EntryValues, { submit, onSaved }: SaveOptions): Promise<void> {
-    if (hasSaveStarted.current) return;
-    hasSaveStarted.current = true;
-    try {
-      const outcome = await saveEntry({
-        id: entryId,
-        baseEntry: baseEntry && { ...baseEntry, revision: revision ?? baseEntry.revision },
-        content: buildEntryContent(values),
-        competencyTitle: findCompetencyTitle(values.competency_id),
-        submit,
-        attachment: values.attachment,
-      });
-      await removeAutosave();
-      onSaved(outcome, values);
-    } catch (error) {
-      hasSaveStarted.current = false;
-      if (!(error instanceof QueueError)) throw error;
-      setSaveError(error.message);
-    }
+    const outcome = await saveEntry({
+      id: entryId,
+      baseEntry: baseEntry && { ...baseEntry, revision: revision ?? baseEntry.revision },
+      content: buildEntryContent(values),
+      competencyTitle: findCompetencyTitle(values.competency_id),
+      submit,
+      attachment: values.attachment,
+    });
+    isSaved.current = true;
+    await removeAutosave();
+    onSaved(outcome, values);
   }
 
-  return {
-    form,
-    hasInput,
-    hasAutosaveFailed,
-    saveError,
-    saveForm: (options) => form.handleSubmit((values) => saveValues(values, options))(),
-    discardForm,
-  };
+  function saveForm(options: SaveOptions): Promise<void> {
+    const onValid = (values: EntryValues): Promise<void> =>
+      saveOnce(() => saveValues(values, options));
+    const { data: validValues } = schema.safeParse(form.getValues());
+    // `handleSubmit` renders every field, which only a form with errors needs.
+    return validValues ? onValid(validValues) : form.handleSubmit(onValid)();
+  }
+
+  return { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardForm };
 }

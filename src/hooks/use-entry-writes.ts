@@ -1,4 +1,5 @@
 import type { Entry } from '@/lib/api/generated/api.schemas';
+import { getAutosaveKey, writeAutosave } from '@/lib/entries/autosave';
 import { enqueueEntryRemoval, enqueueEntrySave, type SaveOutcome } from '@/lib/sync/entry-writes';
 import { getEntryContent } from '@/lib/sync/local-entry';
 import type { EntrySave } from '@/lib/sync/types';
@@ -26,6 +27,11 @@ export function useEntryWrites(): EntryWrites {
     return save.submit ? submitOutcome : 'saved';
   }
 
+  /** An unfinished edit would otherwise be restored over a later revision of `entry`. */
+  function removeEditAutosave(entry: Entry): Promise<void> {
+    return writeAutosave(getAutosaveKey(account.id, entry.id), null);
+  }
+
   async function submitEntries(entries: readonly Entry[]): Promise<SaveOutcome> {
     for (const entry of canSubmit ? entries : []) {
       await saveEntry({
@@ -35,6 +41,7 @@ export function useEntryWrites(): EntryWrites {
         competencyTitle: entry.competency_title,
         submit: true,
       });
+      await removeEditAutosave(entry);
     }
     return submitOutcome;
   }
@@ -42,6 +49,7 @@ export function useEntryWrites(): EntryWrites {
   async function removeEntry(entry: Entry, action: 'delete' | 'withdraw'): Promise<void> {
     await enqueueEntryRemoval(engine.queue, entry, action);
     engine.syncIfOnline();
+    await removeEditAutosave(entry);
   }
 
   return {

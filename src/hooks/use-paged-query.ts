@@ -1,26 +1,17 @@
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
-import { getNextCursor, type Page } from '@/lib/api/pagination';
+import { createPagedQueryOptions, type FetchPage } from '@/lib/api/pagination';
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.results);
-}
-
-/** Loads a cursor-paginated list. `data` holds the items of every loaded page. */
+/** Loads a cursor-paginated list. Like `useScreenQuery`, it refetches only while focused. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  fetchPage: FetchPage<Item>,
 ): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: getNextCursor,
-    select: flattenPages<Item>,
-  });
+  const options = createPagedQueryOptions(queryKey, fetchPage);
+  return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

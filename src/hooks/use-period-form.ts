@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { PeriodKind } from '@/lib/postings';
-import { QueueError } from '@/lib/sync/errors';
-import { isRefusedCreation } from '@/lib/sync/overlay';
+import { isRejectedCreation } from '@/lib/sync/overlay';
 import { createPeriodHeader } from '@/lib/sync/period-writes';
 import type { LocalPeriod, PeriodContent } from '@/lib/sync/types';
 import { createPeriodSchema, type PeriodValues } from '@/lib/validation';
 
 import { useAccount } from './use-account';
 import { usePeriods, usePeriodWrites } from './use-periods';
+import { useSaveOnce } from './use-save-once';
 
 const BLANK_VALUES = {
   district: '',
@@ -46,29 +46,21 @@ export function usePeriodForm(kind: PeriodKind, basePeriod?: LocalPeriod): Perio
   const account = useAccount();
   const { savePeriod } = usePeriodWrites();
   const [header] = useState(() => basePeriod ?? createPeriodHeader(account.id));
-  const [saveError, setSaveError] = useState<string | null>(null);
-  // A second tap can arrive before the button renders as disabled.
-  const hasSaveStarted = useRef(false);
+  const { saveError, saveOnce } = useSaveOnce();
 
   const otherPostings = (usePeriods().data ?? []).flatMap((period) =>
-    'kind' in period || period.id === header.id || isRefusedCreation(period) ? [] : [period],
+    'kind' in period || period.id === header.id || isRejectedCreation(period) ? [] : [period],
   );
   const form = useForm<PeriodValues>({
     resolver: zodResolver(createPeriodSchema(otherPostings)),
     defaultValues: { ...BLANK_VALUES, ...basePeriod, kind },
   });
 
-  async function saveValues(values: PeriodValues, onSaved: () => void): Promise<void> {
-    if (hasSaveStarted.current) return;
-    hasSaveStarted.current = true;
-    try {
+  function saveValues(values: PeriodValues, onSaved: () => void): Promise<void> {
+    return saveOnce(async () => {
       await savePeriod(header, buildContent(values));
       onSaved();
-    } catch (error) {
-      hasSaveStarted.current = false;
-      if (!(error instanceof QueueError)) throw error;
-      setSaveError(error.message);
-    }
+    });
   }
 
   return {

@@ -1,5 +1,5 @@
 /** A resident's counts, with their unsynced entries included. */
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import type { ModuleProgress, ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { getDashboard } from '@/lib/api/generated/dashboard';
@@ -7,33 +7,29 @@ import { OFFLINE_QUERY_OPTIONS } from '@/lib/api/query-client';
 import {
   applyDeltasToCompetency,
   applyDeltasToDashboard,
-  type EntryDelta,
+  getEntryDeltas,
 } from '@/lib/entries/queued-counts';
 
 import { useCompetencies } from './use-competencies';
-import { useEntryChanges, type LocalQuery } from './use-entries';
+import type { LocalQuery } from './use-entries';
+import { useQueueItems } from './use-sync';
 
-function useEntryDeltas(fetchedAt: number): EntryDelta[] {
-  return useEntryChanges(fetchedAt).flatMap(({ original, current }) => [
-    ...(original ? [{ entry: original, amount: -1 }] : []),
-    ...(current ? [{ entry: current, amount: 1 }] : []),
-  ]);
-}
+export const RESIDENT_DASHBOARD_QUERY = queryOptions({
+  queryKey: ['dashboard'],
+  queryFn: () => getDashboard(),
+  ...OFFLINE_QUERY_OPTIONS,
+});
 
 export function useResidentDashboard(): LocalQuery<ResidentDashboard> {
-  const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery({
-    queryKey: ['dashboard'],
-    queryFn: () => getDashboard(),
-    ...OFFLINE_QUERY_OPTIONS,
-  });
-  const deltas = useEntryDeltas(dataUpdatedAt);
+  const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(RESIDENT_DASHBOARD_QUERY);
+  const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
   const dashboard = data?.resident ? applyDeltasToDashboard(data.resident, deltas) : undefined;
   return { data: dashboard, error, fetchStatus, refetch };
 }
 
 export function useLocalCompetencies(residentId?: string): LocalQuery<ModuleProgress> {
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useCompetencies(residentId);
-  const deltas = useEntryDeltas(dataUpdatedAt);
+  const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
   const progress = data && {
     ...data,
     results: data.results.map((competency) => applyDeltasToCompetency(competency, deltas)),

@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { useNavigation } from 'expo-router';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { isUnsynced } from '@/lib/sync/items';
@@ -13,9 +14,24 @@ export function useSyncEngine(): SyncEngine {
   return engine;
 }
 
-/** Returns the unsynced items, and the synced ones whose records the cache does not have yet. */
+/**
+ * Returns the unsynced items, and the synced ones whose records the cache does not have yet.
+ * A change renders only the focused screen; any other renders when it gets the focus.
+ */
 export function useQueueItems(): QueueItem[] {
-  return useStore(useSyncEngine().queue.store, (state) => state.items);
+  const { store } = useSyncEngine().queue;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscriptions = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => store.getState().items);
 }
 
 export function useUnsyncedItems(): QueueItem[] {

@@ -1,7 +1,7 @@
 /** The checks that a form needs before, or without, an answer from the server. */
 import { z } from 'zod';
 
-import { AppraisalStatus, type DrpPosting, type EntryType } from './api/generated/api.schemas';
+import { AppraisalStatus, type DrpPosting } from './api/generated/api.schemas';
 import { SCORE_NAMES } from './appraisals/scores';
 import { formatDate, getToday } from './dates';
 import { isClinicalType } from './entries/entry-types';
@@ -42,41 +42,42 @@ const patientRefSchema = optionalTitleSchema
     'An email address could identify the patient. Use a case number, age and sex.',
   )
   .refine(
-    (text) => !/\p{Nd}(?:[\s-]*\p{Nd}){9}/u.test(text),
+    (text) => !/\p{Nd}(?:[\s().\u2010-\u2015-]*\p{Nd}){9}/u.test(text),
     'A number of 10 or more digits could identify the patient. Use a shorter one.',
   );
 
-function createEntryContentSchema(type: EntryType, admissionDate: string): z.ZodType {
-  const isClinical = isClinicalType(type);
-  return z.object({
-    title: createTitleSchema(
-      isClinical ? 'Enter a title or choose a competency.' : 'Enter the topic.',
-    ),
-    role: isClinical ? createChoiceSchema('Choose your role.') : z.null(),
-    activity_date: z
-      .string()
-      .refine((date) => date <= getToday(), 'The date can’t be in the future.')
-      .refine(
-        (date) => date >= admissionDate,
-        `The date can’t be before your admission on ${formatDate(admissionDate)}.`,
-      ),
-    audience: optionalTitleSchema,
-    patient_ref: patientRefSchema,
-    diagnosis: optionalTitleSchema,
-    citation: longTextSchema,
-    notes: longTextSchema,
-  });
-}
+const sessionContentSchema = z.object({
+  title: createTitleSchema('Enter the topic.'),
+  audience: optionalTitleSchema,
+  patient_ref: patientRefSchema,
+  diagnosis: optionalTitleSchema,
+  citation: longTextSchema,
+  notes: longTextSchema,
+});
+
+const clinicalContentSchema = sessionContentSchema.extend({
+  title: createTitleSchema('Enter a title or choose a competency.'),
+  role: createChoiceSchema('Choose your role.'),
+});
 
 /** Checks the content that would be saved, so that a field of another type cannot block it. */
 export function createEntrySchema(admissionDate: string): z.ZodType<EntryValues, EntryValues> {
-  return entryValuesSchema.superRefine((values, context) => {
-    const contentSchema = createEntryContentSchema(values.type, admissionDate);
-    const { error } = contentSchema.safeParse(buildEntryContent(values));
-    for (const { path, message } of error?.issues ?? []) {
-      context.addIssue({ code: 'custom', path, message });
-    }
-  });
+  return entryValuesSchema
+    .superRefine((values, context) => {
+      const schema = isClinicalType(values.type) ? clinicalContentSchema : sessionContentSchema;
+      const { error } = schema.safeParse(buildEntryContent(values));
+      for (const { path, message } of error?.issues ?? []) {
+        context.addIssue({ code: 'custom', path, message });
+      }
+    })
+    .refine(({ activity_date }) => activity_date <= getToday(), {
+      path: ['activity_date'],
+      error: 'The date can’t be in the future.',
+    })
+    .refine(({ activity_date }) => activity_date >= admissionDate, {
+      path: ['activity_date'],
+      error: `The date can’t be before your admission on ${formatDate(admissionDate)}.`,
+    });
 }
 
 const periodFieldsSchema = z.object({

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import type { SaveOutcome } from '@/lib/sync/entry-writes';
+import { formatNumber } from '@/lib/text';
 import { showInfoToast, showSuccessToast } from '@/lib/toast';
 
 export function showSaveToast(outcome: SaveOutcome, entryCount = 1): void {
@@ -11,7 +12,7 @@ export function showSaveToast(outcome: SaveOutcome, entryCount = 1): void {
     );
     return;
   }
-  const subject = entryCount === 1 ? 'Entry' : `${entryCount} entries`;
+  const subject = entryCount === 1 ? 'Entry' : `${formatNumber(entryCount)} entries`;
   if (onlineManager.isOnline()) {
     showSuccessToast(`${subject} ${outcome}`);
   } else {

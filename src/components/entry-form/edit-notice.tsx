@@ -12,7 +12,10 @@ function ReturnComment({ entryId }: { entryId: string }): ReactNode {
     .filter(({ action }) => action === 'returned' || action === 'reopened')
     .at(-1);
   const message = event ? `${event.actor_name}: “${event.reason}”` : 'Returned to you for changes';
-  return <Banner tone="warning" icon={Undo2} message={message} />;
+  const improvements = event?.feedback?.improvements;
+  const suffix =
+    improvements && improvements !== event.reason ? `\nTo improve: ${improvements}` : '';
+  return <Banner tone="warning" icon={Undo2} message={message + suffix} />;
 }
 
 /** Says what the edit has to fix. */

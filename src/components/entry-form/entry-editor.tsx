@@ -1,10 +1,12 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { useCompetencies } from '@/hooks/use-competencies';
 import { useEntryAutosave } from '@/hooks/use-entry-autosave';
-import { useLocalCompetencies } from '@/hooks/use-queued-counts';
+import { useSyncEngine } from '@/hooks/use-sync';
 import type { Autosave } from '@/lib/entries/autosave';
 import { ACADEMIC_TYPES, isClinicalType } from '@/lib/entries/entry-types';
 import { createEntryValues, type EntryValues } from '@/lib/entries/form-values';
+import { applyDeltasToCompetency, getEntryDeltas } from '@/lib/entries/queued-counts';
 import type { LocalEntry } from '@/lib/sync/types';
 
 import { EntryForm } from './entry-form';
@@ -33,8 +35,10 @@ function EntryBatch({
   weekStart,
 }: EntryEditorProps & { autosave: Autosave | null }): ReactNode {
   const [current, setCurrent] = useState({ key: 0, initialValues, autosave });
-  // A save changes these counts, and closing the form must not wait for them to render.
-  const competencies = useDeferredValue(useLocalCompetencies().data?.results);
+  const { data, dataUpdatedAt } = useCompetencies();
+  // A subscription to the queue would render the whole form again between a save and its closing.
+  const deltas = getEntryDeltas(useSyncEngine().queue.items, dataUpdatedAt);
+  const competencies = data?.results.map((item) => applyDeltasToCompetency(item, deltas));
   // Suggestions are ranked from the first copy, so that no chip moves during a batch.
   const [initialCompetencies, setInitialCompetencies] = useState(competencies);
   if (competencies && !initialCompetencies) setInitialCompetencies(competencies);

@@ -6,9 +6,10 @@ import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import type { PaginatedEntryList } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
 import { getToday, shiftDate } from '@/lib/dates';
+import { getAutosaveKey, readAutosave } from '@/lib/entries/autosave';
 import { setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
-import { createApiClient, createCollege, type TestUser } from '@test/test-server';
+import { createApiClient, createCollege, createTestEntry, type TestUser } from '@test/test-server';
 
 const TITLE_LABEL = 'Procedure or diagnostic task';
 
@@ -104,6 +105,15 @@ it('asks for a new topic when “Submit, add another” is tapped twice', async 
   expect(await screen.findByText('Enter the topic.')).toBeOnTheScreen();
 });
 
+it('warns that a procedure without a competency adds no progress', async () => {
+  await openForm();
+
+  await fillField(TITLE_LABEL, 'Chest drain');
+  await pressRadio('Performed');
+
+  expect(screen.getByText(/^No competency is linked/)).toBeOnTheScreen();
+});
+
 it('links a typed title that names a module item', async () => {
   await openForm();
 
@@ -189,6 +199,20 @@ it('does not restore a form that was discarded', async () => {
   await pressButton('New entry');
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
+});
+
+it('removes the unfinished edit of a draft that is submitted from its detail', async () => {
+  const college = await createCollege();
+  const draft = await createTestEntry(college, { status: 'draft' });
+  await renderApp({ user: college.resident, path: `/entries/${draft.id}/edit` });
+  await fillField('Notes', 'Perforated tip');
+  await cleanup();
+  await renderApp({ path: `/entries/${draft.id}` });
+
+  await pressButton('Submit');
+
+  await screen.findByText('Entry submitted');
+  expect(await readAutosave(getAutosaveKey(college.resident.id, draft.id))).toBeNull();
 });
 
 it('keeps the form and says so when the device cannot store the entry', async () => {

@@ -42,8 +42,9 @@ export function EntryForm({
     void saveForm({
       submit,
       onSaved: (outcome, values) => {
-        showSaveToast(outcome);
         onContinue(values);
+        // Mounting a toast is slow, so it follows the frame that shows the next screen.
+        requestAnimationFrame(() => setTimeout(() => showSaveToast(outcome)));
       },
     });
   }

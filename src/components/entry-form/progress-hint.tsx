@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import type { Competency } from '@/lib/api/generated/api.schemas';
 import type { CountName } from '@/lib/competencies/labels';
 import { describeCount, describeRequirements } from '@/lib/competencies/progress';
+import { formatNumber } from '@/lib/text';
 
 interface ProgressHintProps {
   competency: Competency;
@@ -16,7 +17,7 @@ export function ProgressHint({ competency, countName }: ProgressHintProps): Reac
   if (!countName) return <Banner icon={Target} message={describeRequirements(competency)} />;
 
   const count = competency.counts[countName];
-  const pendingText = count.pending > 0 ? `, ${count.pending} more pending` : '';
+  const pendingText = count.pending > 0 ? `, ${formatNumber(count.pending)} more pending` : '';
   if (count.required > 0 && count.achieved >= count.required) {
     const message = `Target met: ${describeCount(count, countName)}${pendingText}`;
     return <Banner icon={Target} tone="success" message={message} />;

@@ -20,7 +20,7 @@ const COMMON_AUDIENCES = ['Undergraduates', 'Interns', 'Nurses', 'Junior residen
 
 /** The fields of an academic session or a teaching session. */
 export function SessionFields({ link }: { link: CompetencyLink }): ReactNode {
-  const { control, setValue } = useFormContext<EntryValues>();
+  const { control, setFocus, setValue } = useFormContext<EntryValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAcademic = ACADEMIC_TYPES.includes(link.type);
   const hasOtherSuggestions = link.suggestions.some(({ id }) => id !== link.competency?.id);
@@ -44,7 +44,8 @@ export function SessionFields({ link }: { link: CompetencyLink }): ReactNode {
         name="title"
         label="Topic"
         placeholder={isAcademic ? 'What was discussed' : 'What you taught'}
-        enterKeyHint="done"
+        enterKeyHint={isAcademic ? 'done' : 'next'}
+        onNext={isAcademic ? undefined : () => setFocus('audience')}
       />
       {isAcademic ? (
         <ControlledSegmentedField

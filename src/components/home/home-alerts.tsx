@@ -1,4 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import History from 'lucide-react-native/icons/history';
 import Link from 'lucide-react-native/icons/link';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -10,6 +11,7 @@ import { Banner } from '@/components/ui/banner';
 import { useAccount } from '@/hooks/use-account';
 import { useEntries } from '@/hooks/use-entries';
 import { useEntryAutosave } from '@/hooks/use-entry-autosave';
+import { useThesisItems } from '@/hooks/use-thesis-items';
 import { formatCount } from '@/lib/text';
 
 /** Says why the resident cannot submit yet. */
@@ -59,8 +61,22 @@ export function ReturnedEntriesAlert({ entryCount }: { entryCount: number }): Re
     <Banner
       tone="warning"
       icon={Undo2}
-      message={`${entryCount} ${isSingle ? 'entry was' : 'entries were'} returned to you`}
+      message={`${formatCount(entryCount, 'entry was', 'entries were')} returned to you`}
       action={{ label: 'Fix', onPress: () => router.navigate(path) }}
+    />
+  );
+}
+
+export function ThesisRevisionAlert(): ReactNode {
+  const items = useThesisItems().data?.filter(({ status }) => status === 'revise') ?? [];
+  if (!items[0]) return null;
+  const path = items.length === 1 ? `/thesis-items/${items[0].id}` : '/thesis';
+  return (
+    <Banner
+      tone="warning"
+      icon={GraduationCap}
+      message={`${formatCount(items.length, 'thesis item needs', 'thesis items need')} revision`}
+      action={{ label: 'Open', onPress: () => router.navigate(path) }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { createResidentApplicant } from '@test/applicants';
 import { setOnline } from '@test/jest/network';
 import { fillField, pressButton, pressRadio, renderApp } from '@test/jest/render-app';
 import { createApiClient, createCollege, createTestEntry } from '@test/test-server';
+import { createTestThesisItem } from '@test/thesis-items';
 
 function getPastWeekStart(weekCount: number) {
   return shiftDate(getWeekStart(getToday()), -7 * weekCount);
@@ -71,4 +72,15 @@ it('resubmits a returned entry from a form that quotes the guide', async () => {
   await pressButton('Resubmit');
 
   expect(await screen.findByRole('button', { name: 'Unverified: 1' })).toBeOnTheScreen();
+});
+
+it('alerts the resident to a thesis item that needs revision', async () => {
+  const college = await createCollege();
+  const { id, version } = await createTestThesisItem(college);
+  const guideApi = await createApiClient(college.guide);
+  await guideApi.post(`/thesis-items/${id}/revise`, { version, comment: 'Add the sample size.' });
+
+  await renderApp({ user: college.resident, path: '/home' });
+
+  expect(await screen.findByText('1 thesis item needs revision')).toBeOnTheScreen();
 });

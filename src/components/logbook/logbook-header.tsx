@@ -10,7 +10,7 @@ import { formatWeek } from '@/lib/dates';
 import { ENTRY_TYPE_LABELS } from '@/lib/entries/labels';
 import { describeWeek } from '@/lib/entries/weeks';
 
-import type { LogbookFilters } from './use-logbook-filters';
+import { setLogbookFilters, type LogbookFilters } from './use-logbook-filters';
 
 const STATUS_OPTIONS: { value: EntryStatus | null; label: string }[] = [
   { value: null, label: 'All' },
@@ -20,13 +20,11 @@ const STATUS_OPTIONS: { value: EntryStatus | null; label: string }[] = [
   { value: 'verified', label: 'Verified' },
 ];
 
-function WeekFilter({
-  weeks,
-  filters,
-}: {
-  weeks: CourseWeek[];
-  filters: LogbookFilters;
-}): ReactNode {
+function setStatusFilter(status: EntryStatus | null): void {
+  setLogbookFilters({ status: status ?? undefined });
+}
+
+function WeekFilter({ weeks }: { weeks: CourseWeek[] }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -44,8 +42,8 @@ function WeekFilter({
               description: describeWeek(week),
             }))
             .reverse()}
-          value={filters.week}
-          onChange={(week) => filters.setFilters({ week })}
+          value={undefined}
+          onChange={(week) => setLogbookFilters({ week })}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -64,7 +62,7 @@ interface LogbookHeaderProps {
 }
 
 export function LogbookHeader({ filters, dashboard, showsDrafts }: LogbookHeaderProps): ReactNode {
-  const { status, type, week, setFilters } = filters;
+  const { status, type, week } = filters;
   const statusOptions = STATUS_OPTIONS.filter(({ value }) => showsDrafts || value !== 'draft').map(
     (option) => ({
       ...option,
@@ -79,23 +77,23 @@ export function LogbookHeader({ filters, dashboard, showsDrafts }: LogbookHeader
         label="Status"
         options={statusOptions}
         value={status ?? null}
-        onChange={(value) => setFilters({ status: value ?? undefined })}
+        onChange={setStatusFilter}
       />
       {isBrowsing && dashboard && dashboard.weeks.length > 1 && (
-        <WeekFilter weeks={dashboard.weeks} filters={filters} />
+        <WeekFilter weeks={dashboard.weeks} />
       )}
       {type || week ? (
         <ChipRow>
           {type && (
             <RemovableChip
               label={ENTRY_TYPE_LABELS[type]}
-              onPress={() => setFilters({ type: undefined })}
+              onPress={() => setLogbookFilters({ type: undefined })}
             />
           )}
           {week && (
             <RemovableChip
               label={formatWeek(week)}
-              onPress={() => setFilters({ week: undefined })}
+              onPress={() => setLogbookFilters({ week: undefined })}
             />
           )}
         </ChipRow>

@@ -7,8 +7,8 @@ import type { Entry } from '@/lib/api/generated/api.schemas';
 
 interface LogbookRowProps {
   entry: Entry;
-  /** A prop, because "Today" changes at midnight while `entry` does not. */
-  subtitle: string;
+  /** Renders the row again after midnight, when "Today" becomes "Yesterday". */
+  today: string;
   isFirst: boolean;
   isLast: boolean;
   selected: boolean;
@@ -24,14 +24,15 @@ function arePropsEqual(
 }
 
 export const LogbookRow = memo(function LogbookRow({
+  entry,
   isFirst,
   isLast,
+  selected,
   onOpen,
-  ...rowProps
 }: LogbookRowProps): ReactNode {
   return (
     <ListGroupItem isFirst={isFirst} isLast={isLast}>
-      <EntryRow {...rowProps} onPress={() => onOpen(rowProps.entry.id)} />
+      <EntryRow entry={entry} selected={selected} onPress={() => onOpen(entry.id)} />
     </ListGroupItem>
   );
 }, arePropsEqual);

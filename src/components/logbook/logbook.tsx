@@ -1,5 +1,5 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { EntryDetail } from '@/components/entries/entry-detail';
 import { NEW_ENTRY_ACTION, openNewEntry } from '@/components/entries/new-entry-action';
@@ -16,7 +16,7 @@ import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { queryClient } from '@/lib/api/query-client';
-import { describeEntry } from '@/lib/entries/labels';
+import { getToday } from '@/lib/dates';
 import { buildLogbookItems, type LogbookItem } from '@/lib/entries/logbook-items';
 import { sumStatusCounts } from '@/lib/entries/status';
 import type { LocalEntry } from '@/lib/sync/types';
@@ -42,11 +42,16 @@ function getEntryPath(entryId: string): string {
   return `/entries/${entryId}`;
 }
 
+const NewEntryButton = memo(function NewEntryButton({ week }: { week?: string }): ReactNode {
+  return <FloatingButton {...NEW_ENTRY_ACTION} onPress={() => openNewEntry({ week })} />;
+});
+
 export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   const filters = useLogbookFilters();
   const query = useEntries({ ...filters.queryParams, resident_id: residentId });
   const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', getEntryPath);
   const isOwn = residentId === undefined;
+  const today = getToday();
   const entries = query.data ?? [];
   const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
 
@@ -63,7 +68,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     return (
       <LogbookRow
         entry={entry}
-        subtitle={describeEntry(entry)}
+        today={today}
         isFirst={isFirst}
         isLast={isLast}
         selected={entry.id === selectedId}
@@ -76,9 +81,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     if (filters.status === 'draft' && entries.length > 0)
       return <SubmitDraftsButton drafts={entries} />;
     if (query.data?.length === 0) return null;
-    return (
-      <FloatingButton {...NEW_ENTRY_ACTION} onPress={() => openNewEntry({ week: filters.week })} />
-    );
+    return <NewEntryButton week={filters.week} />;
   }
 
   const screenProps = {
@@ -90,7 +93,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     onRefresh: () => queryClient.invalidateQueries(),
     actions: (
       <>
-        <TypeFilterButton filters={filters} />
+        <TypeFilterButton value={filters.type} />
         {filters.search.button}
       </>
     ),

@@ -1,33 +1,38 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SelectSheet } from '@/components/ui/select-sheet';
+import type { EntryType } from '@/lib/api/generated/api.schemas';
 import { ENTRY_TYPES } from '@/lib/entries/entry-types';
 import { createOptions, ENTRY_TYPE_LABELS } from '@/lib/entries/labels';
 
-import type { LogbookFilters } from './use-logbook-filters';
+import { setLogbookFilters } from './use-logbook-filters';
 
 const TYPE_OPTIONS = createOptions(ENTRY_TYPES, ENTRY_TYPE_LABELS);
 
-export function TypeFilterButton({ filters }: { filters: LogbookFilters }): ReactNode {
+export const TypeFilterButton = memo(function TypeFilterButton({
+  value,
+}: {
+  value?: EntryType;
+}): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon={ListFilter}
         label="Filter by type"
-        tone={filters.type ? 'primary' : 'default'}
+        tone={value ? 'primary' : 'default'}
         onPress={() => setIsOpen(true)}
       />
       <SelectSheet
         open={isOpen}
         title="Type of entry"
         options={TYPE_OPTIONS}
-        value={filters.type}
-        onChange={(type) => filters.setFilters({ type: type === filters.type ? undefined : type })}
+        value={value}
+        onChange={(type) => setLogbookFilters({ type: type === value ? undefined : type })}
         onClose={() => setIsOpen(false)}
       />
     </>
   );
-}
+});

@@ -18,8 +18,11 @@ export interface LogbookFilters extends FilterParams {
   search: SearchToggle;
   isActive: boolean;
   queryParams: ListEntriesParams;
-  setFilters: (changes: FilterParams) => void;
   clearFilters: () => void;
+}
+
+export function setLogbookFilters(changes: FilterParams): void {
+  router.setParams(changes);
 }
 
 /** The filters are route parameters, so that other screens can link to a filtered list. */
@@ -41,10 +44,9 @@ export function useLogbookFilters(): LogbookFilters {
       end_date: week && shiftDate(week, 6),
       search: searchText || undefined,
     },
-    setFilters: (changes) => router.setParams(changes),
     clearFilters: () => {
       search.close();
-      router.setParams({ status: undefined, type: undefined, week: undefined });
+      setLogbookFilters({ status: undefined, type: undefined, week: undefined });
     },
   };
 }

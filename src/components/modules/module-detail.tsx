@@ -15,13 +15,12 @@ import { QueryState } from '@/components/ui/query-state';
 import { useSearchToggle } from '@/components/ui/use-search-toggle';
 import { useModule } from '@/hooks/use-modules';
 import type { ModuleItem } from '@/lib/api/generated/api.schemas';
-import { CATEGORY_LABELS, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
+import { CATEGORIES, CATEGORY_LABELS, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
+import { searchItems } from '@/lib/competencies/search';
 import {
-  CATEGORIES,
   COUNT_SOURCE_TONES,
   describeRequiredCounts,
   filterItems,
-  searchItems,
   type ItemFilter,
 } from '@/lib/modules/items';
 

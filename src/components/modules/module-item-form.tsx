@@ -17,13 +17,14 @@ import { useApiForm } from '@/hooks/use-api-form';
 import type { ModuleItem } from '@/lib/api/generated/api.schemas';
 import { createModuleItem, updateModuleItem } from '@/lib/api/generated/modules';
 import {
+  CATEGORIES,
   CATEGORY_LABELS,
   COUNT_LABELS,
   COUNT_NAMES,
   COUNT_SOURCE_DESCRIPTIONS,
 } from '@/lib/competencies/labels';
 import { getItemFormValues, itemFormSchema } from '@/lib/modules/item-form';
-import { CATEGORIES, COUNT_SOURCE_TONES } from '@/lib/modules/items';
+import { COUNT_SOURCE_TONES } from '@/lib/modules/items';
 import { showSuccessToast } from '@/lib/toast';
 
 import { DeleteItemButton } from './delete-item-button';

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useAccount } from '@/hooks/use-account';
 import { usePeriods } from '@/hooks/use-periods';
 import { getPeriodKind, type PeriodKind } from '@/lib/postings';
-import { isRefusedCreation } from '@/lib/sync/overlay';
+import { isRejectedCreation } from '@/lib/sync/overlay';
 import type { LocalPeriod } from '@/lib/sync/types';
 
 import { DrpProgressCard } from './drp-progress-card';
@@ -62,7 +62,7 @@ function PeriodSection({ section, periods }: PeriodSectionProps): ReactNode {
   return (
     <>
       {kind === 'drp' && (
-        <DrpProgressCard postings={periods.filter((period) => !isRefusedCreation(period))} />
+        <DrpProgressCard postings={periods.filter((period) => !isRejectedCreation(period))} />
       )}
       <SectionHeader title={title} action={isResident ? createAddAction(kind) : undefined} />
       <ListGroup>

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { Text } from '@/components/ui/text';
 import type { ProgressSummary } from '@/lib/api/generated/api.schemas';
 import { CATEGORY_LABELS } from '@/lib/competencies/labels';
+import { formatNumber } from '@/lib/text';
 
 import { CountProgress } from './count-progress';
 
@@ -27,7 +28,7 @@ export const CategoryProgress = memo(function CategoryProgress({
           key={count.category}
           title={CATEGORY_LABELS[count.category]}
           count={count}
-          countText={`${count.achieved} of ${count.required}`}
+          countText={`${formatNumber(count.achieved)} of ${formatNumber(count.required)}`}
         />
       ))}
     </ListGroup>

@@ -10,6 +10,7 @@ import type { Competency } from '@/lib/api/generated/api.schemas';
 import { mergeClassNames } from '@/lib/class-names';
 import { COUNT_LABELS, COUNT_NAMES, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { countPendingEntries, describeCount, formatProgress } from '@/lib/competencies/progress';
+import { formatNumber } from '@/lib/text';
 
 import { CountBar } from './count-progress';
 
@@ -17,7 +18,9 @@ function CompetencyBadge({ competency }: { competency: Competency }): ReactNode 
   const pendingCount = countPendingEntries(competency);
   if (!competency.is_active) return <Badge label="No longer required" />;
   if (competency.is_complete) return <Badge tone="success" icon={Check} label="Complete" />;
-  return pendingCount > 0 && <Badge tone="primary" label={`+${pendingCount} pending`} />;
+  return (
+    pendingCount > 0 && <Badge tone="primary" label={`+${formatNumber(pendingCount)} pending`} />
+  );
 }
 
 interface CompetencyCardProps {

@@ -15,9 +15,9 @@ import type { Competency, ModuleProgress } from '@/lib/api/generated/api.schemas
 import {
   filterCompetencies,
   getFilterOptions,
-  searchCompetencies,
   type CompetencyFilter,
 } from '@/lib/competencies/filters';
+import { searchItems } from '@/lib/competencies/search';
 
 import { CompetencyCard } from './competency-card';
 import { CompetencyDetail } from './competency-detail';
@@ -65,7 +65,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
 
   const list = renderScreen({
     actions: search.button,
-    items: searchCompetencies(filterCompetencies(competencies, filter), search.text),
+    items: searchItems(filterCompetencies(competencies, filter), search.text),
     getKey: ({ id }) => id,
     renderItem: (competency) => (
       <CompetencyCard

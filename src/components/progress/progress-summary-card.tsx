@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { ProgressRing } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import type { ProgressSummary } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 
 interface ProgressSummaryCardProps {
   summary: ProgressSummary;
@@ -18,7 +18,8 @@ export function ProgressSummaryCard({ summary, note }: ProgressSummaryCardProps)
       <ProgressRing label="Overall progress" value={summary.achieved} max={summary.required} />
       <View className="flex-1">
         <Text variant="rowTitle">
-          {summary.complete_item_count} of {formatCount(summary.item_count, 'item')} complete
+          {formatNumber(summary.complete_item_count)} of {formatCount(summary.item_count, 'item')}{' '}
+          complete
         </Text>
         {note ? <Text variant="secondary">{note}</Text> : null}
         <Text variant="secondary">Only verified entries count.</Text>

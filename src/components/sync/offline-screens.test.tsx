@@ -89,7 +89,7 @@ it('keeps a synced entry in the list while the refetch fails', async () => {
   expect(await screen.findByRole('button', { name: /^Chest drain.*Submitted/ })).toBeOnTheScreen();
 });
 
-it('tells the resident that a verification won, and keeps their text as a new draft', async () => {
+async function queueEditOfVerifiedEntry() {
   const baseEntry = await createTestEntry(college, { status: 'draft' });
   await saveEntry(await openQueue(college.resident), 'My late edit', { baseEntry });
   const otherDevice = await createApiClient(college.resident);
@@ -97,6 +97,19 @@ it('tells the resident that a verification won, and keeps their text as a new dr
     college,
     (await otherDevice.post(`/entries/${baseEntry.id}/submit`, {})).data,
   );
+}
+
+it('lists an entry as verified after a conflict', async () => {
+  await queueEditOfVerifiedEntry();
+
+  await renderApp({ user: college.resident, path: '/logbook' });
+
+  await screen.findByRole('button', { name: /1 needs attention/ });
+  expect(await screen.findByRole('button', { name: /^Open append.*Verified$/ })).toBeOnTheScreen();
+});
+
+it('tells the resident that a verification won, and keeps their text as a new draft', async () => {
+  await queueEditOfVerifiedEntry();
 
   await renderApp({ user: college.resident, path: '/logbook' });
   await pressButton(/^1 unsynced.*1 needs attention/);

@@ -8,6 +8,7 @@ import type { SyncStatus } from '@/lib/sync/types';
 const BADGES = {
   unsynced: { label: 'Unsynced', tone: 'muted', icon: CloudOff },
   rejected: { label: 'Not accepted', tone: 'destructive', icon: CircleAlert },
+  conflict: { label: 'Change not applied', tone: 'warning', icon: CircleAlert },
 } as const;
 
 export function SyncBadge({ state }: Pick<SyncStatus, 'state'>): ReactNode {

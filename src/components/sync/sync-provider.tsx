@@ -2,21 +2,26 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { showSaveToast } from '@/components/entries/save-toast';
 import { useAccount } from '@/hooks/use-account';
 import { useCompetencies } from '@/hooks/use-competencies';
 import { usePeriods } from '@/hooks/use-periods';
-import { useResidentDashboard } from '@/hooks/use-queued-counts';
+import { RESIDENT_DASHBOARD_QUERY } from '@/hooks/use-queued-counts';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
 import type { ReplayResult } from '@/lib/sync/replay';
 import { SyncEngine } from '@/lib/sync/sync-engine';
-import { showErrorToast, showInfoToast } from '@/lib/toast';
+import { formatCount } from '@/lib/text';
+import { showErrorToast } from '@/lib/toast';
 
 function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
-  if (isAwaitingLink) showInfoToast('Awaiting faculty link.', 'Your entry is saved as a draft.');
+  if (isAwaitingLink) showSaveToast('awaiting_link');
   const [rejection] = rejections;
   if (rejections.length > 1) {
-    showErrorToast(`${rejections.length} changes weren’t synced`, 'Open Unsynced to see why.');
+    showErrorToast(
+      `${formatCount(rejections.length, 'change')} weren’t synced`,
+      'Open Unsynced to see why.',
+    );
   } else if (rejection) {
     showErrorToast('Your change wasn’t synced', rejection.reason);
   }
@@ -25,7 +30,7 @@ function announceReplay({ rejections, isAwaitingLink }: ReplayResult): void {
 /** Fetches the queries required offline, whichever screens the resident opens. */
 function OfflineDataLoader(): null {
   useQuery(OFFLINE_ENTRIES_QUERY);
-  useResidentDashboard();
+  useQuery(RESIDENT_DASHBOARD_QUERY);
   useCompetencies();
   usePeriods();
   return null;

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { describeEntry } from '@/lib/entries/labels';
 import { formatDateSpan, getPeriodKind } from '@/lib/postings';
 import { getQueuedFiles } from '@/lib/sync/attachment-files';
-import { isConflict } from '@/lib/sync/items';
+import { getSyncStatus, isConflict } from '@/lib/sync/items';
 import { NEW_RECORD_REVISION, type QueueItem } from '@/lib/sync/types';
 
 import { SyncBadge } from './sync-badge';
@@ -74,7 +74,7 @@ export function UnsyncedCard({
     <Card role="group" aria-label={summary.title} className="gap-2.5">
       <RowContent {...summary} />
       <View className="flex-row items-center gap-2.5">
-        <SyncBadge state={item.rejection ? 'rejected' : 'unsynced'} />
+        <SyncBadge state={getSyncStatus(item)?.state ?? 'unsynced'} />
         <Text variant="secondary" className="flex-1">
           {hasConflict ? describeConflict(item) : describeChange(item)}
         </Text>

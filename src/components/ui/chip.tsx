@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -88,10 +88,40 @@ export function ChipRow({ scrollable, scrollViewRef, ...props }: ChipRowProps): 
   );
 }
 
+interface FilterOption<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface FilterChipProps<Value> extends FilterOption<Value> {
+  selected: boolean;
+  onSelect(value: Value): void;
+  onOffsetChange(value: Value, offset: number): void;
+}
+
+const FilterChip = memo(function FilterChip({
+  value,
+  label,
+  count,
+  selected,
+  onSelect,
+  onOffsetChange,
+}: FilterChipProps<unknown>): ReactNode {
+  return (
+    <Chip
+      label={count === undefined ? label : `${label} ${formatNumber(count)}`}
+      selected={selected}
+      onPress={() => onSelect(value)}
+      onLayout={({ nativeEvent }) => onOffsetChange(value, nativeEvent.layout.x)}
+    />
+  );
+});
+
 interface FilterChipsProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; count?: number }[];
+  options: readonly FilterOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -107,6 +137,9 @@ export function FilterChips<Value extends string | number | null>({
   const [chipOffsets, setChipOffsets] = useState<ReadonlyMap<Value, number>>(new Map());
   const selectedOffset = chipOffsets.get(value) ?? 0;
   const animated = !useReducedMotion();
+  const setChipOffset = useCallback((chipValue: Value, offset: number) => {
+    setChipOffsets((offsets) => new Map(offsets).set(chipValue, offset));
+  }, []);
 
   // A link can select a chip that is off the screen.
   useEffect(() => {
@@ -119,18 +152,12 @@ export function FilterChips<Value extends string | number | null>({
   return (
     <ChipRow scrollable scrollViewRef={scrollViewRef} role="radiogroup" aria-label={label}>
       {options.map((option) => (
-        <Chip
+        <FilterChip
           key={String(option.value)}
-          label={
-            option.count === undefined
-              ? option.label
-              : `${option.label} ${formatNumber(option.count)}`
-          }
+          {...option}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setChipOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
-          }
+          onSelect={onChange}
+          onOffsetChange={setChipOffset}
         />
       ))}
     </ChipRow>

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { MAX_TITLE_LENGTH } from '@/lib/validation';
 
@@ -18,17 +18,31 @@ export interface SearchToggle {
   close: () => void;
 }
 
+interface SearchButtonProps {
+  isOpen: boolean;
+  onChangeText: (text: string | null) => void;
+}
+
+const SearchButton = memo(function SearchButton({
+  isOpen,
+  onChangeText,
+}: SearchButtonProps): ReactNode {
+  return isOpen ? (
+    <IconButton icon={X} label="Close search" onPress={() => onChangeText(null)} />
+  ) : (
+    <IconButton icon={Search} label="Search" onPress={() => onChangeText('')} />
+  );
+});
+
 /** A search field that a header button opens and closes. */
 export function useSearchToggle(placeholder: string): SearchToggle {
   const [text, setText] = useState<string | null>(null);
   const close = (): void => setText(null);
-  if (text === null) {
-    const button = <IconButton icon={Search} label="Search" onPress={() => setText('')} />;
-    return { text: '', button, field: null, listKey: 'browse', close };
-  }
+  const button = <SearchButton isOpen={text !== null} onChangeText={setText} />;
+  if (text === null) return { text: '', button, field: null, listKey: 'browse', close };
   return {
     text,
-    button: <IconButton icon={X} label="Close search" onPress={close} />,
+    button,
     field: (
       <SearchField
         autoFocus

@@ -1,3 +1,5 @@
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
+
 export const MAX_PAGE_SIZE = 200;
 
 export interface Page<Item> {
@@ -5,6 +7,26 @@ export interface Page<Item> {
   next: string | null;
 }
 
+export type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
+
 export function getNextCursor({ next }: Page<unknown>): string | null {
   return next && new URL(next).searchParams.get('cursor');
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.results);
+}
+
+/** The query's `data` holds the items of every loaded page. */
+export function createPagedQueryOptions<Item>(
+  queryKey: QueryKey,
+  fetchPage: FetchPage<Item>,
+): UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: getNextCursor,
+    select: flattenPages<Item>,
+  };
 }

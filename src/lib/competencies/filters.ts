@@ -3,11 +3,8 @@ import type {
   CompetencyCategory,
   ProgressSummary,
 } from '@/lib/api/generated/api.schemas';
-import { containsWords } from '@/lib/text';
 
-import { CATEGORY_LABELS } from './labels';
-
-const CATEGORY_RANKS = { procedure: 0, skill: 1, diagnostic: 2, knowledge: 3 };
+import { CATEGORIES, CATEGORY_LABELS } from './labels';
 
 export type CompetencyFilter = 'all' | 'incomplete' | 'complete' | CompetencyCategory;
 
@@ -40,7 +37,7 @@ function matchesFilter(competency: Competency, filter: CompetencyFilter): boolea
 }
 
 export function compareCategories(first: Competency, second: Competency): number {
-  return CATEGORY_RANKS[first.category] - CATEGORY_RANKS[second.category];
+  return CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category);
 }
 
 function getStageRank({ is_active, is_complete, use_count }: Competency): number {
@@ -59,11 +56,4 @@ export function filterCompetencies(
       (first, second) =>
         getStageRank(first) - getStageRank(second) || compareCategories(first, second),
     );
-}
-
-export function searchCompetencies(
-  competencies: readonly Competency[],
-  searchText: string,
-): Competency[] {
-  return competencies.filter(({ title, code }) => containsWords(`${title} ${code}`, searchText));
 }

@@ -14,6 +14,9 @@ export const COUNT_LABELS: Record<CountName, string> = {
   sessions: 'Sessions',
 };
 
+/** In display order. */
+export const CATEGORIES: CompetencyCategory[] = ['procedure', 'skill', 'diagnostic', 'knowledge'];
+
 export const CATEGORY_LABELS: Record<CompetencyCategory, string> = {
   procedure: 'Procedures',
   skill: 'Skills',

@@ -1,11 +1,14 @@
 import type { Competency, ProgressCount, ResidentProfile } from '@/lib/api/generated/api.schemas';
 import { countMonths, getToday } from '@/lib/dates';
+import { formatNumber } from '@/lib/text';
 
 import { COUNT_NAMES, type CountName } from './labels';
 
 /** Examples: "4/10", or "4" when nothing is required. */
 export function formatProgress({ achieved, required }: ProgressCount): string {
-  return required > 0 ? `${achieved}/${required}` : String(achieved);
+  return required > 0
+    ? `${formatNumber(achieved)}/${formatNumber(required)}`
+    : formatNumber(achieved);
 }
 
 /** Example: "4/10 performed". */

@@ -31,7 +31,7 @@ export const entryValuesSchema = z.object({
 export type EntryValues = z.infer<typeof entryValuesSchema>;
 
 // Switching tabs changes these fields, which alone does not make a new entry dirty.
-const BROWSING_FIELDS = ['type', 'competency_id'];
+const TAB_FIELDS = ['type', 'competency_id'];
 
 export function createEntryValues(values: Partial<EntryValues> = {}): EntryValues {
   return {
@@ -57,7 +57,7 @@ export function hasNewInput(
   initialValues: EntryValues,
   isNewEntry: boolean,
 ): boolean {
-  const ignoredFields = isNewEntry ? BROWSING_FIELDS : [];
+  const ignoredFields = isNewEntry ? TAB_FIELDS : [];
   return entryValuesSchema
     .keyof()
     .options.some((name) => !ignoredFields.includes(name) && values[name] !== initialValues[name]);

@@ -5,11 +5,28 @@ import type {
   Entry,
   ResidentDashboard,
 } from '@/lib/api/generated/api.schemas';
+import { isConflict, isUnsynced } from '@/lib/sync/items';
+import { getEntryItems } from '@/lib/sync/local-entry';
+import type { QueueItem } from '@/lib/sync/types';
 
-export interface EntryDelta {
+interface EntryDelta {
   entry: Entry;
   /** -1 for the version that a queued write replaces, and 1 for its result. */
   amount: number;
+}
+
+/** Returns the changes in `items` that server data fetched at `fetchedAt` (epoch ms) lacks. */
+export function getEntryDeltas(items: readonly QueueItem[], fetchedAt: number): EntryDelta[] {
+  return getEntryItems(items)
+    .filter((item) => !isConflict(item) && (isUnsynced(item) || item.changedAt > fetchedAt))
+    .flatMap(({ original, partialResult, record, isRemoved }) => {
+      const countedEntry =
+        partialResult && partialResult.confirmedAt <= fetchedAt ? partialResult.entry : original;
+      return [
+        ...(countedEntry ? [{ entry: countedEntry, amount: -1 }] : []),
+        ...(isRemoved ? [] : [{ entry: record, amount: 1 }]),
+      ];
+    });
 }
 
 function applyToWeek(week: CourseWeek, amount: number): CourseWeek {

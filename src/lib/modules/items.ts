@@ -4,14 +4,11 @@ import type {
   ItemCountsBySource,
   ModuleItem,
 } from '@/lib/api/generated/api.schemas';
-import { COUNT_LABELS, COUNT_NAMES } from '@/lib/competencies/labels';
-import { containsWords, formatNumber } from '@/lib/text';
+import { CATEGORIES, COUNT_LABELS, COUNT_NAMES } from '@/lib/competencies/labels';
+import { formatNumber } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
 
 export type ItemFilter = CompetencyCategory | 'all' | 'inactive';
-
-/** In display order. */
-export const CATEGORIES: CompetencyCategory[] = ['procedure', 'skill', 'diagnostic', 'knowledge'];
 
 export const COUNT_SOURCE_TONES: Record<CountSource, Tone> = {
   curriculum: 'success',
@@ -25,10 +22,6 @@ export function filterItems(items: ModuleItem[], filter: ItemFilter): ModuleItem
   return items.filter((item) =>
     filter === 'inactive' ? !item.is_active : item.category === filter,
   );
-}
-
-export function searchItems(items: ModuleItem[], searchText: string): ModuleItem[] {
-  return items.filter((item) => containsWords(`${item.title} ${item.code}`, searchText));
 }
 
 export function countActiveItems(items: ModuleItem[]): ItemCountsBySource {

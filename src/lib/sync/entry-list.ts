@@ -5,7 +5,7 @@ import { containsWords } from '@/lib/text';
 import { applyQueuedItems } from './overlay';
 import type { EntryItem, LocalEntry } from './types';
 
-export type EntryFilters = Omit<ListEntriesParams, 'cursor'>;
+export type EntryFilters = Omit<ListEntriesParams, 'cursor' | 'page_size'>;
 
 function matchesSearch(entry: Entry, search: string): boolean {
   const text = [entry.title, entry.diagnosis, entry.patient_ref, entry.notes].join(' ');

@@ -1,5 +1,3 @@
-import { ApiError } from '@/lib/api/errors';
-
 /** A write that the queue could not store or send. `message` is fit to show to the user. */
 export class QueueError extends Error {
   override name = 'QueueError';
@@ -9,9 +7,4 @@ export function createStorageError(cause: unknown): QueueError {
   return new QueueError('Couldn’t save on this device. Free some storage and try again.', {
     cause,
   });
-}
-
-/** For a user's own record, a 403 means that it no longer exists. */
-export function isRecordGone(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 403;
 }

@@ -28,7 +28,7 @@ export function isCurrentItem(item: QueueItem, record: QueuedRecord): boolean {
 
 export function getSyncStatus(item: QueueItem): SyncStatus | null {
   if (!item.rejection) return isUnsynced(item) ? { state: 'unsynced' } : null;
-  return { state: 'rejected', reason: item.rejection.reason, fields: item.rejection.fields };
+  return { state: isConflict(item) ? 'conflict' : 'rejected', reason: item.rejection.reason };
 }
 
 /** Drops the first write of `item`. `response` is the server's record, or null after a delete. */

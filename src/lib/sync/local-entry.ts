@@ -2,7 +2,13 @@
 import type { Account, Entry } from '@/lib/api/generated/api.schemas';
 import { getWeekStart } from '@/lib/dates';
 
-import { NEW_RECORD_REVISION, type EntryContent, type EntrySave } from './types';
+import {
+  NEW_RECORD_REVISION,
+  type EntryContent,
+  type EntryItem,
+  type EntrySave,
+  type QueueItem,
+} from './types';
 
 export function getEntryContent(entry: EntryContent): EntryContent {
   return {
@@ -65,6 +71,17 @@ export function buildBlankEntry(
 /** Returns the status that `entry` has on the server until a queued submission is accepted. */
 export function getUnsubmittedStatus(entry: Entry): 'draft' | 'returned' {
   return entry.submitted_at === null ? 'draft' : 'returned';
+}
+
+/** Returns the entries among `items`. One whose submission was rejected is editable again. */
+export function getEntryItems(items: readonly QueueItem[]): EntryItem[] {
+  return items
+    .filter((item) => item.kind === 'entry')
+    .map((item) =>
+      item.rejection
+        ? { ...item, record: { ...item.record, status: getUnsubmittedStatus(item.record) } }
+        : item,
+    );
 }
 
 /** Leaves `submitted_at` to the server, which is what getUnsubmittedStatus relies on. */

@@ -26,6 +26,6 @@ export function applyQueuedItems<ApiRecord extends QueuedRecord>(
 }
 
 /** True for a record that the server refused to create. */
-export function isRefusedCreation({ sync, revision }: LocalRecord<QueuedRecord>): boolean {
+export function isRejectedCreation({ sync, revision }: LocalRecord<QueuedRecord>): boolean {
   return sync?.state === 'rejected' && revision === NEW_RECORD_REVISION;
 }

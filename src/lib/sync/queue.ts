@@ -13,6 +13,12 @@ const REPLAY_PUBLISH_INTERVAL_MS = 1000;
 const QUEUE_FULL_MESSAGE =
   'This device already holds 1,000 unsynced items. Connect and sync them before adding more.';
 
+// The background task has its own Queue, which must share these two with the screens' one.
+/** Replay skips these records. */
+export const pausedRecordIds = new Set<string>();
+/** Maps `recordId:revision` to the revision that this device's write turned it into. */
+const nextRevisions = new Map<string, number>();
+
 /**
  * One user's unsent writes. Storage is the source of truth: every change takes the lock, reads the
  * stored item, writes it, and only then updates `store`, so no screen shows an unsaved change.
@@ -20,11 +26,7 @@ const QUEUE_FULL_MESSAGE =
 export class Queue {
   readonly store = createStore(() => ({ items: new Array<QueueItem>(), isLoaded: false }));
   items: QueueItem[] = [];
-  /** Replay skips these records. */
-  readonly pausedRecordIds = new Set<string>();
   private publishedAt = 0;
-  /** Maps `recordId:revision` to the revision that this device's write turned it into. */
-  private readonly nextRevisions = new Map<string, number>();
 
   constructor(readonly userId: string) {}
 
@@ -72,14 +74,14 @@ export class Queue {
    * confirmed while the form was open are not a conflict, so their revisions are skipped.
    */
   resolveRevision(record: Pick<QueuedRecord, 'id' | 'revision'>): number {
-    const revision = this.nextRevisions.get(`${record.id}:${record.revision}`);
+    const revision = nextRevisions.get(`${record.id}:${record.revision}`);
     return revision ? this.resolveRevision({ id: record.id, revision }) : record.revision;
   }
 
   async confirmWrite(sentItem: QueueItem, response: QueuedRecord | null): Promise<void> {
     const { id, revision } = sentItem.record;
     if (response && response.revision > revision) {
-      this.nextRevisions.set(`${id}:${revision}`, response.revision);
+      nextRevisions.set(`${id}:${revision}`, response.revision);
     }
     await this.settleWrite(sentItem, (item) => confirmFirstWrite(item, response));
     if (Date.now() - this.publishedAt >= REPLAY_PUBLISH_INTERVAL_MS) this.publishItems();

@@ -1,14 +1,13 @@
 import type { Query } from '@tanstack/react-query';
 
+import { isAccessDenied } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/query-client';
-
-import { isRecordGone } from './errors';
 
 /** Starts the key of every query that queued items are applied to. */
 export const RECORDS_KEY = 'records';
 
 function isOutdated({ state }: Query): boolean {
-  return state.isInvalidated && !isRecordGone(state.error);
+  return state.isInvalidated && !isAccessDenied(state.error);
 }
 
 /** Refetches what is on screen. Returns whether every cached list now has the synced writes. */

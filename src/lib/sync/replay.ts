@@ -1,9 +1,8 @@
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, isAccessDenied } from '@/lib/api/errors';
 import { FileError } from '@/lib/files/local-file';
 
-import { isRecordGone } from './errors';
 import { isSendable } from './items';
-import type { Queue } from './queue';
+import { pausedRecordIds, type Queue } from './queue';
 import { sendFirstWrite } from './send-write';
 import { runWithLock } from './tabs';
 import type { QueuedRecord, QueueItem, Rejection } from './types';
@@ -24,7 +23,7 @@ function toRejection(error: unknown): Rejection | null {
   if (!(error instanceof ApiError)) return null;
   const { status, message, fields } = error;
   if (status === null || ![...CONFLICT_STATUSES, ...INVALID_STATUSES].includes(status)) return null;
-  const reason = isRecordGone(error) ? 'This was deleted on another device.' : message;
+  const reason = isAccessDenied(error) ? 'This was deleted on another device.' : message;
   return { isConflict: CONFLICT_STATUSES.includes(status), reason, fields };
 }
 
@@ -43,7 +42,7 @@ function findNextItem(queue: Queue, failedIds: Set<string>): QueueItem | undefin
   let nextItem: QueueItem | undefined;
   for (const item of queue.items) {
     const isCandidate =
-      isSendable(item) && !failedIds.has(item.id) && !queue.pausedRecordIds.has(item.record.id);
+      isSendable(item) && !failedIds.has(item.id) && !pausedRecordIds.has(item.record.id);
     if (isCandidate && getQueuedAt(item) < getQueuedAt(nextItem)) nextItem = item;
   }
   return nextItem;

@@ -1,4 +1,4 @@
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, isAccessDenied } from '@/lib/api/errors';
 import type { Entry, EntryWriteStatus } from '@/lib/api/generated/api.schemas';
 import {
   createDrpPosting,
@@ -17,7 +17,6 @@ import { createRotation, deleteRotation, updateRotation } from '@/lib/api/genera
 import { uploadFile } from '@/lib/files/transfer';
 
 import { loadAttachment } from './attachment-files';
-import { isRecordGone } from './errors';
 import {
   NEW_RECORD_REVISION,
   type EntryWrite,
@@ -109,7 +108,8 @@ export async function sendFirstWrite(
       ? await sendEntryWrite(item.record, item.writes[0], signal)
       : await sendPeriodWrite(item.record, item.writes[0], signal);
   } catch (error) {
-    if (isDeletion && isRecordGone(error)) return null;
+    // For a user's own record, a 403 means that it no longer exists.
+    if (isDeletion && isAccessDenied(error)) return null;
     throw error;
   }
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { deleteAbandonedFiles } from './attachment-files';
 import { scheduleBackgroundSync } from './background-sync';
 import { isSendable, isUnsynced } from './items';
-import { Queue } from './queue';
+import { pausedRecordIds, Queue } from './queue';
 import { getKeyPrefix } from './queue-storage';
 import { refreshCache } from './refresh-cache';
 import { replayQueue, type ReplayResult } from './replay';
@@ -92,9 +92,9 @@ export class SyncEngine {
 
   /** Sends no write of `recordId` until the returned function is called. */
   pauseRecord(recordId: string): () => void {
-    this.queue.pausedRecordIds.add(recordId);
+    pausedRecordIds.add(recordId);
     return () => {
-      this.queue.pausedRecordIds.delete(recordId);
+      pausedRecordIds.delete(recordId);
       this.syncIfOnline();
     };
   }

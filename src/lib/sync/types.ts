@@ -95,8 +95,8 @@ export type PeriodItem = Item<'period', Period, PeriodWrite>;
 export type QueueItem = EntryItem | PeriodItem;
 export type QueuedRecord = QueueItem['record'];
 
-export type SyncStatus =
-  { state: 'unsynced' } | { state: 'rejected'; reason: string; fields: Record<string, string> };
+/** After a `conflict` the record is the server's version, and otherwise this device's. */
+export type SyncStatus = { state: 'unsynced' } | { state: 'rejected' | 'conflict'; reason: string };
 
 /** A record as this device knows it. `sync` is null if it has no unsent write. */
 export type LocalRecord<ApiRecord> = ApiRecord & { sync: SyncStatus | null };

@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NEW_ENTRY_ACTION } from '@/components/entries/new-entry-action';
-import { AccountAlert, UnfinishedEntryAlert } from '@/components/home/home-alerts';
+import {
+  AccountAlert,
+  ThesisRevisionAlert,
+  UnfinishedEntryAlert,
+} from '@/components/home/home-alerts';
 import { HomeSummary } from '@/components/home/home-summary';
 import { Shortcuts } from '@/components/home/shortcuts';
 import { TabScreen } from '@/components/navigation/tab-screen';
@@ -37,6 +41,7 @@ export default function HomeScreen(): ReactNode {
       <QueryState query={query} skeleton={<HomeSkeleton />}>
         {(dashboard) => <HomeSummary dashboard={dashboard} />}
       </QueryState>
+      <ThesisRevisionAlert />
       <Shortcuts />
       {query.data && (
         <>
