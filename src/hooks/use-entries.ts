@@ -1,10 +1,11 @@
 /** Reads entries with the queued writes applied. Faculty have no queue, so they read the server. */
-import { useInfiniteQuery, useQuery, type FetchStatus } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Entry } from '@/lib/api/generated/api.schemas';
 import { getEntry, listEntries } from '@/lib/api/generated/entries';
 import { createPagedQueryOptions, MAX_PAGE_SIZE } from '@/lib/api/pagination';
+import type { QueryResult } from '@/lib/api/query-result';
 import { buildEntryList, matchesFilters, type EntryFilters } from '@/lib/sync/entry-list';
 import { getEntryItems } from '@/lib/sync/local-entry';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
@@ -15,14 +16,7 @@ import { NEW_RECORD_REVISION, type EntryItem, type LocalEntry } from '@/lib/sync
 import { useAccount } from './use-account';
 import { useQueueItems } from './use-sync';
 
-export interface LocalQuery<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  fetchStatus: FetchStatus;
-  refetch: () => Promise<unknown>;
-}
-
-export interface EntryListQuery extends LocalQuery<LocalEntry[]> {
+export interface EntryListQuery extends QueryResult<LocalEntry[]> {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
@@ -42,7 +36,7 @@ function useOfflineEntries(): Entry[] | undefined {
 }
 
 export function useEntries(filters: EntryFilters = {}): EntryListQuery {
-  // A covered list stays subscribed, because a sync drops the pages of one that is not.
+  // A covered list stays enabled, because a sync drops the pages of one that is not.
   const query = useInfiniteQuery(
     createPagedQueryOptions([RECORDS_KEY, 'entries', filters], (cursor) =>
       // A sync refetches every loaded page in turn, so those after the first are large.
@@ -71,7 +65,7 @@ export function useEntries(filters: EntryFilters = {}): EntryListQuery {
   };
 }
 
-export function useEntry(entryId: string): LocalQuery<LocalEntry> {
+export function useEntry(entryId: string): QueryResult<LocalEntry> {
   const allItems = useEntryItems();
   const offlineEntries = useOfflineEntries();
   const isOnlyLocal = allItems.some(

@@ -13,5 +13,5 @@ export function usePagedQuery<Item>(
   fetchPage: FetchPage<Item>,
 ): UseInfiniteQueryResult<Item[]> {
   const options = createPagedQueryOptions(queryKey, fetchPage);
-  return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+  return useInfiniteQuery({ ...options, enabled: useIsFocused() });
 }

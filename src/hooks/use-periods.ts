@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { listDrpPostings } from '@/lib/api/generated/drp-postings';
 import { listRotations } from '@/lib/api/generated/rotations';
 import { OFFLINE_QUERY_OPTIONS } from '@/lib/api/query-client';
+import type { QueryResult } from '@/lib/api/query-result';
 import { applyQueuedItems } from '@/lib/sync/overlay';
 import {
   enqueuePeriodDeletion,
@@ -13,7 +14,6 @@ import { RECORDS_KEY } from '@/lib/sync/refresh-cache';
 import type { LocalPeriod, Period, PeriodContent } from '@/lib/sync/types';
 
 import { useAccount } from './use-account';
-import type { LocalQuery } from './use-entries';
 import { useQueueItems, useSyncEngine } from './use-sync';
 
 interface PeriodWrites {
@@ -27,7 +27,7 @@ async function fetchPeriods(residentId: string): Promise<Period[]> {
 }
 
 /** Lists a resident's DRP postings, rotations and leave, latest first, with queued writes applied. */
-export function usePeriods(residentId?: string): LocalQuery<LocalPeriod[]> {
+export function usePeriods(residentId?: string): QueryResult<LocalPeriod[]> {
   const account = useAccount();
   const ownerId = residentId ?? account.id;
   const isOwner = ownerId === account.id;

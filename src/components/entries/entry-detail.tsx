@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useEntry } from '@/hooks/use-entries';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { formatTimestamp } from '@/lib/dates';
 import { NEW_RECORD_REVISION, type LocalEntry } from '@/lib/sync/types';
 
@@ -61,7 +61,7 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
       subtitle={isResident ? undefined : query.data?.resident_name}
       actions={query.data && <EntryStatusBadge entry={query.data} />}
       footer={query.data && renderActions(query.data)}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={invalidateAllQueries}
     >
       <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
         {(entry) => (

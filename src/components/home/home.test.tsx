@@ -78,7 +78,10 @@ it('alerts the resident to a thesis item that needs revision', async () => {
   const college = await createCollege();
   const { id, version } = await createTestThesisItem(college);
   const guideApi = await createApiClient(college.guide);
-  await guideApi.post(`/thesis-items/${id}/revise`, { version, comment: 'Add the sample size.' });
+  await guideApi.post(`/thesis-items/${id}/revise`, {
+    version,
+    improvements: 'Add the sample size.',
+  });
 
   await renderApp({ user: college.resident, path: '/home' });
 

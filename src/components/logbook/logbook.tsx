@@ -15,7 +15,7 @@ import { GroupLabel } from '@/components/ui/section-header';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { getToday } from '@/lib/dates';
 import { buildLogbookItems, type LogbookItem } from '@/lib/entries/logbook-items';
 import { sumStatusCounts } from '@/lib/entries/status';
@@ -90,7 +90,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     getItemType: (item: Item) => item.kind,
     renderItem,
     pagination: query,
-    onRefresh: () => queryClient.invalidateQueries(),
+    onRefresh: invalidateAllQueries,
     actions: (
       <>
         <TypeFilterButton value={filters.type} />

@@ -11,7 +11,7 @@ import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useAccount } from '@/hooks/use-account';
 import { useMonthEntries } from '@/hooks/use-months';
 import type { ChangedEntry, Entry, MonthDetail } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { formatMonth } from '@/lib/dates';
 import { getReviewPath } from '@/lib/reviews/filters';
 import { canSignOff } from '@/lib/reviews/months';
@@ -64,7 +64,7 @@ export function MonthContent({ detail }: { detail: MonthDetail }): ReactNode {
       title={formatMonth(month.month)}
       actions={<MonthBadge month={month} />}
       footer={renderFooter()}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={invalidateAllQueries}
     >
       <MonthFigures detail={detail} />
       <MissingWeeksBanner weeks={detail.missing_weeks} />

@@ -15,7 +15,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { useMonths } from '@/hooks/use-months';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { formatShortMonth } from '@/lib/dates';
 import { canSignOff, describeMonthEntries } from '@/lib/reviews/months';
 
@@ -91,7 +91,7 @@ export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
             </QueryState>
           }
           pagination={query}
-          onRefresh={() => queryClient.invalidateQueries()}
+          onRefresh={invalidateAllQueries}
           footer={reviewedMonths.length > 0 && <SignOffBar months={reviewedMonths} />}
         />
       }

@@ -10,7 +10,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useMonths, useMonthSummary } from '@/hooks/use-months';
 import type { Month, MonthSummary } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { formatDate, formatMonth } from '@/lib/dates';
 import { canSignOff, describeMonthEntries } from '@/lib/reviews/months';
 import { formatCount } from '@/lib/text';
@@ -69,7 +69,7 @@ export function ResidentMonths({ residentId }: { residentId?: string }): ReactNo
       )}
       empty={<QueryState query={query}>{() => <NoMonthsState />}</QueryState>}
       pagination={query}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={invalidateAllQueries}
       footer={reviewedMonths.length > 0 && <SignOffBar months={reviewedMonths} />}
     />
   );

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSearchToggle } from '@/components/ui/use-search-toggle';
-import { useLocalCompetencies } from '@/hooks/use-queued-counts';
+import { useLocalCompetencies } from '@/hooks/use-competencies';
 import type { Competency, ModuleProgress } from '@/lib/api/generated/api.schemas';
 import {
   filterCompetencies,

@@ -14,7 +14,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useResidentOverview } from '@/hooks/use-residents';
 import type { ResidentOverview } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import { describeEnrolment } from '@/lib/residents/standing';
 
 import { OpenWorkList } from './open-work-list';
@@ -71,7 +71,7 @@ export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenP
           />
         )
       }
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={invalidateAllQueries}
     >
       <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
         {(overview) => (

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useQueueSummary, useReviewQueue } from '@/hooks/use-review-queue';
 import type { ChangedEntry } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 import { formatCount, formatNumber } from '@/lib/text';
 
@@ -102,7 +102,7 @@ export function QueueList({ filters, openEntryId, onOpenEntry }: QueueListProps)
         )}
         empty={<QueryState query={query}>{() => <QueueEmptyState {...filters} />}</QueryState>}
         pagination={query}
-        onRefresh={() => queryClient.invalidateQueries()}
+        onRefresh={invalidateAllQueries}
         footer={
           isSelecting &&
           selection.selectedEntries.length > 0 && (

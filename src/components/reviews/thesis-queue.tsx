@@ -7,7 +7,7 @@ import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ThesisReviewList } from '@/components/thesis/thesis-review-list';
 import { ThesisSplitView } from '@/components/thesis/thesis-split-view';
 import { Banner } from '@/components/ui/banner';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { QueueSwitch } from './queue-switch';
@@ -25,7 +25,7 @@ export function ThesisQueue({ filters }: { filters: ReviewQueueFilters }): React
           title="Review"
           eyebrow="Thesis and research"
           actions={<NotificationBell />}
-          onRefresh={() => queryClient.invalidateQueries()}
+          onRefresh={invalidateAllQueries}
         >
           <QueueSwitch segment="thesis" filters={filters} />
           {filters.residentId !== undefined && (

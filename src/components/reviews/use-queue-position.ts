@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import type { QueryResult } from '@/components/ui/query-state';
 import { useQueueSummary, useReviewItem, useReviewQueue } from '@/hooks/use-review-queue';
 import type { ReviewItem } from '@/lib/api/generated/api.schemas';
+import type { QueryResult } from '@/lib/api/query-result';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
 const PRELOAD_DISTANCE = 5;

@@ -6,7 +6,7 @@ import { showSaveToast } from '@/components/entries/save-toast';
 import { useAccount } from '@/hooks/use-account';
 import { useCompetencies } from '@/hooks/use-competencies';
 import { usePeriods } from '@/hooks/use-periods';
-import { RESIDENT_DASHBOARD_QUERY } from '@/hooks/use-queued-counts';
+import { RESIDENT_DASHBOARD_QUERY } from '@/hooks/use-resident-dashboard';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
 import type { ReplayResult } from '@/lib/sync/replay';

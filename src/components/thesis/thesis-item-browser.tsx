@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { QueryState, type QueryResult } from '@/components/ui/query-state';
+import { QueryState } from '@/components/ui/query-state';
 import type { ThesisItem } from '@/lib/api/generated/api.schemas';
+import type { QueryResult } from '@/lib/api/query-result';
 
 import { ThesisItemSections } from './thesis-item-sections';
 import { ThesisSplitView, type ItemSelection } from './thesis-split-view';

@@ -1,21 +1,13 @@
-import type { FetchStatus } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { ApiError, isAccessDenied } from '@/lib/api/errors';
+import type { QueryResult } from '@/lib/api/query-result';
 
 import { EmptyState } from './empty-state';
 import { ListSkeleton } from './skeleton';
-
-/** The part of a query's or an infinite query's result that decides the state. */
-export interface QueryResult<Data> {
-  data: Data | undefined;
-  error: unknown;
-  fetchStatus: FetchStatus;
-  refetch: () => unknown;
-}
 
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;

@@ -55,6 +55,11 @@ export const queryPersister = createAsyncStoragePersister({
   serialize: serializeCache,
 });
 
+/** Refetches what is on screen now, and everything else when it is next shown. */
+export function invalidateAllQueries(): Promise<void> {
+  return queryClient.invalidateQueries();
+}
+
 export async function clearQueryCache(): Promise<void> {
   queryClient.clear();
   await queryPersister.removeClient();

@@ -16,7 +16,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { useAccount } from '@/hooks/use-account';
 import { useQuarterAppraisals } from '@/hooks/use-appraisals';
 import type { Quarter, ResidentQuarter } from '@/lib/api/generated/api.schemas';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 import {
   canWriteAppraisal,
   getAppraisalPath,
@@ -98,7 +98,7 @@ export default function AppraisalsTab(): ReactNode {
               )}
             </QueryState>
           }
-          onRefresh={() => queryClient.invalidateQueries()}
+          onRefresh={invalidateAllQueries}
         />
       }
     />

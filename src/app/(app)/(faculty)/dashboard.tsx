@@ -17,7 +17,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { DashboardSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useFacultyDashboard } from '@/hooks/use-residents';
-import { queryClient } from '@/lib/api/query-client';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 
 export default function DashboardTab(): ReactNode {
   const { full_name: fullName, role, department } = useAccount();
@@ -84,7 +84,7 @@ export default function DashboardTab(): ReactNode {
               }
             </QueryState>
           }
-          onRefresh={() => queryClient.invalidateQueries()}
+          onRefresh={invalidateAllQueries}
         />
       }
     />

@@ -18,8 +18,8 @@ import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { HomeSkeleton } from '@/components/ui/skeleton';
 import { useAccount, useResidentProfile } from '@/hooks/use-account';
-import { useResidentDashboard } from '@/hooks/use-queued-counts';
-import { queryClient } from '@/lib/api/query-client';
+import { useResidentDashboard } from '@/hooks/use-resident-dashboard';
+import { invalidateAllQueries } from '@/lib/api/query-client';
 
 export default function HomeScreen(): ReactNode {
   const account = useAccount();
@@ -31,7 +31,7 @@ export default function HomeScreen(): ReactNode {
       title={account.full_name}
       eyebrow={`${specialty.display_name} · Year ${course_year}`}
       actions={<NotificationBell />}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={invalidateAllQueries}
       // Logging needs no server data.
       floatingButton={!query.data && <FloatingButton {...NEW_ENTRY_ACTION} />}
     >

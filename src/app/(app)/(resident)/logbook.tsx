@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Logbook } from '@/components/logbook/logbook';
-import { useResidentDashboard } from '@/hooks/use-queued-counts';
+import { useResidentDashboard } from '@/hooks/use-resident-dashboard';
 
 export default function LogbookScreen(): ReactNode {
   const { data } = useResidentDashboard();
