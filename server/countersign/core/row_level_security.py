@@ -11,6 +11,10 @@ from django.http import HttpRequest, HttpResponse
 API_ROLE = "countersign_api"
 
 
+def is_in_transaction() -> bool:
+    return not transaction.get_autocommit()
+
+
 def set_current_user(user_id: UUID | None) -> None:
     """Sets the identity that policies read, until the transaction ends."""
     with connection.cursor() as cursor:
@@ -25,25 +29,32 @@ def set_role(role: str) -> str:
 
 
 @contextmanager
-def assume_role(role: str) -> Iterator[None]:
-    with transaction.atomic():
+def assume_role(role: str, *, savepoint: bool) -> Iterator[None]:
+    is_nested = is_in_transaction()
+    with transaction.atomic(savepoint=savepoint):
         previous_role = set_role(role)
         yield
-        # A rollback restores the previous role by itself.
-        if not transaction.get_rollback():
+        # A commit or rollback restores the previous role by itself.
+        if is_nested and not transaction.get_rollback():
             set_role(previous_role)
 
 
 @contextmanager
 def enforce_row_level_security(user_id: UUID | None = None) -> Iterator[None]:
-    with assume_role(API_ROLE):
-        set_current_user(user_id)
+    may_have_identity = is_in_transaction()
+    with assume_role(API_ROLE, savepoint=True):
+        if user_id or may_have_identity:
+            set_current_user(user_id)
         yield
 
 
 def bypass_row_level_security() -> AbstractContextManager[None]:
-    """Runs the block as the tables' owner. Querysets are lazy: evaluate them inside the block."""
-    return assume_role("none")
+    """
+    Runs the block as the tables' owner. Querysets are lazy: evaluate them inside the block.
+
+    An exception fails the enclosing transaction, so that no later query runs as the owner.
+    """
+    return assume_role("none", savepoint=False)
 
 
 class RestrictedTransactionMiddleware:

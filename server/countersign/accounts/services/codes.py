@@ -66,5 +66,5 @@ def consume_code(email: str, purpose: CodePurpose, code: str) -> None:
             return
         stored_code.failed_attempt_count += 1
         stored_code.save()
-    # Raised outside the block, whose savepoint would otherwise roll the counter back.
+    # Raised outside the block, which would otherwise roll the counter back.
     raise FailedAttemptError("That code is not correct.", field="code")
