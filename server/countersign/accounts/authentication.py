@@ -10,17 +10,17 @@ from countersign.accounts.models import AccountStatus, User
 from countersign.core.row_level_security import set_current_user
 
 SESSION_ID_CLAIM = "session_id"
+ENABLED_USERS = User.objects.exclude(status=AccountStatus.DISABLED)
 
 
 def authenticate_token(token: Token) -> User:
     """Returns the user of a validated `token`, and sets them as the database identity."""
     # The identity comes first, because the policy would otherwise hide the user's own row.
     set_current_user(token["user_id"])
-    enabled_users = User.objects.exclude(status=AccountStatus.DISABLED)
-    user = enabled_users.filter(id=token["user_id"], sessions=token[SESSION_ID_CLAIM]).first()
-    if user is None:
-        raise AuthenticationFailed
-    return user
+    try:
+        return ENABLED_USERS.get(id=token["user_id"], sessions=token[SESSION_ID_CLAIM])
+    except User.DoesNotExist as error:
+        raise AuthenticationFailed from error
 
 
 class SessionTokenAuthentication(JWTAuthentication):

@@ -1,9 +1,16 @@
+from collections.abc import Iterator
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
 from countersign.accounts.models import AccountStatus, ResidentProfile
-from countersign.core.dates import format_date, get_today
+from countersign.core.dates import (
+    count_whole_years,
+    format_date,
+    get_month_start,
+    get_next_month_start,
+    get_today,
+)
 from countersign.core.errors import RuleError
 from countersign.curriculum.models import Specialty
 
@@ -13,9 +20,21 @@ def get_default_course_end_date(admission_date: date, specialty: Specialty) -> d
 
 
 def get_course_year(resident: ResidentProfile) -> int:
-    """Returns the year of the course that `resident` is in, from 1 to `course_years`."""
-    elapsed_years = relativedelta(get_today(), resident.admission_date).years
-    return min(max(elapsed_years, 0) + 1, resident.specialty.course_years)
+    return calculate_course_year(resident.admission_date, resident.specialty.course_years)
+
+
+def calculate_course_year(admission_date: date, course_years: int) -> int:
+    """Returns the current year of a course, from 1 to `course_years`."""
+    return min(count_whole_years(admission_date, get_today()) + 1, course_years)
+
+
+def iterate_begun_months(resident: ResidentProfile) -> Iterator[date]:
+    """Yields the first day of each month of the course, up to the current month."""
+    month = get_month_start(resident.admission_date)
+    last_day = min(get_today(), resident.course_end_date)
+    while month <= last_day:
+        yield month
+        month = get_next_month_start(month)
 
 
 def is_enrolled(resident: ResidentProfile) -> bool:

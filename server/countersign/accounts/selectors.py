@@ -1,11 +1,18 @@
 """Who may read and review whose records. Querysets filter by these, on top of the policies."""
 
+from collections import Counter
+from collections.abc import Iterable, Mapping
+from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Subquery, prefetch_related_objects
+from django.db.models import Count, F, QuerySet
 
 from countersign.accounts.models import AccountStatus, ResidentProfile, Supervision, User, UserRole
+from countersign.accounts.models.residents import CAN_DECIDE
 from countersign.core.errors import AccessDeniedError
+
+RESIDENT_NAME_ANNOTATION = {"resident_name": F("resident__user__full_name")}
+DECISION_RIGHTS = Supervision.objects.values_list("resident_id", CAN_DECIDE)
 
 
 def get_college_id(user: User) -> UUID:
@@ -14,10 +21,17 @@ def get_college_id(user: User) -> UUID:
     return user.college_id
 
 
-def prefetch_supervisions(user: User) -> User:
-    """Caches `user.supervisions` for a read. A write must query them after taking its lock."""
-    prefetch_related_objects([user], "supervisions")
-    return user
+def get_decision_rights(faculty: User) -> dict[UUID, bool]:
+    """Maps each resident whom `faculty` may read to whether `faculty` may decide for them."""
+    if faculty.cached_decision_rights is not None:
+        return faculty.cached_decision_rights
+    return dict(DECISION_RIGHTS.filter(faculty_id=faculty.id))
+
+
+def cache_decision_rights(faculty: User) -> User:
+    """Saves repeated queries in a read. A write must query the rights after taking its lock."""
+    faculty.cached_decision_rights = get_decision_rights(faculty)
+    return faculty
 
 
 def get_visible_resident_ids(user: User, resident_id: UUID | None = None) -> list[UUID]:
@@ -26,10 +40,8 @@ def get_visible_resident_ids(user: User, resident_id: UUID | None = None) -> lis
 
     With `resident_id` it returns that resident alone, or raises AccessDeniedError.
     """
-    if user.role == UserRole.RESIDENT:
-        visible_ids = [user.id]
-    else:
-        visible_ids = [supervision.resident_id for supervision in user.supervisions.all()]
+    is_resident = user.role == UserRole.RESIDENT
+    visible_ids = [user.id] if is_resident else list(get_decision_rights(user))
     if resident_id is None:
         return visible_ids
     if resident_id not in visible_ids:
@@ -45,20 +57,30 @@ def get_visible_resident(user: User, resident_id: UUID | None = None) -> Residen
 
 def get_supervised_residents(faculty: User) -> list[ResidentProfile]:
     """Returns the residents whom `faculty` may read, by name."""
-    residents = ResidentProfile.objects.filter(pk__in=get_visible_resident_ids(faculty))
+    residents = ResidentProfile.objects.filter(pk__any=get_visible_resident_ids(faculty))
     return list(residents.select_related("user", "specialty").order_by("user__full_name", "pk"))
 
 
-def build_resident_name() -> Subquery:
-    """Selects the name for the outer `resident_id`. A join would scan every college's users."""
-    return Subquery(User.objects.filter(id=OuterRef("resident_id")).values("full_name"))
+def count_by_resident(records: QuerySet[Any]) -> Counter[UUID]:
+    groups = records.order_by().values_list("resident_id")
+    return Counter(dict(groups.annotate(record_count=Count("*"))))
+
+
+def add_resident_names(rows: Iterable[Mapping[str, Any]]) -> list[dict[str, Any]]:
+    """Adds `resident_name` to `rows`, which have distinct `resident_id` values, and sorts by it."""
+    rows_by_id = {row["resident_id"]: row for row in rows}
+    users = User.objects.filter(id__any=rows_by_id).order_by("full_name")
+    return [
+        {**rows_by_id[resident_id], "resident_name": name}
+        for resident_id, name in users.values_list("id", "full_name")
+    ]
 
 
 def get_supervision(faculty: User, resident_id: UUID) -> Supervision:
-    supervision = faculty.supervisions.filter(resident_id=resident_id).first()
-    if supervision is None:
-        raise AccessDeniedError
-    return supervision
+    try:
+        return faculty.supervisions.get(resident_id=resident_id)
+    except Supervision.DoesNotExist as error:
+        raise AccessDeniedError from error
 
 
 def find_hod(department_id: UUID | None) -> User | None:

@@ -21,14 +21,15 @@ def get_latest_due_quarter() -> Quarter:
     return quarter if today >= quarter.end_date - NOTICE_PERIOD else shift_quarter(quarter, -1)
 
 
-def get_submitted_keys(residents: Collection[ResidentProfile]) -> set[tuple[UUID, int, int]]:
-    """Returns the resident id, year and quarter number of each submitted appraisal."""
-    return set(
-        Appraisal.objects.filter(
-            resident_id__in=[resident.pk for resident in residents],
-            status=AppraisalStatus.SUBMITTED,
-        ).values_list("resident_id", "year", "quarter")
+def get_submitted_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, set[Quarter]]:
+    """Returns each resident's quarters with a submitted appraisal."""
+    quarters: dict[UUID, set[Quarter]] = {resident.pk: set() for resident in residents}
+    appraisals = Appraisal.objects.filter(
+        resident_id__any=quarters, status=AppraisalStatus.SUBMITTED
     )
+    for resident_id, year, number in appraisals.values_list("resident_id", "year", "quarter"):
+        quarters[resident_id].add(Quarter(year, number))
+    return quarters
 
 
 def get_due_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, list[Quarter]]:
@@ -37,14 +38,19 @@ def get_due_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, list[
 
     It takes one query if `residents` have `user` selected.
     """
-    submitted_keys = get_submitted_keys(residents)
+    return find_due_quarters(residents, get_submitted_quarters(residents))
+
+
+def find_due_quarters(
+    residents: Collection[ResidentProfile], submitted_quarters: dict[UUID, set[Quarter]]
+) -> dict[UUID, list[Quarter]]:
     previous_quarter = shift_quarter(get_quarter(get_today()), -1)
     latest_quarter = get_latest_due_quarter()
     return {
         resident.pk: [
             quarter
             for quarter in iterate_required_quarters(resident, previous_quarter, latest_quarter)
-            if (resident.pk, quarter.year, quarter.number) not in submitted_keys
+            if quarter not in submitted_quarters[resident.pk]
         ]
         for resident in residents
     }

@@ -1,16 +1,15 @@
 """Calendar quarters."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 
-from dateutil.relativedelta import relativedelta
+from countersign.core.dates import get_month_end
 
 MONTHS_PER_QUARTER = 3
 
 
-@dataclass(frozen=True, order=True)
-class Quarter:
+class Quarter(NamedTuple):
     year: int
     number: int
 
@@ -20,7 +19,7 @@ class Quarter:
 
     @property
     def end_date(self) -> date:
-        return self.start_date + relativedelta(months=MONTHS_PER_QUARTER, days=-1)
+        return get_month_end(date(self.year, self.number * MONTHS_PER_QUARTER, 1))
 
     @property
     def label(self) -> str:

@@ -7,7 +7,11 @@ from django.db.models import QuerySet
 
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.selectors import get_supervised_residents, get_visible_resident_ids
-from countersign.appraisals.due import get_due_quarters, get_latest_due_quarter, get_submitted_keys
+from countersign.appraisals.due import (
+    find_due_quarters,
+    get_latest_due_quarter,
+    get_submitted_quarters,
+)
 from countersign.appraisals.models import Appraisal, AppraisalStatus
 from countersign.appraisals.quarters import Quarter, get_quarter, iterate_quarters
 from countersign.core.dates import get_today
@@ -43,7 +47,7 @@ class QuarterAppraisals:
 def get_visible_appraisals(user: User, resident_id: UUID | None = None) -> QuerySet[Appraisal]:
     """Returns the appraisals that `user` may read, latest quarter first."""
     appraisals = Appraisal.objects.filter(
-        resident_id__in=get_visible_resident_ids(user, resident_id)
+        resident_id__any=get_visible_resident_ids(user, resident_id)
     )
     if user.role != UserRole.HOD:
         appraisals = appraisals.filter(status=AppraisalStatus.SUBMITTED)
@@ -58,33 +62,38 @@ def get_begun_quarters(resident: ResidentProfile) -> list[Quarter]:
     return list(iterate_quarters(get_quarter(resident.admission_date), get_quarter(last_day)))
 
 
-def get_listed_quarters(residents: list[ResidentProfile]) -> dict[UUID, set[Quarter]]:
+def get_listed_quarters(
+    residents: list[ResidentProfile], submitted_quarters: dict[UUID, set[Quarter]]
+) -> dict[UUID, set[Quarter]]:
     """
     Returns the begun quarters of each of `residents`.
 
     A submitted appraisal stays listed after a change of the course's dates excludes its quarter.
     """
-    quarters = {resident.pk: set(get_begun_quarters(resident)) for resident in residents}
-    for resident_id, year, number in get_submitted_keys(residents):
-        quarters[resident_id].add(Quarter(year, number))
-    return quarters
+    return {
+        resident.pk: submitted_quarters[resident.pk].union(get_begun_quarters(resident))
+        for resident in residents
+    }
 
 
 def get_resident_quarters(user: User, resident: ResidentProfile) -> list[ResidentQuarter]:
     """Returns the listed quarters of `resident`, latest first."""
     appraisals = {row.period: row for row in get_visible_appraisals(user, resident.pk)}
-    due_quarters = get_due_quarters([resident])[resident.pk]
+    submitted_quarters = get_submitted_quarters([resident])
+    due_quarters = find_due_quarters([resident], submitted_quarters)[resident.pk]
+    listed_quarters = get_listed_quarters([resident], submitted_quarters)[resident.pk]
     return [
         ResidentQuarter(resident, quarter, appraisals.get(quarter), is_due=quarter in due_quarters)
-        for quarter in sorted(get_listed_quarters([resident])[resident.pk], reverse=True)
+        for quarter in sorted(listed_quarters, reverse=True)
     ]
 
 
 def get_quarter_appraisals(faculty: User, quarter: Quarter | None) -> QuarterAppraisals:
     """Returns the residents of `quarter` by name: those due first, those submitted last."""
     residents = get_supervised_residents(faculty)
-    listed_quarters = get_listed_quarters(residents)
-    due_quarters = get_due_quarters(residents)
+    submitted_quarters = get_submitted_quarters(residents)
+    listed_quarters = get_listed_quarters(residents, submitted_quarters)
+    due_quarters = find_due_quarters(residents, submitted_quarters)
     options = sorted(set(chain(*listed_quarters.values())), reverse=True)
     due_counts = Counter(
         option

@@ -9,6 +9,7 @@ from countersign.core.serializers import (
     MAX_YEAR,
     MIN_YEAR,
     LongTextField,
+    ModelSerializer,
     ResidentQuerySerializer,
     ScoreField,
     Serializer,
@@ -25,7 +26,7 @@ class QuarterNumberField(serializers.IntegerField):
         super().__init__(min_value=1, max_value=4, **options)
 
 
-class AppraisalSerializer(serializers.ModelSerializer[Appraisal]):
+class AppraisalSerializer(ModelSerializer[Appraisal]):
     resident_id = serializers.UUIDField()
     hod_id = serializers.UUIDField()
 

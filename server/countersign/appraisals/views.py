@@ -3,20 +3,20 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty, IsResident
-from countersign.accounts.selectors import get_visible_resident
+from countersign.accounts.selectors import cache_decision_rights, get_visible_resident
 from countersign.appraisals import selectors, serializers, services
 from countersign.appraisals.models import Appraisal
 from countersign.appraisals.quarters import Quarter
 from countersign.appraisals.serializers import AppraisalSerializer
 from countersign.core.idempotency import apply_once
 from countersign.core.serializers import ResidentQuerySerializer, validate_input
+from countersign.core.views import ListView
 
 
 @extend_schema_view(
@@ -24,7 +24,7 @@ from countersign.core.serializers import ResidentQuerySerializer, validate_input
         operation_id="listAppraisals", parameters=[serializers.AppraisalQuerySerializer]
     )
 )
-class AppraisalListView(ListAPIView[Appraisal]):
+class AppraisalListView(ListView[Appraisal]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = AppraisalSerializer
 
@@ -76,7 +76,9 @@ class QuarterAppraisalsView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(serializers.QuarterQuerySerializer, request.query_params)
         quarter = Quarter(query["year"], query["quarter"]) if query else None
-        appraisals = selectors.get_quarter_appraisals(get_user(request), quarter)
+        appraisals = selectors.get_quarter_appraisals(
+            cache_decision_rights(get_user(request)), quarter
+        )
         return Response(serializers.QuarterAppraisalsSerializer(appraisals).data)
 
 

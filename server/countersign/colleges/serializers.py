@@ -1,15 +1,14 @@
-from rest_framework import serializers
-
 from countersign.colleges.models import College, Department
+from countersign.core.serializers import ModelSerializer
 
 
-class CollegeSerializer(serializers.ModelSerializer[College]):
+class CollegeSerializer(ModelSerializer[College]):
     class Meta:
         model = College
         fields = read_only_fields = ["id", "name", "state", "privacy_contact"]
 
 
-class DepartmentSerializer(serializers.ModelSerializer[Department]):
+class DepartmentSerializer(ModelSerializer[Department]):
     class Meta:
         model = Department
         fields = read_only_fields = ["id", "name"]

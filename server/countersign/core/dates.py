@@ -2,12 +2,11 @@
 
 from datetime import date, timedelta
 
-from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 
 
 def get_today() -> date:
-    return timezone.localdate()
+    return timezone.localdate(timezone=timezone.get_default_timezone())
 
 
 def get_week_start(day: date) -> date:
@@ -20,7 +19,17 @@ def get_month_start(day: date) -> date:
 
 
 def get_month_end(day: date) -> date:
-    return day + relativedelta(day=31)
+    return get_next_month_start(day) - timedelta(days=1)
+
+
+def get_next_month_start(day: date) -> date:
+    return get_month_start(get_month_start(day) + timedelta(days=31))
+
+
+def count_whole_years(start_date: date, end_date: date) -> int:
+    """Returns 0 if `end_date` is earlier. An anniversary of 29 February may fall on 1 March."""
+    is_before_anniversary = (end_date.month, end_date.day) < (start_date.month, start_date.day)
+    return max(end_date.year - start_date.year - is_before_anniversary, 0)
 
 
 def format_date(day: date) -> str:

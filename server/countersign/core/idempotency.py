@@ -11,7 +11,10 @@ from rest_framework.views import APIView
 
 from countersign.core.locks import acquire_locks
 from countersign.core.models import AppliedMutation
+from countersign.core.representation import get_shared_serializer
 from countersign.core.serializers import RevisionField, Serializer
+
+STORED_RESPONSES = AppliedMutation.objects.values_list("response_body", "response_status")
 
 
 class MutationSerializer(Serializer):
@@ -38,14 +41,16 @@ def apply_once(handler: Callable[..., Response]) -> Callable[..., Response]:
     @wraps(handler)
     def handle_request(view: APIView, request: Request, **path_parameters: Any) -> Response:
         data = request.query_params if request.method == "DELETE" else request.data
-        mutation_id = MutationSerializer().to_internal_value(data).get("mutation_id")
+        mutation_id = (
+            get_shared_serializer(MutationSerializer).to_internal_value(data).get("mutation_id")
+        )
         if mutation_id is None:
             return handler(view, request, **path_parameters)
 
         key = {"user_id": request.user.pk, "mutation_id": mutation_id}
         acquire_locks([f"{request.user.pk}:{mutation_id}"])
-        if applied := AppliedMutation.objects.filter(**key).first():
-            return Response(applied.response_body, applied.response_status)
+        if stored_responses := STORED_RESPONSES.filter(**key):
+            return Response(*stored_responses[0])
 
         response = handler(view, request, **path_parameters)
         AppliedMutation.objects.create(

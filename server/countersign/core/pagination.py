@@ -2,7 +2,7 @@ import json
 from typing import Any
 
 from django.core import signing
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from rest_framework import serializers
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
@@ -34,12 +34,20 @@ def build_keyset_filter(ordering: list[str], values: list[str]) -> Q:
     return is_equal_or_after & (is_after | build_keyset_filter(ordering[1:], values[1:]))
 
 
+def reload_rows(selection: QuerySet[Any], source: QuerySet[Any]) -> QuerySet[Any]:
+    """Returns the rows of `source` that the sliced `selection` has, in the same order."""
+    return source.filter(id__in=selection.values("id")).order_by(*selection.query.order_by)
+
+
 class KeysetPagination(BasePagination):
     """
     Pages by every column of the queryset's `order_by`, which must be non-null and end with `id`.
 
     REST framework's CursorPagination uses an offset among rows that tie on the first column, so it
     skips rows when earlier ones leave the list, as they do in a review queue.
+
+    If the view has a method `get_page_queryset`, the selected rows are loaded from its result.
+    Its joins and annotations then apply to one page instead of every row that is sorted.
     """
 
     next_url: str | None = None
@@ -55,7 +63,10 @@ class KeysetPagination(BasePagination):
                 raise RuleError("Reload the list and try again.", field="cursor") from error
             queryset = queryset.filter(build_keyset_filter(ordering, values))
 
-        rows = self.fetch_rows(queryset, query["page_size"] + 1, request)
+        selection = self.select_rows(queryset, query["page_size"] + 1, request)
+        if hasattr(view, "get_page_queryset"):
+            selection = reload_rows(selection, view.get_page_queryset())
+        rows = list(selection)
         page = rows[: query["page_size"]]
         if len(rows) > len(page):
             values = [str(getattr(page[-1], column.removeprefix("-"))) for column in ordering]
@@ -63,8 +74,10 @@ class KeysetPagination(BasePagination):
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return page
 
-    def fetch_rows(self, queryset: Any, row_count: int, request: Request) -> list[Any]:
-        return list(queryset[:row_count])
+    def select_rows(
+        self, queryset: QuerySet[Any], row_count: int, request: Request
+    ) -> QuerySet[Any]:
+        return queryset[:row_count]
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})

@@ -1,25 +1,33 @@
 """Shared serializers, and fields with the product's limits and wording."""
 
 from datetime import date, datetime
-from typing import Any
+from typing import Any, TypeVar
 
+from django.db.models import Model
 from rest_framework import serializers
 
 from countersign.core.limits import MAX_SCORE, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, MIN_SCORE
+from countersign.core.representation import DirectRepresentationMixin, get_shared_serializer
 
-Serializer = serializers.Serializer[Any]
+ModelType = TypeVar("ModelType", bound=Model)
 
 MIN_YEAR = 2000
 MAX_YEAR = 2100
 
 
+class Serializer(DirectRepresentationMixin):
+    pass
+
+
+class ModelSerializer(DirectRepresentationMixin, serializers.ModelSerializer[ModelType]):
+    pass
+
+
 def validate_input(
-    serializer_class: type[serializers.BaseSerializer[Any]], data: Any, **options: Any
+    serializer_class: type[Serializer], data: Any, *, partial: bool = False
 ) -> dict[str, Any]:
     """Returns the validated `data`, or raises the error that the API answers with 422."""
-    serializer = serializer_class(data=data, **options)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class, partial=partial).run_validation(data))
 
 
 class ResidentQuerySerializer(Serializer):

@@ -1,11 +1,14 @@
+from typing import Any
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.generics import ListAPIView
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from countersign.core.serializers import Serializer
+from countersign.core.serializers import ModelType, Serializer
 
 
 class PublicView(APIView):
@@ -13,6 +16,12 @@ class PublicView(APIView):
 
     authentication_classes = []
     permission_classes = [AllowAny]
+
+
+class ListView(ListAPIView[ModelType]):
+    def get_serializer_context(self) -> dict[str, Any]:
+        """A serializer with a context would build its fields again for every request."""
+        return {}
 
 
 class HealthSerializer(Serializer):

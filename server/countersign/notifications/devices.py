@@ -36,5 +36,5 @@ def get_undelivered_notifications(session_id: UUID) -> list[Notification]:
 
 def acknowledge_messages(session_id: UUID, notification_ids: Collection[UUID]) -> None:
     StoredPushMessage.objects.filter(
-        device__session_id=session_id, notification_id__in=notification_ids
+        device__session_id=session_id, notification_id__any=notification_ids
     ).delete()

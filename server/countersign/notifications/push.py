@@ -36,7 +36,7 @@ def push_notifications(notifications: Sequence[Notification]) -> None:
     """Sends each of the saved `notifications` to every device of its user."""
     user_ids = {notification.user_id for notification in notifications}
     devices_by_user = defaultdict(list)
-    for device in DeviceToken.objects.filter(user_id__in=user_ids):
+    for device in DeviceToken.objects.filter(user_id__any=user_ids):
         devices_by_user[device.user_id].append(device)
     messages = [
         PushMessage(device, notification)

@@ -1,11 +1,16 @@
 from rest_framework import serializers
 
-from countersign.core.serializers import BoundedListField, Serializer, TimestampField
+from countersign.core.serializers import (
+    BoundedListField,
+    ModelSerializer,
+    Serializer,
+    TimestampField,
+)
 from countersign.notifications.devices import MAX_MESSAGES_PER_FETCH
 from countersign.notifications.models import MAX_TOKEN_LENGTH, DevicePlatform, Notification
 
 
-class NotificationSerializer(serializers.ModelSerializer[Notification]):
+class NotificationSerializer(ModelSerializer[Notification]):
     class Meta:
         model = Notification
         fields = ["id", "kind", "title", "body", "path", "read", "created_at", "updated_at"]

@@ -28,7 +28,7 @@ def get_periods(
     model: type[PeriodType], user: User, resident_id: UUID | None = None
 ) -> QuerySet[PeriodType]:
     """Returns the rows of `model` that `user` may read, latest first."""
-    periods = model.objects.filter(resident_id__in=get_visible_resident_ids(user, resident_id))
+    periods = model.objects.filter(resident_id__any=get_visible_resident_ids(user, resident_id))
     return periods.order_by("-start_date", "-id")
 
 
@@ -51,6 +51,6 @@ def summarize_postings(postings: list[DrpPosting]) -> DrpProgress:
 def get_drp_progress(resident_ids: Iterable[UUID]) -> dict[UUID, DrpProgress]:
     """Counts each resident's DRP days up to and including today, in one query."""
     postings: dict[UUID, list[DrpPosting]] = {resident_id: [] for resident_id in resident_ids}
-    for posting in DrpPosting.objects.filter(resident_id__in=postings).order_by("start_date"):
+    for posting in DrpPosting.objects.filter(resident_id__any=postings).order_by("start_date"):
         postings[posting.resident_id].append(posting)
     return {resident_id: summarize_postings(rows) for resident_id, rows in postings.items()}

@@ -1,7 +1,13 @@
 from rest_framework import serializers
 
 from countersign.core.idempotency import MutationSerializer, RecordMutationSerializer
-from countersign.core.serializers import CalendarDateField, LongTextField, Serializer, TitleField
+from countersign.core.serializers import (
+    CalendarDateField,
+    LongTextField,
+    ModelSerializer,
+    Serializer,
+    TitleField,
+)
 from countersign.postings.models import DrpPosting, PostingStatus, Rotation, RotationKind
 
 PERIOD_FIELDS = [
@@ -17,7 +23,7 @@ PERIOD_FIELDS = [
 ]
 
 
-class DrpPostingSerializer(serializers.ModelSerializer[DrpPosting]):
+class DrpPostingSerializer(ModelSerializer[DrpPosting]):
     resident_id = serializers.UUIDField()
     status = serializers.ChoiceField(PostingStatus.choices)
 
@@ -26,7 +32,7 @@ class DrpPostingSerializer(serializers.ModelSerializer[DrpPosting]):
         fields = read_only_fields = [*PERIOD_FIELDS, "district", "facility", "supervisor_name"]
 
 
-class RotationSerializer(serializers.ModelSerializer[Rotation]):
+class RotationSerializer(ModelSerializer[Rotation]):
     resident_id = serializers.UUIDField()
     status = serializers.ChoiceField(PostingStatus.choices)
 

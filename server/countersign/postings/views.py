@@ -13,7 +13,7 @@ from rest_framework.views import APIView
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.idempotency import RecordMutationSerializer, apply_once
-from countersign.core.serializers import ResidentQuerySerializer, validate_input
+from countersign.core.serializers import ResidentQuerySerializer, Serializer, validate_input
 from countersign.postings import serializers, services
 from countersign.postings.models import DrpPosting, PeriodType, Rotation
 from countersign.postings.selectors import get_periods
@@ -22,7 +22,7 @@ from countersign.postings.selectors import get_periods
 class BasePeriodView(APIView, Generic[PeriodType]):
     permission_classes = [IsResident | IsFaculty]
     model: type[PeriodType]
-    input_serializer: type[BaseSerializer[Any]]
+    input_serializer: type[Serializer]
     serializer_class: type[BaseSerializer[Any]]
 
 

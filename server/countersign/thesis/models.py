@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -69,6 +71,11 @@ class ThesisItem(BaseModel):
                 name="archived_thesis_item_is_accepted",
             )
         ]
+
+    @cached_property
+    def resident_name(self) -> str:
+        """A list supplies this as an annotation, without loading the related rows."""
+        return self.resident.user.full_name
 
     @property
     def app_path(self) -> str:

@@ -1,21 +1,26 @@
 from rest_framework import serializers
 
 from countersign.core.idempotency import MutationSerializer
-from countersign.core.serializers import ResidentQuerySerializer, Serializer, TitleField
+from countersign.core.serializers import (
+    ModelSerializer,
+    ResidentQuerySerializer,
+    Serializer,
+    TitleField,
+)
 from countersign.core.uploads.fields import UploadField
 from countersign.thesis.models import ThesisCategory, ThesisItem, ThesisVersion
 
 
-class ThesisVersionSerializer(serializers.ModelSerializer[ThesisVersion]):
+class ThesisVersionSerializer(ModelSerializer[ThesisVersion]):
     class Meta:
         model = ThesisVersion
         fields = ["id", "number", "file_name", "content_type", "size", "created_at", "updated_at"]
         read_only_fields = fields
 
 
-class ThesisItemSerializer(serializers.ModelSerializer[ThesisItem]):
+class ThesisItemSerializer(ModelSerializer[ThesisItem]):
     resident_id = serializers.UUIDField(read_only=True)
-    resident_name = serializers.CharField(source="resident.user.full_name", read_only=True)
+    resident_name = serializers.CharField(read_only=True)
     versions = ThesisVersionSerializer(many=True, read_only=True, help_text="Newest first.")
 
     class Meta:

@@ -4,18 +4,18 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.http import FileResponse
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty, IsResident
-from countersign.accounts.selectors import get_visible_resident_ids
+from countersign.accounts.selectors import RESIDENT_NAME_ANNOTATION, get_visible_resident_ids
 from countersign.core.idempotency import apply_once
 from countersign.core.serializers import validate_input
 from countersign.core.uploads.parsers import UploadParser
 from countersign.core.uploads.responses import STORED_FILE_RESPONSES, serve_stored_file
+from countersign.core.views import ListView
 from countersign.thesis import selectors, services
 from countersign.thesis.models import ThesisItem
 from countersign.thesis.serializers import (
@@ -31,7 +31,7 @@ from countersign.thesis.serializers import (
 @extend_schema_view(
     get=extend_schema(operation_id="listThesisItems", parameters=[ThesisItemQuerySerializer])
 )
-class ThesisItemListView(ListAPIView[ThesisItem]):
+class ThesisItemListView(ListView[ThesisItem]):
     permission_classes = [IsResident | IsFaculty]
     parser_classes = [UploadParser]
     serializer_class = ThesisItemSerializer
@@ -41,10 +41,11 @@ class ThesisItemListView(ListAPIView[ThesisItem]):
         query = validate_input(ThesisItemQuerySerializer, self.request.query_params)
         resident_id = query.get("resident_id")
         if query["awaiting_review"]:
-            items = selectors.get_items_awaiting_review(get_visible_resident_ids(user, resident_id))
-        else:
-            items = selectors.get_visible_items(user, resident_id)
-        return items.prefetch_related("resident__user", "versions")
+            return selectors.get_items_awaiting_review(get_visible_resident_ids(user, resident_id))
+        return selectors.get_visible_items(user, resident_id)
+
+    def get_page_queryset(self) -> QuerySet[ThesisItem]:
+        return ThesisItem.objects.annotate(**RESIDENT_NAME_ANNOTATION).prefetch_related("versions")
 
     @extend_schema(
         operation_id="createThesisItem",

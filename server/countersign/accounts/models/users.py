@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 from django.db.models import Q
@@ -39,6 +41,9 @@ class User(BaseModel, AbstractBaseUser):
     department = models.ForeignKey(Department, models.PROTECT, null=True, related_name="users")
     approved_at = models.DateTimeField(null=True)
     decline_reason = models.TextField(blank=True)
+
+    # Set by `cache_decision_rights`, for the duration of a request that only reads.
+    cached_decision_rights: dict[UUID, bool] | None = None
 
     USERNAME_FIELD = "email"
 

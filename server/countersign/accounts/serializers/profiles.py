@@ -7,11 +7,11 @@ from countersign.accounts import course, selectors
 from countersign.accounts.models import AccountStatus, ResidentProfile, User
 from countersign.accounts.serializers.fields import BatchYearField, MobileField
 from countersign.colleges.serializers import CollegeSerializer, DepartmentSerializer
-from countersign.core.serializers import CalendarDateField, Serializer, TitleField
+from countersign.core.serializers import CalendarDateField, ModelSerializer, Serializer, TitleField
 from countersign.curriculum.serializers import SpecialtySerializer
 
 
-class FacultyMemberSerializer(serializers.ModelSerializer[User]):
+class FacultyMemberSerializer(ModelSerializer[User]):
     class Meta:
         model = User
         fields = read_only_fields = ["id", "full_name", "designation"]
@@ -33,7 +33,7 @@ class ResidentSummarySerializer(Serializer):
         return course.is_enrolled(resident)
 
 
-class ResidentProfileSerializer(serializers.ModelSerializer[ResidentProfile]):
+class ResidentProfileSerializer(ModelSerializer[ResidentProfile]):
     """One resident's course. It queries the HOD and co-guides, so it does not suit a list."""
 
     specialty = SpecialtySerializer()
@@ -75,7 +75,7 @@ class ResidentProfileSerializer(serializers.ModelSerializer[ResidentProfile]):
         return FacultyMemberSerializer(hod).data if hod else None
 
 
-class AccountSerializer(serializers.ModelSerializer[User]):
+class AccountSerializer(ModelSerializer[User]):
     college = CollegeSerializer(allow_null=True)
     department = DepartmentSerializer(allow_null=True)
     resident_profile = ResidentProfileSerializer(allow_null=True)

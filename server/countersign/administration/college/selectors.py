@@ -4,10 +4,11 @@ from uuid import UUID
 from django.db.models import Count, Prefetch, Q, QuerySet
 from django.db.models.functions import Lower
 
-from countersign.accounts.models import AccountStatus, UserRole
+from countersign.accounts.models import AccountStatus, User, UserRole
 from countersign.administration.models import AdminLogEntry
 from countersign.administration.people.selectors import (
     ACTIVE_RESIDENT_COUNT,
+    DETAILED_PEOPLE,
     PeopleGroup,
     count_groups,
     filter_people,
@@ -15,6 +16,7 @@ from countersign.administration.people.selectors import (
     sort_people,
 )
 from countersign.colleges.models import College, Department
+from countersign.core.pagination import reload_rows
 from countersign.curriculum.models import DepartmentSpecialty
 
 OVERVIEW_ROW_COUNT = 3
@@ -50,13 +52,18 @@ def search_admin_log(college_id: UUID, search: str = "") -> QuerySet[AdminLogEnt
     return entries.order_by("-created_at", "-id")
 
 
+def list_first_people(college_id: UUID, group: PeopleGroup, counts: dict[str, int]) -> list[User]:
+    row_count = min(counts[group], OVERVIEW_ROW_COUNT)
+    if row_count == 0:
+        return []
+    return list(reload_rows(list_people(college_id, group)[:row_count], DETAILED_PEOPLE))
+
+
 def build_overview(college_id: UUID) -> dict[str, Any]:
     counts = count_groups(filter_people(college_id))
     departments = Department.objects.filter(college_id=college_id)
     department_count = departments.count()
     departments_without_hod = list(get_departments_without_hod(college_id))
-    waiting_people = list_people(college_id, PeopleGroup.WAITING)
-    unlinked_residents = list_people(college_id, PeopleGroup.WITHOUT_GUIDE)
     return {
         "setup": {
             "has_specialty": departments.filter(offerings__isnull=False).exists(),
@@ -67,8 +74,8 @@ def build_overview(college_id: UUID) -> dict[str, Any]:
         },
         "people_counts": counts,
         "department_count": department_count,
-        "waiting_people": waiting_people[:OVERVIEW_ROW_COUNT],
-        "residents_without_guide": unlinked_residents[:OVERVIEW_ROW_COUNT],
+        "waiting_people": list_first_people(college_id, PeopleGroup.WAITING, counts),
+        "residents_without_guide": list_first_people(college_id, PeopleGroup.WITHOUT_GUIDE, counts),
         "departments_without_hod": departments_without_hod,
         "recent_actions": search_admin_log(college_id)[:OVERVIEW_ROW_COUNT],
     }

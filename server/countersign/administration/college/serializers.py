@@ -8,13 +8,13 @@ from countersign.administration.models import AdminLogEntry
 from countersign.administration.people.serializers import PeopleCountsSerializer, PersonSerializer
 from countersign.colleges.models import Department
 from countersign.colleges.serializers import DepartmentSerializer
-from countersign.core.serializers import BoundedListField, Serializer, TitleField
+from countersign.core.serializers import BoundedListField, ModelSerializer, Serializer, TitleField
 from countersign.curriculum.serializers import SpecialtySerializer
 
 MAX_INITIAL_SPECIALTIES = 20
 
 
-class DepartmentFacultySerializer(serializers.ModelSerializer[User]):
+class DepartmentFacultySerializer(ModelSerializer[User]):
     resident_count = serializers.IntegerField(help_text="The active residents whom they guide.")
 
     class Meta:
@@ -22,7 +22,7 @@ class DepartmentFacultySerializer(serializers.ModelSerializer[User]):
         fields = read_only_fields = ["id", "full_name", "designation", "resident_count"]
 
 
-class DepartmentDetailSerializer(serializers.ModelSerializer[Department]):
+class DepartmentDetailSerializer(ModelSerializer[Department]):
     specialties = serializers.SerializerMethodField()
     hod = serializers.SerializerMethodField()
     faculty = DepartmentFacultySerializer(many=True, help_text="Active faculty, with the HOD.")
@@ -72,7 +72,7 @@ class PrivacyContactSerializer(Serializer):
     privacy_contact = TitleField()
 
 
-class AdminLogEntrySerializer(serializers.ModelSerializer[AdminLogEntry]):
+class AdminLogEntrySerializer(ModelSerializer[AdminLogEntry]):
     class Meta:
         model = AdminLogEntry
         fields = read_only_fields = ["id", "actor_name", "description", "created_at"]

@@ -1,6 +1,5 @@
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -15,6 +14,7 @@ from countersign.administration.college.serializers import (
 from countersign.administration.models import AdminLogEntry
 from countersign.colleges.serializers import CollegeSerializer
 from countersign.core.serializers import validate_input
+from countersign.core.views import ListView
 from countersign.curriculum.models import Specialty
 from countersign.curriculum.serializers import SpecialtySerializer
 
@@ -46,7 +46,7 @@ class SpecialtyListView(AdminView):
 @extend_schema_view(
     get=extend_schema(operation_id="listAdminLog", parameters=[AdminLogQuerySerializer])
 )
-class AdminLogView(AdminView, ListAPIView[AdminLogEntry]):
+class AdminLogView(AdminView, ListView[AdminLogEntry]):
     serializer_class = AdminLogEntrySerializer
 
     def get_queryset(self) -> QuerySet[AdminLogEntry]:

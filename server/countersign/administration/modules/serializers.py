@@ -7,7 +7,7 @@ from countersign.administration.modules.fields import (
     ItemTitleField,
     RequiredCountField,
 )
-from countersign.core.serializers import Serializer
+from countersign.core.serializers import ModelSerializer, Serializer
 from countersign.curriculum.models import CompetencyCategory, CompetencyItem
 from countersign.curriculum.serializers import SpecialtySerializer
 
@@ -24,7 +24,7 @@ class ModuleSummarySerializer(Serializer):
     active_item_counts = ItemCountsBySourceSerializer()
 
 
-class ModuleItemSerializer(serializers.ModelSerializer[CompetencyItem]):
+class ModuleItemSerializer(ModelSerializer[CompetencyItem]):
     """Needs `linked_item_ids` in its context."""
 
     has_entries = serializers.SerializerMethodField()

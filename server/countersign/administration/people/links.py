@@ -35,11 +35,11 @@ def lock_link_ends(
 ) -> tuple[list[User], User]:
     college_id = lock_college(admin)
     expected_count = len(set(resident_ids))
-    if filter_people(college_id).filter(id__in=resident_ids).count() != expected_count:
+    if filter_people(college_id).filter(id__any=resident_ids).count() != expected_count:
         raise AccessDeniedError
     residents = list(
         filter_people(college_id, PeopleGroup.RESIDENTS)
-        .filter(id__in=resident_ids)
+        .filter(id__any=resident_ids)
         .select_related("department", "resident_profile")
     )
     if len(residents) != expected_count:
@@ -78,7 +78,7 @@ def unlink_co_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) 
     residents, faculty = lock_link_ends(admin, resident_ids, faculty_id)
     linked_ids = set(faculty.co_guide_links.values_list("resident_id", flat=True))
     if changed := [user for user in residents if user.id in linked_ids]:
-        faculty.co_guide_links.filter(resident_id__in=resident_ids).delete()
+        faculty.co_guide_links.filter(resident_id__any=resident_ids).delete()
         description = f"Removed {faculty.full_name} as co-guide of {join_names(changed)}"
         record_admin_action(admin, description)
 

@@ -86,25 +86,28 @@ def sort_people(people: QuerySet[User]) -> QuerySet[User]:
     return people.annotate(sort_name=NAME_WITHOUT_TITLE).order_by("sort_name", "id")
 
 
-def load_details(people: QuerySet[User]) -> QuerySet[User]:
-    """Sorts `people` by name, and adds everything that PersonSerializer reads."""
-    co_guide_links = CoGuideLink.objects.select_related("faculty").order_by("faculty__full_name")
-    return (
-        sort_people(people)
-        .annotate(resident_count=ACTIVE_RESIDENT_COUNT)
-        .select_related("department", "resident_profile__specialty", "resident_profile__guide")
-        .prefetch_related(Prefetch("resident_profile__co_guide_links", co_guide_links))
+# People with everything that PersonSerializer reads.
+DETAILED_PEOPLE = (
+    sort_people(User.objects.all())
+    .annotate(resident_count=ACTIVE_RESIDENT_COUNT)
+    .select_related("department", "resident_profile__specialty", "resident_profile__guide")
+    .prefetch_related(
+        Prefetch(
+            "resident_profile__co_guide_links",
+            CoGuideLink.objects.select_related("faculty").order_by("faculty__full_name"),
+        )
     )
+)
 
 
 def list_people(college_id: UUID, group: str | None = None, **filters: Any) -> QuerySet[User]:
-    people = load_details(filter_people(college_id, group, **filters))
+    people = sort_people(filter_people(college_id, group, **filters))
     # A new sign-up goes last, so that it does not move an Approve button that is about to be used.
     return people.order_by("updated_at", "id") if group == PeopleGroup.WAITING else people
 
 
 def get_person(college_id: UUID, person_id: UUID) -> User:
-    return load_details(filter_people(college_id)).get(id=person_id)
+    return DETAILED_PEOPLE.get(id=person_id, college_id=college_id)
 
 
 def get_person_department(person: User) -> Department:

@@ -8,10 +8,12 @@ from countersign.accounts.serializers.fields import BatchYearField, EmailField, 
 from countersign.accounts.serializers.profiles import FacultyMemberSerializer
 from countersign.administration.people.selectors import PeopleGroup
 from countersign.colleges.serializers import DepartmentSerializer
+from countersign.core.representation import get_shared_serializer
 from countersign.core.serializers import (
     BoundedListField,
     CalendarDateField,
     LongTextField,
+    ModelSerializer,
     Serializer,
     TimestampField,
     TitleField,
@@ -21,7 +23,7 @@ from countersign.curriculum.serializers import SpecialtySerializer
 MAX_LINKED_RESIDENTS = 500
 
 
-class PersonCourseSerializer(serializers.ModelSerializer[ResidentProfile]):
+class PersonCourseSerializer(ModelSerializer[ResidentProfile]):
     specialty = SpecialtySerializer()
     guide = FacultyMemberSerializer(allow_null=True)
     co_guides = serializers.SerializerMethodField()
@@ -40,11 +42,13 @@ class PersonCourseSerializer(serializers.ModelSerializer[ResidentProfile]):
 
     @extend_schema_field(FacultyMemberSerializer(many=True))
     def get_co_guides(self, resident: ResidentProfile) -> Any:
-        co_guides = [link.faculty for link in resident.co_guide_links.all()]
-        return FacultyMemberSerializer(co_guides, many=True).data
+        serializer = get_shared_serializer(FacultyMemberSerializer)
+        return [
+            serializer.to_representation(link.faculty) for link in resident.co_guide_links.all()
+        ]
 
 
-class PersonSerializer(serializers.ModelSerializer[User]):
+class PersonSerializer(ModelSerializer[User]):
     department = DepartmentSerializer(allow_null=True)
     course = PersonCourseSerializer(source="resident_profile", allow_null=True)
     resident_count = serializers.IntegerField(help_text="The active residents whom they guide.")

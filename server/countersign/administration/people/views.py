@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -22,17 +21,21 @@ from countersign.administration.people.serializers import (
     PersonSerializer,
 )
 from countersign.core.serializers import validate_input
+from countersign.core.views import ListView
 
 
 @extend_schema_view(
     get=extend_schema(operation_id="listPeople", parameters=[PeopleQuerySerializer])
 )
-class PersonListView(AdminView, ListAPIView[User]):
+class PersonListView(AdminView, ListView[User]):
     serializer_class = PersonSerializer
 
     def get_queryset(self) -> QuerySet[User]:
         query = validate_input(PeopleQuerySerializer, self.request.query_params)
         return selectors.list_people(self.college_id, **query)
+
+    def get_page_queryset(self) -> QuerySet[User]:
+        return selectors.DETAILED_PEOPLE
 
 
 class PeopleCountsView(AdminView):

@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from django.db import models
 from django.db.models import Q
 
@@ -61,10 +63,9 @@ class LogEntry(BaseModel):
                 name="entry_by_date",
             ),
             models.Index(
-                fields=["resident", "activity_date", "created_at", "id"],
-                condition=Q(status="submitted"),
-                include=["status", "withdrawn_at", "type"],
-                name="entry_submitted_by_date",
+                fields=["resident", "status", "activity_date", "created_at", "id"],
+                include=["withdrawn_at", "type"],
+                name="entry_by_status",
             ),
             models.Index(
                 fields=["resident", "week_start", "status"],
@@ -90,6 +91,15 @@ class LogEntry(BaseModel):
                 name="entry_verification_matches_status",
             ),
         ]
+
+    # NAMED_ENTRIES selects these two without loading the related rows.
+    @cached_property
+    def resident_name(self) -> str:
+        return self.resident.user.full_name
+
+    @cached_property
+    def competency_title(self) -> str | None:
+        return self.competency.title if self.competency else None
 
 
 class EntryEvent(BaseModel):

@@ -1,10 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
+from django.db.models.functions import Collate
+from django.db.models.lookups import IContains
 
 from countersign.accounts.models import User
-from countersign.accounts.selectors import get_visible_resident_ids
+from countersign.accounts.selectors import RESIDENT_NAME_ANNOTATION, get_visible_resident_ids
 from countersign.logbook.models import EntryStatus, LogEntry
 
 LOOKUPS_BY_PARAMETER = {
@@ -15,13 +17,21 @@ LOOKUPS_BY_PARAMETER = {
     "start_date": "activity_date__gte",
     "end_date": "activity_date__lte",
 }
+SEARCHED_FIELDS = ("title", "diagnosis", "patient_ref", "notes")
+# The values that EntrySerializer reads from other tables.
+NAME_ANNOTATIONS = {**RESIDENT_NAME_ANNOTATION, "competency_title": F("competency__title")}
+NAMED_ENTRIES = LogEntry.objects.annotate(**NAME_ANNOTATIONS)
+
+
+def build_readable_filter(user: User, resident_id: UUID | None = None) -> Q:
+    """Matches the entries that `user` may open, withdrawn ones included."""
+    resident_ids = get_visible_resident_ids(user, resident_id)
+    is_visible = Q(resident_id__any=resident_ids)
+    return is_visible if user.id in resident_ids else is_visible & ~Q(status=EntryStatus.DRAFT)
 
 
 def get_readable_entries(user: User, resident_id: UUID | None = None) -> QuerySet[LogEntry]:
-    """Returns the entries that `user` may open, withdrawn ones included."""
-    resident_ids = get_visible_resident_ids(user, resident_id)
-    entries = LogEntry.objects.filter(resident_id__in=resident_ids)
-    return entries if user.id in resident_ids else entries.exclude(status=EntryStatus.DRAFT)
+    return LogEntry.objects.filter(build_readable_filter(user, resident_id))
 
 
 def get_listed_entries(user: User, resident_id: UUID | None = None) -> QuerySet[LogEntry]:
@@ -30,8 +40,7 @@ def get_listed_entries(user: User, resident_id: UUID | None = None) -> QuerySet[
 
 
 def get_entry(user: User, entry_id: UUID) -> LogEntry:
-    entries = get_readable_entries(user).select_related("resident__user", "competency")
-    return entries.get(id=entry_id)
+    return NAMED_ENTRIES.get(build_readable_filter(user), id=entry_id)
 
 
 def search_entries(user: User, query: dict[str, Any]) -> QuerySet[LogEntry]:
@@ -41,12 +50,14 @@ def search_entries(user: User, query: dict[str, Any]) -> QuerySet[LogEntry]:
         if query.get(parameter):
             entries = entries.filter(**{lookup: query[parameter]})
     for word in query.get("search", "").split():
-        entries = entries.filter(
-            Q(title__icontains=word)
-            | Q(diagnosis__icontains=word)
-            | Q(patient_ref__icontains=word)
-            | Q(notes__icontains=word)
-        )
+        entries = entries.filter(build_word_filter(word))
     if query["ordering"] == "oldest":
         return entries.order_by("activity_date", "created_at", "id")
     return entries.order_by("-activity_date", "-created_at", "-id")
+
+
+def build_word_filter(word: str) -> Q:
+    # The C collation folds only ASCII letters, which is several times faster than folding all.
+    collation = "C" if word.isascii() else "default"
+    matches = [IContains(Collate(field, collation), word) for field in SEARCHED_FIELDS]
+    return Q(*matches, _connector=Q.OR)

@@ -87,8 +87,8 @@ def load_modules(
     residents: Collection[ResidentProfile],
 ) -> defaultdict[tuple[UUID, UUID], list[CompetencyItem]]:
     items = CompetencyItem.objects.filter(
-        college_id__in={get_college_id(resident.user) for resident in residents},
-        specialty_id__in={resident.specialty_id for resident in residents},
+        college_id__any={get_college_id(resident.user) for resident in residents},
+        specialty_id__any={resident.specialty_id for resident in residents},
     )
     modules: defaultdict[tuple[UUID, UUID], list[CompetencyItem]] = defaultdict(list)
     for item in items.order_by("code"):
@@ -100,7 +100,7 @@ def count_entries(
     residents: Collection[ResidentProfile],
 ) -> defaultdict[UUID, list[EntryGroup]]:
     entries = LogEntry.objects.filter(
-        resident_id__in=[resident.pk for resident in residents],
+        resident_id__any=[resident.pk for resident in residents],
         competency__isnull=False,
         status__in=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED],
     )

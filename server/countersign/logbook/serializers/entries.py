@@ -1,12 +1,13 @@
-from datetime import date, datetime
-from typing import Any
-from uuid import UUID
-
-from django.utils import timezone
 from rest_framework import serializers
 
 from countersign.core.idempotency import MutationSerializer, RecordMutationSerializer
-from countersign.core.serializers import CalendarDateField, LongTextField, Serializer, TitleField
+from countersign.core.serializers import (
+    CalendarDateField,
+    LongTextField,
+    ModelSerializer,
+    Serializer,
+    TitleField,
+)
 from countersign.logbook.models import (
     EntryRole,
     EntryType,
@@ -16,17 +17,12 @@ from countersign.logbook.models import (
 )
 
 
-def format_value(value: Any) -> Any:
-    if isinstance(value, datetime):
-        return value.astimezone(timezone.get_default_timezone()).isoformat()
-    return str(value) if isinstance(value, (date, UUID)) else value
-
-
-class EntrySerializer(serializers.ModelSerializer[LogEntry]):
+class EntrySerializer(ModelSerializer[LogEntry]):
     resident_id = serializers.UUIDField()
-    resident_name = serializers.CharField(source="resident.user.full_name")
+    resident_name = serializers.CharField()
     competency_id = serializers.UUIDField(allow_null=True)
-    competency_title = serializers.CharField(source="competency.title", allow_null=True)
+    competency_title = serializers.CharField(allow_null=True)
+    verified_by = serializers.UUIDField(source="verified_by_id", read_only=True, allow_null=True)
 
     class Meta:
         model = LogEntry
@@ -63,16 +59,6 @@ class EntrySerializer(serializers.ModelSerializer[LogEntry]):
             "created_at",
             "updated_at",
         ]
-
-    def to_representation(self, instance: LogEntry) -> dict[str, Any]:
-        """Returns what the inherited method does, without its cost per field on a page of rows."""
-        values = {
-            **vars(instance),
-            "resident_name": instance.resident.user.full_name,
-            "competency_title": instance.competency.title if instance.competency else None,
-            "verified_by": instance.verified_by_id,
-        }
-        return {name: format_value(values[name]) for name in self.Meta.fields}
 
 
 class EntryContentSerializer(Serializer):

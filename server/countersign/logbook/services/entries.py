@@ -10,12 +10,11 @@ from countersign.accounts.errors import AwaitingLinkError
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.selectors import can_submit, get_college_id, get_visible_resident
 from countersign.core.dates import get_week_start
-from countersign.core.errors import AccessDeniedError, ConflictError, RuleError
+from countersign.core.errors import ConflictError, RuleError
 from countersign.core.locks import acquire_locks
 from countersign.core.uploads.storage import delete_files_on_commit
 from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.models import EntryAction, EntryEvent, EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import get_entry
 from countersign.logbook.services.entry_rules import check_entry
 from countersign.logbook.services.months import reopen_month
 
@@ -79,9 +78,8 @@ def delete_entry(user: User, entry_id: UUID, *, revision: int | None = None) -> 
 def lock_editable_entry(user: User, entry_id: UUID, revision: int | None) -> LogEntry:
     """Returns a draft or returned entry of `user`. A given `revision` must be the current one."""
     acquire_locks([user.id])
-    entry = get_entry(user, entry_id)
-    if entry.resident_id != user.id:
-        raise AccessDeniedError
+    entries = LogEntry.objects.select_related("resident__user", "competency")
+    entry = entries.get(id=entry_id, resident_id=user.id)
     if entry.status == EntryStatus.VERIFIED:
         message = f"{entry.verifier_name} has verified this entry, so it can’t be changed."
         raise ConflictError(message, code="entry_verified")

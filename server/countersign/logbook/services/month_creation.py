@@ -30,10 +30,7 @@ CROSS JOIN LATERAL (
         '1 month'
     )::date AS month
 ) course
-WHERE {condition} AND NOT EXISTS (
-    SELECT FROM logbook_monthlyverification existing
-    WHERE existing.resident_id = profile.user_id AND existing.month = course.month
-)
+WHERE {condition}
 ORDER BY profile.user_id, course.month
 ON CONFLICT DO NOTHING
 """
@@ -54,7 +51,10 @@ INSERT_DUE_MONTHS = INSERT_MISSING_MONTHS.format(
         least((account.approved_at AT TIME ZONE %(time_zone)s)::date, %(current_month)s::date - 1)
     )""",
     pending_since="course.month + interval '1 month'",
-    condition="account.status = 'active'",
+    condition="""account.status = 'active' AND NOT EXISTS (
+        SELECT FROM logbook_monthlyverification existing
+        WHERE existing.resident_id = profile.user_id AND existing.month = course.month
+    )""",
 )
 
 
@@ -71,7 +71,7 @@ def create_course_months(residents: Iterable[ResidentProfile]) -> None:
         MonthlyVerification.objects.filter(
             Q(month__lt=TruncMonth("resident__admission_date"))
             | Q(month__gt=F("resident__course_end_date")),
-            resident_id__in=resident_ids,
+            resident_id__any=resident_ids,
             events=None,
         ).delete()
 

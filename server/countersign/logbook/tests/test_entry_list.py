@@ -2,11 +2,8 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
-from rest_framework.renderers import JSONRenderer
-from rest_framework.serializers import ModelSerializer
 
 from countersign.logbook.models import LogEntry
-from countersign.logbook.serializers.entries import EntrySerializer
 from countersign.logbook.tests.factories import EntryFactory
 
 
@@ -37,15 +34,23 @@ def test_department_pages_interleave_residents_by_date(college, create_client):
     assert [get_titles(page) for page in pages] == [["F", "E"], ["D", "C"], ["B", "A"]]
 
 
-@pytest.mark.parametrize("status", ["draft", "verified"])
-def test_entry_representation_matches_the_declared_fields(college, status):
-    entry = EntryFactory(user=college.resident, status=status, competency=college.competency)
-    serializer = EntrySerializer()
-    render = JSONRenderer().render
+def test_department_pages_can_start_with_the_oldest_entry(college, create_client):
+    for day, title in enumerate("ABCD", start=1):
+        user = college.unlinked_resident if title == "B" else college.resident
+        EntryFactory(user=user, title=title, activity_date=date(2027, 1, day))
 
-    expected = ModelSerializer.to_representation(serializer, entry)
+    page = create_client(college.hod).get("/api/entries?page_size=2&ordering=oldest")
 
-    assert render(serializer.to_representation(entry)) == render(expected)
+    assert get_titles(page) == ["A", "B"]
+
+
+@pytest.mark.parametrize("search", ["SYNDROME", "SJÖGREN"])
+def test_search_ignores_letter_case(college, create_client, search):
+    EntryFactory(user=college.resident, title="Sjögren syndrome")
+
+    page = create_client(college.resident).get("/api/entries", {"search": search})
+
+    assert get_titles(page) == ["Sjögren syndrome"]
 
 
 def test_faculty_list_omits_drafts(college, create_client):

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -13,8 +12,9 @@ from countersign.accounts.pagination import ResidentRecordPagination
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.idempotency import RecordMutationSerializer, apply_once
 from countersign.core.serializers import validate_input
+from countersign.core.views import ListView
 from countersign.logbook.models import EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import get_entry, search_entries
+from countersign.logbook.selectors.entries import NAMED_ENTRIES, get_entry, search_entries
 from countersign.logbook.serializers.entries import (
     EntrySerializer,
     EntryUpdateSerializer,
@@ -27,15 +27,17 @@ from countersign.logbook.services import entries as services
 @extend_schema_view(
     get=extend_schema(operation_id="listEntries", parameters=[EntryQuerySerializer])
 )
-class EntryListView(ListAPIView[LogEntry]):
+class EntryListView(ListView[LogEntry]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = EntrySerializer
     pagination_class = ResidentRecordPagination
 
     def get_queryset(self) -> QuerySet[LogEntry]:
         query = validate_input(EntryQuerySerializer, self.request.query_params)
-        entries = search_entries(get_user(self.request), query)
-        return entries.prefetch_related("resident__user", "competency")
+        return search_entries(get_user(self.request), query)
+
+    def get_page_queryset(self) -> QuerySet[LogEntry]:
+        return NAMED_ENTRIES
 
     @extend_schema(
         operation_id="createEntry", request=NewEntrySerializer, responses={201: EntrySerializer}

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.core.serializers import validate_input
+from countersign.core.views import ListView
 from countersign.notifications import serializers
 from countersign.notifications.models import Notification
 from countersign.notifications.views.identity import get_user_id
@@ -24,7 +24,7 @@ def get_inbox(request: Request) -> QuerySet[Notification]:
         operation_id="listNotifications", parameters=[serializers.NotificationQuerySerializer]
     )
 )
-class NotificationListView(ListAPIView[Notification]):
+class NotificationListView(ListView[Notification]):
     permission_classes = [IsAuthenticated]
     serializer_class = serializers.NotificationSerializer
 

@@ -17,7 +17,7 @@ TEMPLATE_NAME = "reports/authenticity.html"
 
 def has_reopened_entry(export: LogbookExport) -> bool:
     """Reopening is the only change that a verified entry allows, and it increases `revision`."""
-    entries = LogEntry.objects.filter(resident_id=export.resident_id, id__in=export.entry_ids)
+    entries = LogEntry.objects.filter(resident_id=export.resident_id, id__any=export.entry_ids)
     revision_total: int = entries.aggregate(total=Sum("revision", default=0))["total"]
     return revision_total != export.revision_total
 

@@ -6,6 +6,7 @@ from rest_framework import serializers
 from countersign.core.serializers import (
     BoundedListField,
     CalendarDateField,
+    ModelSerializer,
     ResidentQuerySerializer,
     Serializer,
 )
@@ -49,7 +50,7 @@ class ExportPreviewSerializer(Serializer):
     draft_count = serializers.IntegerField()
 
 
-class LogbookExportSerializer(serializers.ModelSerializer[LogbookExport]):
+class LogbookExportSerializer(ModelSerializer[LogbookExport]):
     authenticity_url = serializers.SerializerMethodField()
 
     class Meta:

@@ -78,7 +78,7 @@ class ExportListView(ListAPIView[LogbookExport]):
     def get_queryset(self) -> QuerySet[LogbookExport]:
         query = validate_input(ResidentQuerySerializer, self.request.query_params)
         resident_ids = get_visible_resident_ids(get_user(self.request), **query)
-        exports = LogbookExport.objects.filter(resident_id__in=resident_ids)
+        exports = LogbookExport.objects.filter(resident_id__any=resident_ids)
         return exports.defer("entry_ids").order_by("-created_at", "-id")
 
 

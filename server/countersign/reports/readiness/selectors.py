@@ -7,8 +7,7 @@ from uuid import UUID
 from dateutil.relativedelta import relativedelta
 
 from countersign.accounts.models import ResidentProfile
-from countersign.appraisals.models import Appraisal, AppraisalStatus
-from countersign.appraisals.quarters import Quarter
+from countersign.appraisals.due import get_submitted_quarters
 from countersign.core.dates import get_today
 from countersign.logbook.models import MonthlyVerification, MonthStatus
 from countersign.logbook.selectors.progress import (
@@ -50,29 +49,19 @@ class ExamReadiness:
 
 def load_thesis_items(resident_ids: list[UUID]) -> dict[UUID, list[ThesisItem]]:
     items = defaultdict(list)
-    for item in ThesisItem.objects.filter(resident_id__in=resident_ids).order_by("-uploaded_at"):
+    for item in ThesisItem.objects.filter(resident_id__any=resident_ids).order_by("-uploaded_at"):
         items[item.resident_id].append(item)
     return items
 
 
 def load_signed_months(resident_ids: list[UUID]) -> dict[UUID, set[date]]:
     verifications = MonthlyVerification.objects.filter(
-        resident_id__in=resident_ids, status=MonthStatus.DONE, guide_signed_off_at__isnull=False
+        resident_id__any=resident_ids, status=MonthStatus.DONE, guide_signed_off_at__isnull=False
     )
     months = defaultdict(set)
     for resident_id, month in verifications.values_list("resident_id", "month"):
         months[resident_id].add(month)
     return months
-
-
-def load_appraised_quarters(resident_ids: list[UUID]) -> dict[UUID, set[Quarter]]:
-    appraisals = Appraisal.objects.filter(
-        resident_id__in=resident_ids, status=AppraisalStatus.SUBMITTED
-    )
-    quarters = defaultdict(set)
-    for resident_id, year, number in appraisals.values_list("resident_id", "year", "quarter"):
-        quarters[resident_id].add(Quarter(year, number))
-    return quarters
 
 
 def get_exam_readiness(residents: Collection[ResidentProfile]) -> dict[UUID, ExamReadiness]:
@@ -81,7 +70,7 @@ def get_exam_readiness(residents: Collection[ResidentProfile]) -> dict[UUID, Exa
     thesis_items = load_thesis_items(resident_ids)
     drp_progress = get_drp_progress(resident_ids)
     signed_months = load_signed_months(resident_ids)
-    appraised_quarters = load_appraised_quarters(resident_ids)
+    appraised_quarters = get_submitted_quarters(residents)
     modules = get_competency_progress(residents)
 
     readiness = {}

@@ -1,10 +1,10 @@
 """The requirements that postings, sign-offs, appraisals and entries meet."""
 
-from datetime import date, datetime
+from datetime import date
 
-from dateutil.rrule import MONTHLY, rrule
 from django.template.defaultfilters import pluralize
 
+from countersign.accounts.course import iterate_begun_months
 from countersign.accounts.models import ResidentProfile
 from countersign.appraisals.quarters import Quarter, get_quarter, iterate_quarters
 from countersign.core.dates import get_month_start, get_today
@@ -30,10 +30,8 @@ def check_drp_posting(progress: DrpProgress) -> Requirement:
 def check_sign_offs(resident: ResidentProfile, signed_months: set[date]) -> Requirement:
     """Every finished month of the course must be in `signed_months`."""
     key = RequirementKey.MONTHLY_SIGN_OFFS
-    first_month = get_month_start(resident.admission_date)
-    course_months = map(datetime.date, rrule(MONTHLY, first_month, until=resident.course_end_date))
     current_month = get_month_start(get_today())
-    months = {month for month in course_months if month < current_month}
+    months = {month for month in iterate_begun_months(resident) if month < current_month}
     if not months:
         return Requirement(key, RequirementState.NOT_STARTED, "The first month hasn’t ended yet")
     signed_count = len(months & signed_months)

@@ -1,14 +1,12 @@
 """What each resident needs from a faculty member. No query count depends on their number."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count
-
 from countersign.accounts.course import is_enrolled
 from countersign.accounts.models import ResidentProfile, User, UserRole
-from countersign.accounts.selectors import get_supervised_residents
+from countersign.accounts.selectors import count_by_resident, get_supervised_residents
 from countersign.appraisals.due import get_due_quarters
 from countersign.appraisals.quarters import Quarter
 from countersign.logbook.models import MonthlyVerification
@@ -81,19 +79,18 @@ def get_standings(
     faculty: User, residents: list[ResidentProfile], weeks: dict[UUID, list[CourseWeek]]
 ) -> list[ResidentStanding]:
     resident_ids = [resident.pk for resident in residents]
-    queue = get_queue_entries(faculty).filter(resident_id__in=resident_ids).order_by()
-    entry_counts = dict(queue.values_list("resident_id").annotate(entry_count=Count("*")))
-    thesis_items = get_items_awaiting_review(resident_ids)
-    thesis_counts = Counter(thesis_items.values_list("resident_id", flat=True))
+    only_resident_id = resident_ids[0] if len(resident_ids) == 1 else None
+    entry_counts = count_by_resident(get_queue_entries(faculty, only_resident_id))
+    thesis_counts = count_by_resident(get_items_awaiting_review(resident_ids))
     overdue_months = defaultdict(list)
-    for month in get_overdue_months().filter(resident_id__in=resident_ids).order_by("month"):
+    for month in get_overdue_months().filter(resident_id__any=resident_ids).order_by("month"):
         overdue_months[month.resident_id].append(month)
     due_quarters = get_due_quarters(residents)
     return [
         ResidentStanding(
             faculty=faculty,
             resident=resident,
-            pending_entry_count=entry_counts.get(resident.pk, 0),
+            pending_entry_count=entry_counts[resident.pk],
             pending_thesis_count=thesis_counts[resident.pk],
             overdue_months=overdue_months[resident.pk],
             due_quarters=due_quarters[resident.pk],

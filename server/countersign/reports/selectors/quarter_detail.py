@@ -31,7 +31,7 @@ def get_quarter_detail(user: User, resident_id: UUID, quarter: Quarter) -> Quart
     earlier_appraisals = (
         row.appraisal for row in rows.values() if row.quarter < quarter and row.is_submitted
     )
-    entries = get_counted_entries(resident).filter(
+    entries = get_counted_entries([resident.pk]).filter(
         activity_date__range=(quarter.start_date, quarter.end_date)
     )
     return QuarterDetail(

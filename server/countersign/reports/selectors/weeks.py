@@ -10,8 +10,8 @@ from django.db.models import Count, TextChoices
 
 from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_today, get_week_start
-from countersign.logbook.models import EntryStatus, LogEntry
 from countersign.postings.models import Rotation, RotationKind
+from countersign.reports.selectors.entry_figures import get_counted_entries
 
 WEEK = timedelta(weeks=1)
 
@@ -32,15 +32,32 @@ class CourseWeek:
     status: WeekStatus
 
 
-def get_course_weeks(residents: Collection[ResidentProfile]) -> dict[UUID, list[CourseWeek]]:
-    """Returns the weeks of each resident's course that have begun, oldest first, in two queries."""
+def get_course_weeks(
+    residents: Collection[ResidentProfile],
+    start_date: date = date.min,
+    end_date: date = date.max,
+    *,
+    today: date | None = None,
+) -> dict[UUID, list[CourseWeek]]:
+    """
+    Returns the weeks of each resident's course that have begun by `today`, oldest first.
+
+    A week must share a day with the period from `start_date` to `end_date`. It takes two queries.
+    """
+    today = today or get_today()
     resident_ids = [resident.pk for resident in residents]
-    entry_counts = count_entries_by_week(resident_ids)
+    entry_counts = count_entries_by_week(resident_ids, start_date, end_date)
     leaves = defaultdict(list)
-    for leave in Rotation.objects.filter(resident_id__in=resident_ids, kind=RotationKind.LEAVE):
+    for leave in Rotation.objects.filter(resident_id__any=resident_ids, kind=RotationKind.LEAVE):
         leaves[leave.resident_id].append(leave)
     return {
-        resident.pk: list(iterate_weeks(resident, entry_counts[resident.pk], leaves[resident.pk]))
+        resident.pk: build_weeks(
+            resident,
+            iterate_week_starts(resident, start_date, min(end_date, today)),
+            entry_counts[resident.pk],
+            leaves[resident.pk],
+            today,
+        )
         for resident in residents
     }
 
@@ -55,30 +72,43 @@ def get_missing_weeks_between(
     resident: ResidentProfile, start_date: date, end_date: date
 ) -> list[CourseWeek]:
     """Returns the flagged weeks that share a day with the period, most recent first."""
-    weeks = get_missing_weeks(get_course_weeks([resident])[resident.pk])
-    return [week for week in weeks if get_week_start(start_date) <= week.week_start <= end_date]
+    return get_missing_weeks(get_course_weeks([resident], start_date, end_date)[resident.pk])
 
 
-def count_entries_by_week(resident_ids: list[UUID]) -> defaultdict[UUID, dict[date, int]]:
-    rows = (
-        LogEntry.objects.filter(resident_id__in=resident_ids, withdrawn_at=None)
-        .exclude(status=EntryStatus.DRAFT)
-        .values_list("resident_id", "week_start")
-        .annotate(entry_count=Count("*"))
-    )
+def count_entries_by_week(
+    resident_ids: list[UUID], start_date: date, end_date: date
+) -> defaultdict[UUID, dict[date, int]]:
+    entries = get_counted_entries(resident_ids)
+    if (start_date, end_date) != (date.min, date.max):
+        entries = entries.filter(week_start__range=(get_week_start(start_date), end_date))
+    rows = entries.values_list("resident_id", "week_start").annotate(entry_count=Count("*"))
     counts: defaultdict[UUID, dict[date, int]] = defaultdict(dict)
     for resident_id, week_start, entry_count in rows:
         counts[resident_id][week_start] = entry_count
     return counts
 
 
-def iterate_weeks(
-    resident: ResidentProfile, entry_counts: dict[date, int], leaves: list[Rotation]
-) -> Iterator[CourseWeek]:
-    today = get_today()
-    last_day = min(today, resident.course_end_date)
-    week_start = get_week_start(resident.admission_date)
-    while max(week_start, resident.admission_date) <= last_day:
+def iterate_week_starts(
+    resident: ResidentProfile, start_date: date, end_date: date
+) -> Iterator[date]:
+    week_start = get_week_start(max(start_date, resident.admission_date))
+    last_day = min(end_date, resident.course_end_date)
+    if last_day < resident.admission_date:
+        return
+    while week_start <= last_day:
+        yield week_start
+        week_start += WEEK
+
+
+def build_weeks(
+    resident: ResidentProfile,
+    week_starts: Iterator[date],
+    entry_counts: dict[date, int],
+    leaves: list[Rotation],
+    today: date,
+) -> list[CourseWeek]:
+    weeks = []
+    for week_start in week_starts:
         entry_count = entry_counts.get(week_start, 0)
         if entry_count:
             status = WeekStatus.LOGGED
@@ -88,8 +118,8 @@ def iterate_weeks(
             status = WeekStatus.ON_LEAVE
         else:
             status = WeekStatus.MISSING
-        yield CourseWeek(week_start, entry_count, status)
-        week_start += WEEK
+        weeks.append(CourseWeek(week_start, entry_count, status))
+    return weeks
 
 
 def is_week_of_leave(resident: ResidentProfile, week_start: date, leaves: list[Rotation]) -> bool:

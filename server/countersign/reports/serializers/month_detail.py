@@ -1,13 +1,14 @@
 from rest_framework import serializers
 
 from countersign.accounts.serializers.profiles import FacultyMemberSerializer
+from countersign.core.serializers import ModelSerializer
 from countersign.logbook.models import MonthEvent
 from countersign.reports.serializers.entry_figures import EntryFiguresSerializer
 from countersign.reports.serializers.weeks import CourseWeekSerializer
 from countersign.reviews.serializers.months import MonthSerializer
 
 
-class MonthEventSerializer(serializers.ModelSerializer[MonthEvent]):
+class MonthEventSerializer(ModelSerializer[MonthEvent]):
     actor_id = serializers.UUIDField()
 
     class Meta:

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 from countersign.accounts.authentication import get_user
 from countersign.accounts.models import UserRole
 from countersign.accounts.permissions import IsFaculty, IsHod, IsResident
-from countersign.accounts.selectors import prefetch_supervisions
+from countersign.accounts.selectors import cache_decision_rights
 from countersign.reports.selectors.faculty_dashboard import (
     find_unready_resident_ids,
     get_faculty_dashboard,
@@ -25,7 +25,7 @@ class DashboardView(APIView):
         is_resident = user.role == UserRole.RESIDENT
         dashboard = {
             "resident": get_resident_dashboard(user) if is_resident else None,
-            "faculty": None if is_resident else get_faculty_dashboard(prefetch_supervisions(user)),
+            "faculty": None if is_resident else get_faculty_dashboard(cache_decision_rights(user)),
         }
         return Response(DashboardSerializer(dashboard).data)
 

@@ -7,7 +7,7 @@ from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.permissions import IsFaculty
-from countersign.accounts.selectors import prefetch_supervisions
+from countersign.accounts.selectors import cache_decision_rights
 from countersign.appraisals.quarters import Quarter
 from countersign.reports.selectors.quarter_detail import get_quarter_detail
 from countersign.reports.selectors.resident_overview import get_resident_overview
@@ -22,7 +22,7 @@ class ResidentOverviewView(APIView):
 
     @extend_schema(operation_id="getResidentOverview", responses=ResidentOverviewSerializer)
     def get(self, request: Request, resident_id: UUID) -> Response:
-        overview = get_resident_overview(prefetch_supervisions(get_user(request)), resident_id)
+        overview = get_resident_overview(cache_decision_rights(get_user(request)), resident_id)
         return Response(ResidentOverviewSerializer(overview).data)
 
 
@@ -31,5 +31,6 @@ class QuarterDetailView(APIView):
 
     @extend_schema(operation_id="getQuarterDetail", responses=QuarterDetailSerializer)
     def get(self, request: Request, resident_id: UUID, year: int, quarter: int) -> Response:
-        detail = get_quarter_detail(get_user(request), resident_id, Quarter(year, quarter))
+        faculty = cache_decision_rights(get_user(request))
+        detail = get_quarter_detail(faculty, resident_id, Quarter(year, quarter))
         return Response(QuarterDetailSerializer(detail).data)

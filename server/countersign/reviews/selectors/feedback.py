@@ -27,12 +27,12 @@ def search_feedback(
 ) -> QuerySet[Feedback]:
     """Returns feedback, newest first. An unreadable `target_id` raises AccessDeniedError."""
     resident_ids = get_visible_resident_ids(user, resident_id)
-    feedback = Feedback.objects.filter(resident_id__in=resident_ids)
+    feedback = Feedback.objects.filter(resident_id__any=resident_ids)
     if target_type:
         feedback = feedback.filter(entry__isnull=target_type != FeedbackTarget.ENTRY)
     if target_id:
         entries = get_readable_entries(user).filter(id=target_id)
-        thesis_items = ThesisItem.objects.filter(resident_id__in=resident_ids, id=target_id)
+        thesis_items = ThesisItem.objects.filter(resident_id__any=resident_ids, id=target_id)
         if not (entries.exists() or thesis_items.exists()):
             raise AccessDeniedError
         feedback = feedback.filter(Q(entry_id=target_id) | Q(thesis_item_id=target_id))

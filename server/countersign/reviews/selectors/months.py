@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import (
-    Case,
     Count,
     DateField,
     Exists,
@@ -10,12 +9,12 @@ from django.db.models import (
     OuterRef,
     Q,
     QuerySet,
-    When,
 )
 
 from countersign.accounts.models import User, UserRole
 from countersign.accounts.selectors import (
-    build_resident_name,
+    RESIDENT_NAME_ANNOTATION,
+    add_resident_names,
     get_visible_resident,
     get_visible_resident_ids,
 )
@@ -41,6 +40,14 @@ def get_outer_month_entries(status: EntryStatus) -> QuerySet[LogEntry]:
     )
 
 
+COUNTED_MONTHS = MonthlyVerification.objects.annotate(
+    **RESIDENT_NAME_ANNOTATION,
+    submitted_count=build_row_count(get_outer_month_entries(EntryStatus.SUBMITTED)),
+    returned_count=build_row_count(get_outer_month_entries(EntryStatus.RETURNED)),
+    verified_count=build_row_count(get_outer_month_entries(EntryStatus.VERIFIED)),
+)
+
+
 def build_unreviewed_filter() -> Exists:
     return Exists(get_outer_month_entries(EntryStatus.SUBMITTED))
 
@@ -55,22 +62,28 @@ def build_unsigned_filter(user: User) -> Q:
 
 def get_visible_months(user: User, resident_id: UUID | None) -> QuerySet[MonthlyVerification]:
     resident_ids = get_visible_resident_ids(user, resident_id)
-    return MonthlyVerification.objects.filter(resident_id__in=resident_ids)
+    return MonthlyVerification.objects.filter(resident_id__any=resident_ids)
 
 
-def get_months(
-    user: User, resident_id: UUID | None = None, **filters: Any
+def search_months(
+    user: User,
+    resident_id: UUID | None = None,
+    needs_my_sign_off: bool | None = None,
+    **filters: Any,
 ) -> QuerySet[MonthlyVerification]:
-    """Returns months, newest first, with the annotations that MonthSerializer reads."""
-    months = get_visible_months(user, resident_id).annotate(
-        resident_name=build_resident_name(),
-        is_overdue=Case(When(build_overdue_filter(), then=True), default=False),
-        needs_my_sign_off=Case(When(build_unsigned_filter(user), then=True), default=False),
-        submitted_count=build_row_count(get_outer_month_entries(EntryStatus.SUBMITTED)),
-        returned_count=build_row_count(get_outer_month_entries(EntryStatus.RETURNED)),
-        verified_count=build_row_count(get_outer_month_entries(EntryStatus.VERIFIED)),
+    """Returns months, newest first."""
+    months = get_visible_months(user, resident_id).filter(**filters)
+    if needs_my_sign_off is not None:
+        is_unsigned = build_unsigned_filter(user)
+        months = months.filter(is_unsigned if needs_my_sign_off else ~is_unsigned)
+    return months.alias(**RESIDENT_NAME_ANNOTATION).order_by("-month", "resident_name", "id")
+
+
+def get_annotated_months(user: User) -> QuerySet[MonthlyVerification]:
+    """Returns unfiltered months with the annotations that MonthSerializer reads."""
+    return COUNTED_MONTHS.annotate(
+        is_overdue=build_overdue_filter(), needs_my_sign_off=build_unsigned_filter(user)
     )
-    return months.filter(**filters).order_by("-month", "resident_name", "id")
 
 
 def summarize_months(user: User, resident_id: UUID | None = None) -> dict[str, Any]:
@@ -82,12 +95,11 @@ def summarize_months(user: User, resident_id: UUID | None = None) -> dict[str, A
         "overdue_count": Count("id", filter=build_overdue_filter()),
         "unsigned_count": Count("id", filter=build_unsigned_filter(user)),
     }
-    residents = months.values("resident_id").annotate(**counts, resident_name=build_resident_name())
     next_verification_date = None
     if resident_id or user.role == UserRole.RESIDENT:
         next_verification_date = get_next_verification_date(get_visible_resident(user, resident_id))
     return {
         "months": months.values("month").annotate(**counts).order_by("-month"),
-        "residents": residents.order_by("resident_name"),
+        "residents": add_resident_names(months.values("resident_id").annotate(**counts)),
         "next_verification_date": next_verification_date,
     }

@@ -6,6 +6,7 @@ from countersign.core.idempotency import MutationSerializer
 from countersign.core.serializers import (
     BoundedListField,
     LongTextField,
+    ModelSerializer,
     RevisionField,
     ScoreField,
     Serializer,
@@ -59,7 +60,7 @@ class BulkVerificationSerializer(MutationSerializer):
     score = ScoreField(required=False, allow_null=True)
 
 
-class ChangedEntrySerializer(serializers.ModelSerializer[LogEntry]):
+class ChangedEntrySerializer(ModelSerializer[LogEntry]):
     class Meta:
         model = LogEntry
         fields = read_only_fields = ["id", "title", "activity_date", "status", "revision"]

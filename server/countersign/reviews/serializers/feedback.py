@@ -5,6 +5,7 @@ from rest_framework import serializers
 from countersign.core.idempotency import MutationSerializer
 from countersign.core.serializers import (
     LongTextField,
+    ModelSerializer,
     ResidentQuerySerializer,
     RevisionField,
     ScoreField,
@@ -14,7 +15,7 @@ from countersign.logbook.models import EntryAction
 from countersign.reviews.models import Feedback, FeedbackTarget
 
 
-class FeedbackSerializer(serializers.ModelSerializer[Feedback]):
+class FeedbackSerializer(ModelSerializer[Feedback]):
     target_type = serializers.ChoiceField(FeedbackTarget.choices)
     target_id = serializers.UUIDField()
     faculty_id = serializers.UUIDField()

@@ -4,7 +4,12 @@ from typing import Any
 from rest_framework import serializers
 
 from countersign.core.dates import get_month_start
-from countersign.core.serializers import CalendarDateField, ResidentQuerySerializer, Serializer
+from countersign.core.serializers import (
+    CalendarDateField,
+    ModelSerializer,
+    ResidentQuerySerializer,
+    Serializer,
+)
 from countersign.logbook.models import MonthlyVerification, MonthStatus
 from countersign.reviews.serializers.decisions import SelectionField
 
@@ -22,7 +27,7 @@ class MonthQuerySerializer(ResidentQuerySerializer):
         return {name: value for name, value in attrs.items() if value is not None}
 
 
-class MonthSerializer(serializers.ModelSerializer[MonthlyVerification]):
+class MonthSerializer(ModelSerializer[MonthlyVerification]):
     resident_id = serializers.UUIDField()
     resident_name = serializers.CharField()
     hod_id = serializers.UUIDField(allow_null=True)

@@ -28,7 +28,7 @@ def bulk_verify_entries(
     hod: User, revisions_by_id: dict[UUID, int], score: int | None = None
 ) -> BulkVerificationResult:
     """Verifies each entry that still awaits review at the given revision, and reports the rest."""
-    selection = get_readable_entries(hod).filter(id__in=revisions_by_id)
+    selection = get_readable_entries(hod).filter(id__any=revisions_by_id)
     acquire_locks(selection.values_list("resident_id", flat=True).distinct())
     entries = selection.only("resident", "type", "title", "activity_date", "status", "revision")
     if len(entries) != len(revisions_by_id):
@@ -41,7 +41,7 @@ def bulk_verify_entries(
         else:
             changed_entries.append(entry)
 
-    LogEntry.objects.filter(id__in=[entry.id for entry in unchanged_entries]).update(
+    LogEntry.objects.filter(id__any=[entry.id for entry in unchanged_entries]).update(
         revision=F("revision") + 1, **build_verification(hod, score)
     )
     record_history(hod, unchanged_entries, score)

@@ -10,6 +10,7 @@ from countersign.accounts.selectors import get_supervision
 from countersign.core.errors import AccessDeniedError, ConflictError
 from countersign.core.locks import acquire_locks
 from countersign.logbook.models import EntryAction, EntryEvent, EntryStatus, LogEntry
+from countersign.logbook.selectors.entries import NAMED_ENTRIES
 from countersign.logbook.services.months import reopen_month
 from countersign.notifications.models import NotificationKind
 from countersign.notifications.services import send_alerts
@@ -17,6 +18,9 @@ from countersign.reviews.services.alerts import build_entry_alert, build_verific
 from countersign.reviews.services.feedback import build_feedback
 from countersign.reviews.services.months import complete_reviewed_months
 
+ENTRY_RESIDENT_IDS = LogEntry.objects.exclude(status=EntryStatus.DRAFT).values_list(
+    "resident_id", flat=True
+)
 CLEARED_VERIFICATION = {
     "score": None,
     "verified_at": None,
@@ -66,13 +70,12 @@ def reopen_entry(hod: User, entry_id: UUID, *, revision: int, reason: str) -> Lo
 
 def lock_entry(faculty: User, entry_id: UUID) -> tuple[LogEntry, Supervision]:
     """Takes the resident's lock before reading the entry, so that the state read is current."""
-    matches = LogEntry.objects.filter(id=entry_id).exclude(status=EntryStatus.DRAFT)
-    resident_id = matches.values_list("resident_id", flat=True).get()
+    resident_id = ENTRY_RESIDENT_IDS.get(id=entry_id)
     acquire_locks([resident_id])
     supervision = get_supervision(faculty, resident_id)
     if not supervision.can_decide:
         raise AccessDeniedError("Only the guide or the head of department can decide on an entry.")
-    return matches.select_related("resident__user", "competency").get(), supervision
+    return NAMED_ENTRIES.get(id=entry_id), supervision
 
 
 def check_entry_state(entry: LogEntry, expected_status: EntryStatus, revision: int) -> None:

@@ -33,7 +33,7 @@ class SignOffResult:
 def sign_off_months(faculty: User, month_ids: Collection[UUID]) -> SignOffResult:
     """Signs each month that has no submitted entry, and reports the rest. A retry is harmless."""
     selection = MonthlyVerification.objects.filter(
-        build_decidable_filter(faculty), id__in=month_ids
+        build_decidable_filter(faculty), id__any=month_ids
     )
     if selection.count() != len(set(month_ids)):
         raise AccessDeniedError
@@ -59,7 +59,7 @@ def complete_reviewed_months(faculty: User, entries: list[LogEntry]) -> list[Mon
     keys = {(entry.resident_id, get_month_start(entry.activity_date)) for entry in entries}
     candidates = MonthlyVerification.objects.select_related("resident").filter(
         ~build_unreviewed_filter(),
-        resident_id__in={resident_id for resident_id, _ in keys},
+        resident_id__any={resident_id for resident_id, _ in keys},
         month__in={month for _, month in keys},
     )
     months = [month for month in candidates if (month.resident_id, month.month) in keys]
@@ -70,7 +70,7 @@ def complete_reviewed_months(faculty: User, entries: list[LogEntry]) -> list[Mon
 def mark_months_done(hod: User, months: list[MonthlyVerification]) -> list[MonthlyVerification]:
     """Returns those of `months` that were pending."""
     pending_months = [month for month in months if month.status == MonthStatus.PENDING]
-    MonthlyVerification.objects.filter(id__in=[month.id for month in pending_months]).update(
+    MonthlyVerification.objects.filter(id__any=[month.id for month in pending_months]).update(
         status=MonthStatus.DONE, done_at=timezone.now(), hod=hod, hod_name=hod.full_name
     )
     record_month_events(hod, pending_months, MonthAction.VERIFIED)
@@ -84,7 +84,7 @@ def record_guide_sign_offs(faculty: User, months: list[MonthlyVerification]) -> 
         for month in months
         if month.resident.guide_id == faculty.id and month.guide_signed_off_at is None
     ]
-    MonthlyVerification.objects.filter(id__in=[month.id for month in unsigned_months]).update(
+    MonthlyVerification.objects.filter(id__any=[month.id for month in unsigned_months]).update(
         guide_signed_off_at=timezone.now(), guide_name=faculty.full_name
     )
     record_month_events(faculty, unsigned_months, MonthAction.GUIDE_SIGNED_OFF)

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -14,6 +13,7 @@ from countersign.accounts.pagination import ResidentRecordPagination
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.idempotency import apply_once
 from countersign.core.serializers import validate_input
+from countersign.core.views import ListView
 from countersign.logbook.selectors.entries import get_entry
 from countersign.reviews.models import Feedback, FeedbackTarget
 from countersign.reviews.selectors.feedback import get_recent_phrases, search_feedback
@@ -37,7 +37,7 @@ FEEDBACK_SERVICES: dict[str, Callable[..., Feedback]] = {
 @extend_schema_view(
     get=extend_schema(operation_id="listFeedback", parameters=[FeedbackQuerySerializer])
 )
-class FeedbackListView(ListAPIView[Feedback]):
+class FeedbackListView(ListView[Feedback]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = FeedbackSerializer
     pagination_class = ResidentRecordPagination

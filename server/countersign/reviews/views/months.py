@@ -1,15 +1,20 @@
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from countersign.accounts.authentication import get_user
+from countersign.accounts.pagination import ResidentRecordPagination
 from countersign.accounts.permissions import IsFaculty, IsResident
 from countersign.core.serializers import ResidentQuerySerializer, validate_input
+from countersign.core.views import ListView
 from countersign.logbook.models import MonthlyVerification
-from countersign.reviews.selectors.months import get_months, summarize_months
+from countersign.reviews.selectors.months import (
+    get_annotated_months,
+    search_months,
+    summarize_months,
+)
 from countersign.reviews.serializers.months import (
     MonthQuerySerializer,
     MonthSerializer,
@@ -21,13 +26,17 @@ from countersign.reviews.services.months import sign_off_months
 
 
 @extend_schema_view(get=extend_schema(operation_id="listMonths", parameters=[MonthQuerySerializer]))
-class MonthListView(ListAPIView[MonthlyVerification]):
+class MonthListView(ListView[MonthlyVerification]):
     permission_classes = [IsResident | IsFaculty]
     serializer_class = MonthSerializer
+    pagination_class = ResidentRecordPagination
 
     def get_queryset(self) -> QuerySet[MonthlyVerification]:
         query = validate_input(MonthQuerySerializer, self.request.query_params)
-        return get_months(get_user(self.request), **query)
+        return search_months(get_user(self.request), **query)
+
+    def get_page_queryset(self) -> QuerySet[MonthlyVerification]:
+        return get_annotated_months(get_user(self.request))
 
 
 class MonthSummaryView(APIView):

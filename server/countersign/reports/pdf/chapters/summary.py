@@ -2,6 +2,7 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from datetime import date
 
+from countersign.core.dates import count_whole_years
 from countersign.core.text import format_count
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
@@ -65,8 +66,7 @@ def add_key_figures(chapter: Chapter, logbook: Logbook) -> None:
 
 def get_training_year(day: date, admission_date: date) -> int:
     """Return the year of training, from 1. It changes on each anniversary of the admission."""
-    has_reached_anniversary = (day.month, day.day) >= (admission_date.month, admission_date.day)
-    return max(1, day.year - admission_date.year + int(has_reached_anniversary))
+    return count_whole_years(admission_date, day) + 1
 
 
 def get_years_in_range(logbook: Logbook) -> range:
