@@ -2,7 +2,7 @@
 
 import logging
 from contextlib import closing
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.core.mail import EmailMessage, get_connection
 from django.core.mail.backends.base import BaseEmailBackend
@@ -26,11 +26,17 @@ def build_message(recipient: str, subject: str, body: str) -> EmailMessage:
     )
 
 
-def deliver_emails() -> None:
-    """Sends the due emails on one connection. Raises OSError if the mail server is unreachable."""
+def deliver_emails(deadline: datetime | None = None) -> bool:
+    """
+    Sends the due emails on one connection. Returns False if it stopped at `deadline`.
+
+    Raises OSError if the mail server is unreachable.
+    """
     with closing(get_connection()) as connection:
         while deliver_next_email(connection):
-            pass
+            if deadline and timezone.now() >= deadline:
+                return False
+    return True
 
 
 @transaction.atomic

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from django.db import transaction
 
+from countersign.notifications import tasks
 from countersign.notifications.models import OutgoingEmail
 from countersign.notifications.outbox import deliver_emails
 from countersign.notifications.services import queue_emails
@@ -111,3 +113,15 @@ def test_broker_outage_leaves_the_email_queued(
 
     assert "kombu.exceptions.OperationalError" in caplog.text
     assert OutgoingEmail.objects.count() == 1
+
+
+def test_task_is_queued_again_at_its_time_limit(mailoutbox, monkeypatch):
+    queue_email()
+    queue_email()
+    apply_async = Mock()
+    monkeypatch.setattr(tasks, "DELIVERY_TIME_LIMIT", timedelta(0))
+    monkeypatch.setattr(tasks.send_queued_emails, "apply_async", apply_async)
+
+    tasks.send_queued_emails()
+
+    assert (len(mailoutbox), apply_async.call_count) == (1, 1)
