@@ -86,6 +86,11 @@ def disable_person(admin: User, person_id: UUID, *, successor_id: UUID | None = 
     person = lock_person(admin, person_id)
     if person.status == AccountStatus.DISABLED:
         return
+    if person.approved_at is None:
+        # A disabled applicant could neither apply to another college nor register again.
+        raise ConflictError(
+            f"{person.full_name} isn’t approved yet. Decline their profile instead."
+        )
     check_is_not_last_admin(person)
     if successor_id:
         move_residents(admin, person.id, successor_id=successor_id)

@@ -40,9 +40,13 @@ def test_enabled_resident_keeps_their_guide(college, admin_api):
     assert (person["status"], person["course"]["guide"]["full_name"]) == ("active", "Dr. Anil Rao")
 
 
+def test_applicant_cannot_be_disabled(college, admin_api):
+    assert disable(admin_api, revoke_approval(college.unlinked_guide)).status_code == 409
+
+
 def test_enabling_does_not_approve_an_applicant(college, admin_api):
     applicant = revoke_approval(college.unlinked_guide)
-    disable(admin_api, applicant)
+    User.objects.filter(id=applicant.id).update(status="disabled")
 
     assert enable(admin_api, applicant).data["status"] == "pending_link"
 
