@@ -2,8 +2,10 @@ import hashlib
 from collections.abc import Mapping
 from typing import Any
 
+from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle
+from rest_framework.views import APIView
 
 from countersign.accounts.models import Registration
 from countersign.accounts.serializers.auth import RegistrationSerializer
@@ -32,7 +34,14 @@ class CredentialAttemptThrottle(EmailThrottle):
 
 
 class CodeRequestThrottle(EmailThrottle):
+    """In `throttle_classes` it would also count invalid input and requests sent too soon."""
+
     scope = "code_request"
+
+    def enforce_limit(self, request: Request, view: APIView) -> None:
+        """Counts `request` or raises Throttled, which rolls it back before any email is sent."""
+        if not self.allow_request(request, view):
+            raise Throttled(self.wait())
 
 
 class CodeResendThrottle(CodeRequestThrottle):

@@ -63,3 +63,19 @@ def test_change_ends_the_sessions_of_other_devices(college, create_client, passw
     )
 
     assert other_device.get("/api/me").status_code == 401
+
+
+def test_requests_sent_too_soon_do_not_count_toward_the_code_limit(request_reset, time_machine):
+    for _ in range(8):
+        request_reset("nobody@example.edu")
+    time_machine.shift(61)
+
+    assert request_reset("nobody@example.edu").status_code == 204
+
+
+def test_no_code_is_sent_beyond_the_hourly_limit(college, request_reset, time_machine, mailoutbox):
+    for _ in range(9):
+        request_reset(college.resident.email)
+        time_machine.shift(61)
+
+    assert len(mailoutbox) == 8

@@ -149,3 +149,10 @@ def test_resent_codes_share_the_hourly_limit_of_their_email(register, create_cli
         statuses.append(response.status_code)
 
     assert statuses == [204] * 7 + [429]
+
+
+def test_invalid_registrations_do_not_count_toward_the_code_limit(register):
+    for _ in range(8):
+        register(password="password")
+
+    assert register().status_code == 201

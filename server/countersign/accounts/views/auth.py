@@ -25,8 +25,6 @@ def build_session_response(user: User) -> Response:
 
 
 class RegisterView(PublicView):
-    throttle_classes = [UserRateThrottle, CodeRequestThrottle]
-
     @extend_schema(
         operation_id="startRegistration",
         request=serializers.SignUpSerializer,
@@ -34,13 +32,12 @@ class RegisterView(PublicView):
     )
     def post(self, request: Request) -> Response:
         values = validate_input(serializers.SignUpSerializer, request.data)
+        CodeRequestThrottle().enforce_limit(request, self)
         registration_id = registration.start_registration(**values).id
         return Response({"registration_id": registration_id}, HTTPStatus.CREATED)
 
 
 class ResendCodeView(PublicView):
-    throttle_classes = [UserRateThrottle, CodeResendThrottle]
-
     @extend_schema(
         operation_id="resendRegistrationCode",
         request=serializers.RegistrationSerializer,
@@ -49,6 +46,7 @@ class ResendCodeView(PublicView):
     def post(self, request: Request) -> Response:
         values = validate_input(serializers.RegistrationSerializer, request.data)
         registration.resend_registration_code(**values)
+        CodeResendThrottle().enforce_limit(request, self)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
@@ -100,8 +98,6 @@ class LogoutView(PublicView):
 
 
 class RequestPasswordResetView(PublicView):
-    throttle_classes = [UserRateThrottle, CodeRequestThrottle]
-
     @extend_schema(
         operation_id="requestPasswordReset",
         request=serializers.PasswordResetCodeSerializer,
@@ -110,6 +106,7 @@ class RequestPasswordResetView(PublicView):
     def post(self, request: Request) -> Response:
         values = validate_input(serializers.PasswordResetCodeSerializer, request.data)
         passwords.request_password_reset(**values)
+        CodeRequestThrottle().enforce_limit(request, self)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
