@@ -3,6 +3,8 @@ import pytest
 from countersign.accounts.models import User
 from countersign.accounts.services.passwords import replace_password
 from countersign.accounts.services.profiles import save_own_profile
+from countersign.accounts.services.sessions import authenticate_password
+from countersign.core.errors import RuleError
 from countersign.core.tests.concurrency import run_overlapping
 from countersign.reports.exports.selection import Selection
 from countersign.reports.exports.services import export_logbook, revoke_export
@@ -34,3 +36,13 @@ def test_concurrent_revocations_of_an_export_both_succeed(college):
     run_overlapping(college.resident, revoke_own_export, college.resident, revoke_own_export)
 
     assert resident.exports.get().revoked_at is not None
+
+
+def test_sign_in_during_a_password_change_needs_the_new_password(college, password):
+    with pytest.raises(RuleError):
+        run_overlapping(
+            college.guide,
+            lambda user: replace_password(user, NEW_PASSWORD),
+            college.guide,
+            lambda user: authenticate_password(user.email, password),
+        )

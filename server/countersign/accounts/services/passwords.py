@@ -2,6 +2,7 @@ from countersign.accounts.models import CodePurpose, User
 from countersign.accounts.services import codes
 from countersign.accounts.services.sessions import end_all_sessions
 from countersign.core.errors import RuleError
+from countersign.core.locks import acquire_locks
 from countersign.core.row_level_security import bypass_row_level_security
 
 
@@ -30,6 +31,7 @@ def change_password(user: User, *, current_password: str, password: str) -> None
 
 
 def replace_password(user: User, password: str) -> None:
+    acquire_locks([user.email])
     user.set_password(password)
     user.save(update_fields=["password", "updated_at"])
     end_all_sessions(user)

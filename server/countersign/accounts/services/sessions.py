@@ -7,6 +7,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 from countersign.accounts.authentication import SESSION_ID_CLAIM, authenticate_token
 from countersign.accounts.models import AccountStatus, Session, User
 from countersign.core.errors import RuleError
+from countersign.core.locks import acquire_locks
 from countersign.core.row_level_security import bypass_row_level_security
 
 
@@ -18,6 +19,8 @@ class TokenPair:
 
 
 def authenticate_password(email: str, password: str) -> User:
+    # A session that starts during a password change would otherwise survive it.
+    acquire_locks([email])
     with bypass_row_level_security():
         user = User.objects.filter(email=email).first()
     # Checking an unusable hash takes as long as a real one, so timing reveals no account.
