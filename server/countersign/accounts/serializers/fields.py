@@ -28,8 +28,12 @@ class MobileField(serializers.CharField):
     default_error_messages = {"invalid": "Enter an Indian mobile number: +91 and 10 digits."}
 
     def to_internal_value(self, data: Any) -> str:
+        text = super().to_internal_value(data)
+        # phonenumbers would convert letters to the digits of their keys.
+        if any(character.isalpha() for character in text):
+            self.fail("invalid")
         try:
-            number = phonenumbers.parse(super().to_internal_value(data), "IN")
+            number = phonenumbers.parse(text, "IN")
         except phonenumbers.NumberParseException:
             self.fail("invalid")
         digits = phonenumbers.national_significant_number(number)

@@ -43,7 +43,9 @@ def test_mobile_is_normalised(register, mobile):
     assert Registration.objects.get().mobile == "+919876543210"
 
 
-@pytest.mark.parametrize("mobile", ["98765 4321", "+1 415 555 2671", "98765432101", "none"])
+@pytest.mark.parametrize(
+    "mobile", ["98765 4321", "+1 415 555 2671", "98765432101", "none", "98765 43ooo"]
+)
 def test_mobile_that_is_not_indian_is_rejected(register, mobile):
     response = register(mobile=mobile)
 

@@ -72,6 +72,9 @@ def test_today_is_the_date_in_india(create_client, college, time_machine):
         ("123456789", 201),
         ("9876543210", 422),
         ("1234 5678 9012", 422),
+        ("(98765) 43210", 422),
+        ("98765.43210", 422),
+        ("98765–43210", 422),
         ("patient@example.org", 422),
     ],
 )
