@@ -9,6 +9,7 @@ from countersign.core.spreadsheets.text import get_match_key, quote_text
 # A hint after a heading, as in "Admission date (dd/mm/yyyy)".
 HEADING_HINT = re.compile(r"\([^()]*\)\s*$")
 MAX_HEADING_LENGTH = 80
+MIN_LATER_HEADING_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,14 @@ class ColumnMatcher:
     def is_header(self, matches: dict[int, Column]) -> bool:
         """One heading alone may be a title, such as "Procedures"."""
         return len(set(matches.values())) > 1 and not self.get_missing_columns(matches)
+
+    def match_later_header(self, cells: Sequence[str]) -> dict[int, Column] | None:
+        """Returns the columns of a header among data rows, whose values may equal two headings."""
+        if any(cell.isdigit() for cell in cells):
+            return None
+        matches = self.match_row(cells)
+        required_count = min(MIN_LATER_HEADING_COUNT, sum(cell != "" for cell in cells))
+        return matches if self.is_header(matches) and len(matches) >= required_count else None
 
     def describe_missing_header(self, closest_matches: dict[int, Column]) -> str:
         """Returns the message for a sheet whose best header candidate is `closest_matches`."""

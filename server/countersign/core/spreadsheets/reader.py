@@ -116,8 +116,7 @@ def _read_data_rows(
 ) -> None:
     is_header_checked = False
     for source in source_rows:
-        has_number = any(cell.isdigit() for cell in source.cells)
-        if not has_number and matcher.is_header(matches := matcher.match_row(source.cells)):
+        if matches := matcher.match_later_header(source.cells):
             # A second table on the sheet, or the header repeated on each printed page.
             header, is_header_checked = Header(source, matches), False
             continue

@@ -70,6 +70,12 @@ def test_row_numbers_match_the_spreadsheet():
     assert [row.number for row in table.rows] == [4, 6]
 
 
+def test_data_row_with_two_values_that_equal_headings_is_not_a_header():
+    rows = [["Email", "Name", "Unit 1"], ASHA]
+
+    assert read_values("\n".join(map(",".join, [HEADER, *rows]))) == rows
+
+
 def test_second_table_uses_its_own_header():
     text = "Name,Email\nA,a@example.org\nEmail,Name\nb@example.org,B"
 
