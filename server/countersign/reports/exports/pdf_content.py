@@ -51,14 +51,14 @@ def build_logbook(
 
 
 def get_printed_range(selection: Selection, entries: list[LogEntry]) -> tuple[date, date]:
-    """Replaces each open end of the range with the extent of the course so far."""
+    """Limits the range to the course so far, because the certificate attests to these dates."""
     resident = selection.resident
     dates = [resident.admission_date, min(get_today(), resident.course_end_date)]
     dates += [entry.activity_date for entry in entries]
-    start_date, end_date = selection.start_date, selection.end_date
+    first_date, last_date = min(dates), max(dates)
     return (
-        min(*dates, end_date) if start_date == date.min else start_date,
-        max(*dates, start_date) if end_date == date.max else end_date,
+        min(max(selection.start_date, first_date), last_date),
+        min(max(selection.end_date, first_date), last_date),
     )
 
 

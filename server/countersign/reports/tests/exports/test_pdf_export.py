@@ -10,6 +10,8 @@ from countersign.appraisals.models import SCORE_FIELDS, Appraisal
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 from countersign.postings.tests.factories import DrpPostingFactory, RotationFactory
+from countersign.reports.exports.pdf_content import get_printed_range
+from countersign.reports.exports.selection import Selection
 from countersign.reports.tests.pdf.reading import FRONT_MATTER_PAGE_COUNT, extract_text
 from countersign.thesis.tests.factories import ThesisItemFactory
 
@@ -134,3 +136,10 @@ def test_preview_counts_included_and_omitted_entries(
     assert response.json()["section_counts"]["procedures"] == 2
     assert response.json()["submitted_count"] == 1
     assert response.json()["draft_count"] == expected_draft_count
+
+
+def test_printed_range_is_limited_to_the_course_so_far(college):
+    resident = college.resident.resident_profile
+    selection = Selection(resident, date(2020, 1, 1), date(2030, 1, 1))
+
+    assert get_printed_range(selection, []) == (resident.admission_date, date(2027, 1, 8))
