@@ -48,6 +48,9 @@ def update_entry(
     set_content(entry, content)
     if status == EntryStatus.SUBMITTED:
         mark_submitted(entry)
+        # The resident's college or specialty may have been corrected since the entry was saved.
+        if entry.competency_id:
+            entry.competency = get_module_item(entry.resident, entry.competency_id)
     entry.revision += 1
     entry.save()
     if status == EntryStatus.SUBMITTED:

@@ -163,3 +163,13 @@ def test_repeated_submission_is_recorded_once(client, create_entry):
     responses = [client.post(f"{get_path(entry)}/submit", body) for _ in range(2)]
 
     assert (responses[1].status_code, entry.events.count()) == (200, 1)
+
+
+def test_draft_with_a_competency_of_a_previous_module_cannot_be_submitted(
+    college, other_college, client
+):
+    draft = EntryFactory(user=college.resident, status="draft", competency=other_college.competency)
+
+    response = client.post(f"/api/entries/{draft.id}/submit")
+
+    assert response.data["fields"] == {"competency_id": "This competency is not in your module."}
