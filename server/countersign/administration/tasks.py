@@ -1,5 +1,4 @@
 from calendar import MONDAY
-from uuid import UUID
 
 from celery import shared_task
 from django.db import transaction
@@ -13,6 +12,7 @@ from countersign.core.dates import get_today
 from countersign.core.locks import acquire_locks
 from countersign.core.text import format_count
 from countersign.notifications.models import Notification
+from countersign.reminders.colleges import run_for_each_college
 from countersign.reminders.schedule import is_reminder_hour
 
 REMINDER_TITLE = "Your college needs your attention"
@@ -21,18 +21,17 @@ REMINDER_TITLE = "Your college needs your attention"
 @shared_task
 def send_admin_reminders() -> None:
     if is_reminder_hour():
-        for college_id in College.objects.values_list("id", flat=True):
-            remind_college_admins(college_id)
+        run_for_each_college(remind_college_admins)
 
 
 @transaction.atomic
-def remind_college_admins(college_id: UUID) -> None:
+def remind_college_admins(college: College) -> None:
     """Sends once a day while someone waits for approval, and on Mondays for a vacancy alone."""
-    acquire_locks([f"admin-reminder:{college_id}"])
-    counts = count_groups(filter_people(college_id))
+    acquire_locks([f"admin-reminder:{college.id}"])
+    counts = count_groups(filter_people(college.id))
     if counts[PeopleGroup.WAITING] == 0 and get_today().weekday() != MONDAY:
         return
-    department_count = get_departments_without_hod(college_id).count()
+    department_count = get_departments_without_hod(college.id).count()
     sentences = [
         f"{format_count(count, singular, plural)} {predicate}."
         for count, singular, plural, predicate in [
@@ -45,6 +44,6 @@ def remind_college_admins(college_id: UUID) -> None:
     sent_today = Notification.objects.filter(
         user=OuterRef("id"), title=REMINDER_TITLE, created_at__date=get_today()
     )
-    admins = filter_people(college_id, PeopleGroup.ADMINS).exclude(Exists(sent_today))
+    admins = filter_people(college.id, PeopleGroup.ADMINS).exclude(Exists(sent_today))
     if sentences and admins:
         send_notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview")

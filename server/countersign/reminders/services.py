@@ -11,6 +11,7 @@ from countersign.reminders.builders.appraisals import build_appraisal_reminders
 from countersign.reminders.builders.empty_weeks import build_empty_week_reminders
 from countersign.reminders.builders.faculty_summaries import build_faculty_summaries
 from countersign.reminders.builders.overdue_months import build_overdue_month_reminders
+from countersign.reminders.colleges import run_for_each_college
 from countersign.reminders.models import ReminderRun
 from countersign.reminders.scope import load_scope
 
@@ -23,18 +24,8 @@ REMINDER_BUILDERS = (
 
 
 def send_due_reminders() -> int:
-    """Returns the number of reminders sent. One college's error is raised after the others ran."""
-    sent_count = 0
-    errors = []
-    for college in College.objects.all():
-        try:
-            sent_count += send_college_reminders(college)
-        except Exception as error:
-            error.add_note(f"College {college.id}")
-            errors.append(error)
-    if errors:
-        raise ExceptionGroup("Sending reminders failed.", errors)
-    return sent_count
+    """Returns the number of reminders sent."""
+    return sum(run_for_each_college(send_college_reminders))
 
 
 @transaction.atomic

@@ -1,4 +1,5 @@
 from datetime import datetime
+from unittest.mock import Mock
 
 import pytest
 from django.utils import timezone
@@ -44,3 +45,14 @@ def test_another_colleges_vacancy_raises_no_reminder(college, run_task):
     ResidentProfile.objects.filter(user=college.unlinked_resident).update(guide=college.guide)
 
     assert run_task(MONDAY) == []
+
+
+@pytest.mark.usefixtures("other_college")
+def test_error_in_one_college_does_not_stop_another(run_task, monkeypatch):
+    send_notice = Mock(side_effect=[RuntimeError, None])
+    monkeypatch.setattr("countersign.administration.tasks.send_notice", send_notice)
+
+    with pytest.raises(ExceptionGroup):
+        run_task(MONDAY)
+
+    assert send_notice.call_count == 2

@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import date, datetime
 from threading import Barrier
+from unittest.mock import Mock
 
 import pytest
 from django.core.management import CommandError, call_command
@@ -139,6 +140,15 @@ def test_error_in_one_college_does_not_stop_another(college, other_college, monk
         run_reminder_job()
 
     assert Notification.objects.get().user == other_college.hod
+
+
+def test_log_names_the_college_that_failed(college, monkeypatch, caplog):
+    monkeypatch.setattr(services, "load_scope", Mock(side_effect=RuntimeError))
+
+    with pytest.raises(ExceptionGroup):
+        run_reminder_job()
+
+    assert f"Reminders of college {college.hod.college_id} failed." in caplog.messages
 
 
 def test_query_count_does_not_grow_with_residents(db, time_machine):
