@@ -14,7 +14,11 @@ from countersign.logbook.selectors.entries import NAMED_ENTRIES
 from countersign.logbook.services.months import reopen_month
 from countersign.notifications.models import NotificationKind
 from countersign.notifications.services import send_alerts
-from countersign.reviews.services.alerts import build_entry_alert, build_verification_alert
+from countersign.reviews.services.alerts import (
+    build_entry_alert,
+    build_month_alert,
+    build_verification_alert,
+)
 from countersign.reviews.services.feedback import build_feedback
 from countersign.reviews.services.months import complete_reviewed_months
 
@@ -53,8 +57,9 @@ def return_entry(
     event = build_event(supervision, entry, EntryAction.RETURNED, comment)
     event.save()
     build_feedback(supervision, entry=entry, event=event, comment=comment, **content).save()
-    complete_reviewed_months(faculty, [entry])
     send_return_alert(entry, faculty, verb="returned")
+    if done_months := complete_reviewed_months(faculty, [entry]):
+        send_alerts([build_month_alert(done_months, faculty)])
     return entry
 
 

@@ -167,3 +167,11 @@ def test_reopening_an_entry_reopens_its_month(college, create_client):
     post_decision(create_client(college.hod), entry, "reopen", reason="Wrong role")
 
     assert (get_signatures(month), month.pending_since) == (("pending", "", ""), TODAY)
+
+
+@pytest.mark.usefixtures("month")
+def test_resident_is_told_of_a_month_that_a_return_completes(college, create_client, entry):
+    post_decision(create_client(college.hod), entry, "return", comment="Add notes")
+
+    kinds = college.resident.notifications.values_list("kind", flat=True)
+    assert sorted(kinds) == ["entry_returned", "month_verified"]
