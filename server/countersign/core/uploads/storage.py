@@ -6,6 +6,7 @@ after the commit. A marker that remains names a file whose transaction failed, w
 its connection while committing. Only the database can tell later whether a row refers to it.
 """
 
+import re
 import uuid
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
@@ -19,6 +20,7 @@ from django.utils import timezone
 from countersign.core.uploads.validation import Upload
 
 MARKER_DIRECTORY = "pending"
+MARKER_NAME_PATTERN = re.compile(r"\d+-[0-9a-f]+-([0-9a-f]{2})+")
 
 # Far longer than any request, so that no marked file belongs to an open transaction.
 MARKER_TIMEOUT = timedelta(days=1)
@@ -63,10 +65,11 @@ def delete_files_on_commit(paths: Iterable[str]) -> None:
 
 def list_marker_names() -> list[str]:
     try:
-        return default_storage.listdir(MARKER_DIRECTORY)[1]
+        _, names = default_storage.listdir(MARKER_DIRECTORY)
     except FileNotFoundError:
         # On disk, the first upload creates the directory.
         return []
+    return [name for name in names if MARKER_NAME_PATTERN.fullmatch(name)]
 
 
 def delete_orphaned_files(is_referenced: Callable[[str], bool]) -> None:

@@ -4,6 +4,8 @@ from unittest.mock import Mock
 from urllib.parse import quote
 
 import pytest
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 
 from countersign.core.uploads.storage import list_marker_names
 from countersign.reminders.tasks import run_cleanup_job
@@ -105,3 +107,12 @@ def test_failed_delete_keeps_the_files(client, college, list_stored_paths, monke
 
     assert client.delete(f"/api/thesis-items/{item.id}").status_code == 500
     assert list_stored_paths() == [item.versions.get().file_path]
+
+
+@pytest.mark.usefixtures("db", "list_stored_paths")
+def test_cleanup_ignores_a_file_that_is_not_a_marker():
+    path = default_storage.save("pending/.DS_Store", ContentFile(b""))
+
+    run_cleanup_job()
+
+    assert default_storage.exists(path)
