@@ -44,12 +44,11 @@ def get_due_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, list[
 def find_due_quarters(
     residents: Collection[ResidentProfile], submitted_quarters: dict[UUID, set[Quarter]]
 ) -> dict[UUID, list[Quarter]]:
-    previous_quarter = shift_quarter(get_quarter(get_today()), -1)
     latest_quarter = get_latest_due_quarter()
     return {
         resident.pk: [
             quarter
-            for quarter in iterate_required_quarters(resident, previous_quarter, latest_quarter)
+            for quarter in iterate_required_quarters(resident, latest_quarter)
             if quarter not in submitted_quarters[resident.pk]
         ]
         for resident in residents
@@ -57,10 +56,10 @@ def find_due_quarters(
 
 
 def iterate_required_quarters(
-    resident: ResidentProfile, previous_quarter: Quarter, latest_quarter: Quarter
+    resident: ResidentProfile, latest_quarter: Quarter
 ) -> Iterator[Quarter]:
     """
-    Yields the course's quarters since the approval of `resident`, and `previous_quarter`.
+    Yields the course's quarters since the approval of `resident`, and the one before it.
 
     A college that adopts the logbook in the middle of a course therefore starts with no backlog.
     """
@@ -69,6 +68,6 @@ def iterate_required_quarters(
         return
     approval_quarter = get_quarter(timezone.localdate(user.approved_at))
     yield from iterate_quarters(
-        first=max(get_quarter(resident.admission_date), min(approval_quarter, previous_quarter)),
+        first=max(get_quarter(resident.admission_date), shift_quarter(approval_quarter, -1)),
         last=min(get_quarter(resident.course_end_date), latest_quarter),
     )

@@ -11,7 +11,7 @@ Q3, Q4, Q1 = Quarter(2026, 3), Quarter(2026, 4), Quarter(2027, 1)
 
 @pytest.fixture
 def resident(college):
-    college.resident.approved_at = datetime.fromisoformat("2026-08-01T12:00+05:30")
+    college.resident.approved_at = datetime.fromisoformat("2026-10-01T12:00+05:30")
     return college.resident.resident_profile
 
 
@@ -19,7 +19,7 @@ def list_due_quarters(resident):
     return get_due_quarters([resident])[resident.pk]
 
 
-def test_every_finished_quarter_since_approval_is_due(resident):
+def test_finished_quarters_are_due_from_the_one_before_approval(resident):
     assert list_due_quarters(resident) == [Q3, Q4]
 
 
@@ -63,3 +63,9 @@ def test_nothing_is_due_for_a_disabled_resident(resident):
     resident.user.status = "disabled"
 
     assert list_due_quarters(resident) == []
+
+
+def test_quarter_before_approval_stays_due_in_a_later_quarter(college, time_machine):
+    time_machine.move_to(datetime.fromisoformat("2027-04-01T12:00+05:30"))
+
+    assert list_due_quarters(college.resident.resident_profile) == [Q4, Q1]
