@@ -22,10 +22,10 @@ def read_rows(file_name: str) -> tuple[dict[str, str], ...]:
         return tuple(csv.DictReader(file))
 
 
-def load_specialties(model: type[Specialty] = Specialty) -> None:
-    """Adds the missing courses. A migration passes its historical `model`."""
-    specialties = [model(**row) for row in read_rows("specialties.csv")]
-    model.objects.bulk_create(specialties, ignore_conflicts=True)
+def load_specialties() -> None:
+    """Adds the missing courses."""
+    specialties = [Specialty(**row) for row in read_rows("specialties.csv")]
+    Specialty.objects.bulk_create(specialties, ignore_conflicts=True)
 
 
 def build_dataset_items(college_id: UUID, specialty: Specialty) -> list[CompetencyItem]:
