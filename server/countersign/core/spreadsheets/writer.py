@@ -7,17 +7,22 @@ from datetime import date, datetime
 from io import BytesIO
 
 from django.utils import timezone
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font, PatternFill
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
+from xlsxwriter import Workbook
+from xlsxwriter.format import Format
+from xlsxwriter.worksheet import Worksheet
 
 XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 NON_XML_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 DEFAULT_COLUMN_WIDTH = 20
+FORMAT_PROPERTIES: dict[str, dict[str, str | bool]] = {
+    "header": {"bold": True, "font_color": "#FFFFFF", "bg_color": "#0C2C66"},
+    "date": {"num_format": "d mmm yyyy"},
+    "timestamp": {"num_format": "d mmm yyyy hh:mm"},
+    # Without the prefix, Excel converts the text to a formula when the cell is edited.
+    "quoted_text": {"quote_prefix": True},
+}
 
 CellValue = str | int | float | date | datetime | None
 
@@ -34,47 +39,41 @@ class Sheet:
 
 def write_workbook(sheets: Iterable[Sheet]) -> bytes:
     """Returns an XLSX file with a frozen header row on each sheet."""
-    workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        worksheet = workbook.create_sheet(sheet.name)
-        worksheet.freeze_panes = "A2"
-        widths = sheet.column_widths or [DEFAULT_COLUMN_WIDTH] * len(sheet.header)
-        for column_number, width in enumerate(widths, start=1):
-            worksheet.column_dimensions[get_column_letter(column_number)].width = width
-        worksheet.append([_create_header_cell(worksheet, label) for label in sheet.header])
-        for row in sheet.rows:
-            worksheet.append([_create_cell(worksheet, value) for value in row])
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"in_memory": True}) as workbook:
+        formats = {name: workbook.add_format(values) for name, values in FORMAT_PROPERTIES.items()}
+        for sheet in sheets:
+            _write_sheet(workbook.add_worksheet(sheet.name), sheet, formats)
     return output.getvalue()
 
 
-def _create_header_cell(worksheet: Worksheet, label: str) -> Cell:
-    cell = _create_text_cell(worksheet, label)
-    cell.font = Font(bold=True, color="FFFFFF")
-    cell.fill = PatternFill("solid", fgColor="0C2C66")
-    return cell
+def _write_sheet(worksheet: Worksheet, sheet: Sheet, formats: dict[str, Format]) -> None:
+    worksheet.freeze_panes(1, 0)
+    widths = sheet.column_widths or [DEFAULT_COLUMN_WIDTH] * len(sheet.header)
+    for column_index, width in enumerate(widths):
+        worksheet.set_column(column_index, column_index, width)
+    for column_index, label in enumerate(sheet.header):
+        worksheet.write_string(0, column_index, label, formats["header"])
+    for row_index, row in enumerate(sheet.rows, start=1):
+        for column_index, value in enumerate(row):
+            _write_cell(worksheet, (row_index, column_index), value, formats)
 
 
-def _create_cell(worksheet: Worksheet, value: CellValue) -> Cell:
-    if isinstance(value, str):
-        return _create_text_cell(worksheet, value)
-    cell = WriteOnlyCell(worksheet)
-    if isinstance(value, datetime):
-        # XLSX stores no UTC offset, so the cell holds the time in settings.TIME_ZONE.
-        value = timezone.make_naive(value) if timezone.is_aware(value) else value
-        cell.number_format = "d mmm yyyy hh:mm"
-    elif isinstance(value, date):
-        cell.number_format = "d mmm yyyy"
-    cell.value = value
-    return cell
-
-
-def _create_text_cell(worksheet: Worksheet, text: str) -> Cell:
-    cell = WriteOnlyCell(worksheet, NON_XML_CHARACTERS.sub(" ", text))
-    # openpyxl infers a formula from "=..." and an error value from "#N/A".
-    cell.data_type = "s"
-    if text.startswith(FORMULA_PREFIXES):
-        # Without the prefix, Excel converts the text to a formula when the cell is edited.
-        cell.quotePrefix = True
-    return cell
+def _write_cell(
+    worksheet: Worksheet, position: tuple[int, int], value: CellValue, formats: dict[str, Format]
+) -> None:
+    """Avoids `Worksheet.write`, which infers a formula or a link from a text."""
+    match value:
+        case None | "":
+            pass
+        case str():
+            text_format = formats["quoted_text"] if value.startswith(FORMULA_PREFIXES) else None
+            worksheet.write_string(*position, NON_XML_CHARACTERS.sub(" ", value), text_format)
+        case datetime():
+            # XLSX stores no UTC offset, so the cell holds the time in settings.TIME_ZONE.
+            local_time = value.astimezone(timezone.get_default_timezone()).replace(tzinfo=None)
+            worksheet.write_datetime(*position, local_time, formats["timestamp"])
+        case date():
+            worksheet.write_datetime(*position, value, formats["date"])
+        case _:
+            worksheet.write_number(*position, value)

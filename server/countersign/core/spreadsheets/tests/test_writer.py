@@ -10,7 +10,20 @@ def write_and_read_cell(value):
     return open_workbook(write_workbook([Sheet("Data", ["Value"], [[value]])]))["Data"]["A2"]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+919876543210", "-2", "@SUM(A1)", "#N/A", "007"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "=1+1",
+        "+919876543210",
+        "-2",
+        "@SUM(A1)",
+        "#N/A",
+        "007",
+        "{=1+1}",
+        "https://example.org",
+        "<r>a & b</r>",
+    ],
+)
 def test_text_stays_text(text):
     cell = write_and_read_cell(text)
 
