@@ -9,6 +9,7 @@ from django.core.mail.backends.base import BaseEmailBackend
 from django.db import transaction
 from django.utils import timezone
 
+from countersign.core.text import collapse_whitespace
 from countersign.notifications.models import OutgoingEmail
 
 logger = logging.getLogger(__name__)
@@ -18,7 +19,7 @@ MAX_RETRY_DELAY_MINUTES = 6 * 60
 
 def build_message(recipient: str, subject: str, body: str) -> EmailMessage:
     return EmailMessage(
-        subject=" ".join(subject.split()),
+        subject=collapse_whitespace(subject),
         body=body,
         to=[recipient],
         # Suppresses out-of-office replies (RFC 3834).

@@ -19,10 +19,6 @@ class DrpProgress:
     completed_days: int
     required_days: int
 
-    @property
-    def is_complete(self) -> bool:
-        return self.completed_days >= self.required_days
-
 
 def get_periods(
     model: type[PeriodType], user: User, resident_id: UUID | None = None

@@ -8,6 +8,7 @@ from countersign.administration.people.duties import promote_to_hod
 from countersign.administration.people.selectors import get_department_faculty
 from countersign.colleges.models import College, Department
 from countersign.core.errors import ConflictError, RuleError
+from countersign.core.text import collapse_whitespace
 from countersign.curriculum.dataset import import_curriculum_module
 from countersign.curriculum.models import Specialty
 
@@ -22,7 +23,7 @@ def set_privacy_contact(admin: User, *, privacy_contact: str) -> College:
 
 
 def save_department(department: Department, name: str) -> None:
-    department.name = " ".join(name.split())
+    department.name = collapse_whitespace(name)
     siblings = Department.objects.filter(college_id=department.college_id).exclude(id=department.id)
     if siblings.filter(name__iexact=department.name).exists():
         raise RuleError("The college already has a department with this name.", field="name")

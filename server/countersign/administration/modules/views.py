@@ -7,7 +7,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from countersign.accounts.selectors import get_college_id
 from countersign.administration.base_views import AdminView
 from countersign.administration.imports.serializers import ImportReportSerializer, ImportSerializer
 from countersign.administration.locks import lock_college
@@ -34,7 +33,7 @@ class ModuleListView(AdminView):
         operation_id="listModules", responses=serializers.ModuleSummarySerializer(many=True)
     )
     def get(self, request: Request) -> Response:
-        summaries = selectors.get_module_summaries(get_college_id(self.admin))
+        summaries = selectors.get_module_summaries(self.college_id)
         return Response(serializers.ModuleSummarySerializer(summaries, many=True).data)
 
 

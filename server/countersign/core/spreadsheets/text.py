@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 from countersign.core.spreadsheets.limits import MAX_CELL_LENGTH
+from countersign.core.text import collapse_whitespace
 
 CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f]")
 # U+200C and U+200D are not listed, because they select letter forms in Indic scripts.
@@ -14,7 +15,7 @@ MAX_QUOTED_LENGTH = 60
 def clean_text(text: str) -> str:
     """Returns `text` on one line, in NFC, without invisible characters or repeated spaces."""
     visible_text = INVISIBLE_CHARACTERS.sub("", CONTROL_CHARACTERS.sub(" ", text[:MAX_CELL_LENGTH]))
-    return unicodedata.normalize("NFC", " ".join(visible_text.split()))
+    return unicodedata.normalize("NFC", collapse_whitespace(visible_text))
 
 
 def get_match_key(text: str) -> str:

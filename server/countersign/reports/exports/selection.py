@@ -9,7 +9,7 @@ from django.db.models import Count, QuerySet
 from countersign.accounts.course import get_course_year
 from countersign.accounts.models import ResidentProfile
 from countersign.appraisals.models import Appraisal, AppraisalStatus
-from countersign.appraisals.quarters import Quarter, get_quarter
+from countersign.appraisals.quarters import get_quarter
 from countersign.core.dates import get_month_start
 from countersign.logbook.models import EntryStatus, LogEntry, MonthlyVerification
 from countersign.postings.models import DrpPosting, Rotation
@@ -52,7 +52,7 @@ class Selection:
         return [
             appraisal
             for appraisal in appraisals.order_by("year", "quarter")
-            if first_quarter <= Quarter(appraisal.year, appraisal.quarter) <= last_quarter
+            if first_quarter <= appraisal.period <= last_quarter
         ]
 
 

@@ -1,4 +1,4 @@
-"""Wording of dates, counts and people."""
+"""Wording of dates and people."""
 
 from datetime import date, datetime, timedelta, timezone
 
@@ -23,11 +23,6 @@ def format_timestamp(value: datetime) -> str:
 def format_choice(value: str) -> str:
     """Return the label of a stored choice: "journal_club" becomes "Journal club"."""
     return value.replace("_", " ").capitalize()
-
-
-def collapse_whitespace(text: str) -> str:
-    """Remove line breaks from a name that prints in an area of limited height."""
-    return " ".join(text.split())
 
 
 def join_values(*values: str, separator: str = " · ") -> str:

@@ -1,7 +1,7 @@
 """The running header and footer."""
 
+from countersign.core.text import collapse_whitespace
 from countersign.reports.pdf import styles
-from countersign.reports.pdf.formatting import collapse_whitespace
 from countersign.reports.pdf.logbook import Particulars
 from countersign.reports.pdf.page import RIGHT_ALIGNED_FRAME, Alignment, Frame, Page
 

@@ -2,12 +2,11 @@
 
 from datetime import date
 
-from django.template.defaultfilters import pluralize
-
 from countersign.accounts.course import iterate_begun_months
 from countersign.accounts.models import ResidentProfile
 from countersign.appraisals.quarters import Quarter, get_quarter, iterate_quarters
 from countersign.core.dates import get_month_start, get_today
+from countersign.core.text import format_count
 from countersign.logbook.selectors.progress import ProgressSummary
 from countersign.postings.selectors import DrpProgress
 from countersign.reports.readiness.requirements import (
@@ -35,7 +34,8 @@ def check_sign_offs(resident: ResidentProfile, signed_months: set[date]) -> Requ
     if not months:
         return Requirement(key, RequirementState.NOT_STARTED, "The first month hasn’t ended yet")
     signed_count = len(months & signed_months)
-    evidence = f"{signed_count} of {len(months)} month{pluralize(months)} signed by guide and HOD"
+    total = format_count(len(months), "month", "months")
+    evidence = f"{signed_count} of {total} signed by guide and HOD"
     return Requirement(key, get_count_state(signed_count, len(months)), evidence)
 
 
@@ -50,7 +50,8 @@ def check_appraisals(resident: ResidentProfile, appraised_quarters: set[Quarter]
     if not quarters:
         return Requirement(key, RequirementState.NOT_STARTED, "The first quarter hasn’t ended yet")
     appraised_count = len(quarters & appraised_quarters)
-    evidence = f"{appraised_count} of {len(quarters)} quarter{pluralize(quarters)} appraised"
+    total = format_count(len(quarters), "quarter", "quarters")
+    evidence = f"{appraised_count} of {total} appraised"
     return Requirement(key, get_count_state(appraised_count, len(quarters)), evidence)
 
 
@@ -58,6 +59,6 @@ def check_competencies(summary: ProgressSummary) -> Requirement:
     key = RequirementKey.COMPETENCIES
     if not summary.item_count:
         return Requirement(key, RequirementState.NOT_STARTED, "The college hasn’t set a module yet")
-    item_count = summary.item_count
-    evidence = f"{summary.complete_item_count} of {item_count} item{pluralize(item_count)} complete"
+    total = format_count(summary.item_count, "item", "items")
+    evidence = f"{summary.complete_item_count} of {total} complete"
     return Requirement(key, get_count_state(summary.achieved, summary.required), evidence)

@@ -76,7 +76,8 @@ def search_months(
     if needs_my_sign_off is not None:
         is_unsigned = build_unsigned_filter(user)
         months = months.filter(is_unsigned if needs_my_sign_off else ~is_unsigned)
-    return months.annotate(**RESIDENT_NAME_ANNOTATION).order_by("-month", "resident_name", "id")
+    months = months.alias(resident_name=RESIDENT_NAME_ANNOTATION["resident_name"])
+    return months.order_by("-month", "resident_name", "id")
 
 
 def get_annotated_months(user: User) -> QuerySet[MonthlyVerification]:

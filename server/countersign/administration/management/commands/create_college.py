@@ -10,6 +10,7 @@ from countersign.colleges.models import College
 from countersign.core.error_handlers import flatten_field_errors
 from countersign.core.errors import RuleError
 from countersign.core.serializers import Serializer, TitleField
+from countersign.core.text import collapse_whitespace
 from countersign.curriculum.dataset import load_specialties
 
 
@@ -27,7 +28,7 @@ def validate_options(options: dict[str, Any]) -> dict[str, str]:
         raise CommandError(
             " ".join(f"--{name.replace('_', '-')}: {message}" for name, message in errors.items())
         )
-    return {name: " ".join(value.split()) for name, value in serializer.validated_data.items()}
+    return {name: collapse_whitespace(value) for name, value in serializer.validated_data.items()}
 
 
 @transaction.atomic

@@ -2,9 +2,10 @@ from collections.abc import Sequence
 
 from reportlab.lib.units import mm
 
+from countersign.core.text import collapse_whitespace
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import collapse_whitespace, format_date_range
+from countersign.reports.pdf.formatting import format_date_range
 from countersign.reports.pdf.logbook import Faculty, Logbook
 from countersign.reports.pdf.page import CENTERED_FRAME, Frame, measure_height
 from countersign.reports.pdf.shaping import Line

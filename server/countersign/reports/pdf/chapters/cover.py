@@ -1,6 +1,7 @@
+from countersign.core.text import collapse_whitespace
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
-from countersign.reports.pdf.formatting import collapse_whitespace, format_date_range, join_values
+from countersign.reports.pdf.formatting import format_date_range, join_values
 from countersign.reports.pdf.logbook import Logbook
 from countersign.reports.pdf.page import Alignment, Frame, Page, QrLink, Rectangle, measure_height
 from countersign.reports.pdf.wrapping import wrap_text
