@@ -55,34 +55,34 @@ def password():
 def create_client(db):
     """Returns a function that creates an API client, signed in as `user` if one is given."""
 
-    def create(user=None):
+    def create_api_client(user=None):
         client = CommittingAPIClient()
         if user:
             client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user).access}")
         return client
 
-    return create
+    return create_api_client
 
 
 @pytest.fixture
 def execute_sql(db):
     """Returns a function that runs SQL under the policies as `user`, and returns the row count."""
 
-    def execute(user, statement, parameters=()):
+    def execute_statement(user, statement, parameters=()):
         with enforce_row_level_security(user and user.id), connection.cursor() as cursor:
             cursor.execute(statement, parameters)
             return cursor.rowcount
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
 def count_queries(db):
     """Returns a function that counts the queries of a successful GET request."""
 
-    def count(client, path):
+    def count_request_queries(client, path):
         with CaptureQueriesContext(connection) as queries:
             assert client.get(path).status_code == 200
         return len(queries)
 
-    return count
+    return count_request_queries

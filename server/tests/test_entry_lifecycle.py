@@ -36,7 +36,7 @@ class ExpectedEntry:
     revision: int = 1
     history: list[str] = field(default_factory=list)
 
-    def change(self, status, action=None):
+    def change_status(self, status, action=None):
         self.status = status
         self.revision += 1
         self.history += [action] if action else []
@@ -86,30 +86,32 @@ class LogbookMachine(RuleBasedStateMachine):
     @rule(entry=entries)
     def submit_entry(self, entry):
         if self.send_write("resident", "post", entry, "/submit", EDITABLE_STATUSES):
-            entry.change("submitted", "submitted" if entry.status == "draft" else "resubmitted")
+            entry.change_status(
+                "submitted", "submitted" if entry.status == "draft" else "resubmitted"
+            )
             self.signers[entry.month].clear()
 
     @rule(entry=entries, month=months)
     def change_date(self, entry, month):
         if self.send_write("resident", "patch", entry, "", EDITABLE_STATUSES, activity_date=month):
-            entry.change(entry.status)
+            entry.change_status(entry.status)
             entry.month = month
 
     @rule(entry=entries)
     def delete_entry(self, entry):
         if self.send_write("resident", "delete", entry, "", ["draft"]):
-            entry.change("deleted")
+            entry.change_status("deleted")
 
     @rule(entry=entries)
     def withdraw_entry(self, entry):
         if self.send_write("resident", "post", entry, "/withdraw", ["returned"]):
-            entry.change("withdrawn", "withdrawn")
+            entry.change_status("withdrawn", "withdrawn")
 
     @rule(entry=entries, reviewer=reviewers, is_returned=strategies.booleans())
     def review_entry(self, entry, reviewer, is_returned):
         suffix, status = ("/return", "returned") if is_returned else ("/verify", "verified")
         if self.send_write(reviewer, "post", entry, suffix, ["submitted"], score=4, comment="Seen"):
-            entry.change(status, status)
+            entry.change_status(status, status)
             if reviewer == "hod":
                 self.sign_if_reviewed(entry.month, "hod")
 
@@ -121,7 +123,7 @@ class LogbookMachine(RuleBasedStateMachine):
     @rule(entry=entries)
     def reopen_entry(self, entry):
         if self.send_write("hod", "post", entry, "/reopen", ["verified"], reason="Wrong date"):
-            entry.change("returned", "reopened")
+            entry.change_status("returned", "reopened")
             self.signers[entry.month].clear()
 
     @rule()
@@ -130,7 +132,7 @@ class LogbookMachine(RuleBasedStateMachine):
         selection = [{"id": entry.id, "revision": entry.revision} for entry in visible_entries]
         self.clients["hod"].post("/api/entries/bulk-verify", {"entries": selection})
         for entry in self.filter_entries("submitted"):
-            entry.change("verified", "bulk_verified")
+            entry.change_status("verified", "bulk_verified")
             self.sign_if_reviewed(entry.month, "hod")
 
     @rule(month=months, reviewer=reviewers)

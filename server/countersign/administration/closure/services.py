@@ -3,7 +3,7 @@ from countersign.accounts.selectors import get_college_id
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.notices import send_notice
 from countersign.administration.people.access import check_is_not_last_admin, disable_account
-from countersign.administration.people.duties import release_duties
+from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.selectors import PeopleGroup, filter_people
 from countersign.core.errors import RuleError
 from countersign.core.locks import acquire_locks
@@ -27,7 +27,7 @@ def close_account(user: User, *, password: str) -> bool:
         if is_erased:
             erase_account(user)
         else:
-            leave_college(user)
+            disable_own_account(user)
     return is_erased
 
 
@@ -41,9 +41,9 @@ def erase_account(user: User) -> None:
     User.objects.filter(id=user.id).delete()
 
 
-def leave_college(user: User) -> None:
+def disable_own_account(user: User) -> None:
     check_is_not_last_admin(user)
-    vacancies = release_duties(user)
+    vacancies = remove_faculty_assignments(user)
     disable_account(user)
     description = ". ".join([f"{user.full_name} closed their account", *vacancies])
     record_admin_action(user, description)

@@ -12,7 +12,7 @@ from countersign.administration.admin_log import record_admin_action
 from countersign.administration.invitations import send_invitations
 from countersign.administration.locks import lock_college, lock_person
 from countersign.administration.notices import send_notice
-from countersign.administration.people.duties import release_duties
+from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.links import move_residents
 from countersign.administration.people.selectors import GROUP_FILTERS, PeopleGroup, filter_people
 from countersign.colleges.models import College
@@ -94,7 +94,7 @@ def disable_person(admin: User, person_id: UUID, *, successor_id: UUID | None = 
     check_is_not_last_admin(person)
     if successor_id:
         move_residents(admin, person.id, successor_id=successor_id)
-    vacancies = release_duties(person)
+    vacancies = remove_faculty_assignments(person)
     # Logged first, because an admin who disables their own account can no longer write the log.
     record_admin_action(admin, ". ".join([f"Disabled {person.full_name}", *vacancies]))
     disable_account(person)

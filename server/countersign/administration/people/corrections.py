@@ -10,7 +10,7 @@ from countersign.administration.admin_log import record_admin_action
 from countersign.administration.locks import lock_person
 from countersign.administration.notices import send_notice
 from countersign.administration.people.access import resend_invitation, reserve_email
-from countersign.administration.people.duties import release_duties
+from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.selectors import get_person_department
 from countersign.core.dates import format_date
 from countersign.core.errors import RuleError
@@ -84,12 +84,16 @@ def move_to_department(person: User, department_id: UUID) -> list[str]:
         raise RuleError("An admin has no department.", field="department_id")
     department = profiles.get_department(person.college_id, department_id)
     is_resident = person.role == UserRole.RESIDENT
-    vacancies = release_guides(person.resident_profile) if is_resident else release_duties(person)
+    vacancies = (
+        unlink_guides(person.resident_profile)
+        if is_resident
+        else remove_faculty_assignments(person)
+    )
     person.department = department
     return vacancies
 
 
-def release_guides(resident: ResidentProfile) -> list[str]:
+def unlink_guides(resident: ResidentProfile) -> list[str]:
     resident.co_guide_links.all().delete()
     if resident.guide_id is None:
         return []

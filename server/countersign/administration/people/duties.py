@@ -28,7 +28,7 @@ def promote_to_hod(admin: User, faculty: User) -> None:
     record_admin_action(admin, description)
 
 
-def release_duties(user: User) -> list[str]:
+def remove_faculty_assignments(user: User) -> list[str]:
     """Ends `user`'s links and headship. Returns one sentence for each vacancy that results."""
     vacancies = []
     user.co_guide_links.all().delete()

@@ -30,7 +30,7 @@ def change_guide(residents: Sequence[User], guide: User) -> None:
     send_notice(residents, "You have a new guide", body)
 
 
-def lock_link_ends(
+def lock_residents_and_faculty(
     admin: User, resident_ids: list[UUID], faculty_id: UUID
 ) -> tuple[list[User], User]:
     college_id = lock_college(admin)
@@ -51,14 +51,14 @@ def lock_link_ends(
 
 
 def link_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) -> None:
-    residents, guide = lock_link_ends(admin, resident_ids, faculty_id)
+    residents, guide = lock_residents_and_faculty(admin, resident_ids, faculty_id)
     if changed := [user for user in residents if user.resident_profile.guide_id != guide.id]:
         change_guide(changed, guide)
         record_admin_action(admin, f"Linked {guide.full_name} as guide of {join_names(changed)}")
 
 
 def link_co_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) -> None:
-    residents, faculty = lock_link_ends(admin, resident_ids, faculty_id)
+    residents, faculty = lock_residents_and_faculty(admin, resident_ids, faculty_id)
     if guided := [user for user in residents if user.resident_profile.guide_id == faculty.id]:
         message = f"{faculty.full_name} is already the guide of {join_names(guided)}."
         raise RuleError(message, field="faculty_id")
@@ -75,7 +75,7 @@ def link_co_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) ->
 
 
 def unlink_co_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) -> None:
-    residents, faculty = lock_link_ends(admin, resident_ids, faculty_id)
+    residents, faculty = lock_residents_and_faculty(admin, resident_ids, faculty_id)
     linked_ids = set(faculty.co_guide_links.values_list("resident_id", flat=True))
     if changed := [user for user in residents if user.id in linked_ids]:
         faculty.co_guide_links.filter(resident_id__any=resident_ids).delete()

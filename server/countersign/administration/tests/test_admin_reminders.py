@@ -16,12 +16,12 @@ MONDAY = "2027-01-11"
 def run_task(college, time_machine):
     """Returns a function that runs the task, and lists the admin's reminders so far."""
 
-    def run(day, time="09:00"):
+    def run_task_at(day, time="09:00"):
         time_machine.move_to(timezone.make_aware(datetime.fromisoformat(f"{day}T{time}")))
         send_admin_reminders()
         return list(college.admin.notifications.values_list("body", flat=True))
 
-    return run
+    return run_task_at
 
 
 def test_applicant_raises_one_reminder_a_day(college, run_task):

@@ -52,11 +52,11 @@ def send_request(college, create_client):
             return [insert_ids(item) for item in value]
         return value.format(**ids, specialty=college.competency.specialty_id)
 
-    def send(user, method, path, body):
+    def send_user_request(user, method, path, body):
         data = {name: insert_ids(value) for name, value in body.items()}
         return getattr(create_client(user), method)(f"/api/{insert_ids(path)}", data).status_code
 
-    return send
+    return send_user_request
 
 
 @pytest.mark.parametrize(("method", "path", "body"), RECORD_REQUESTS)

@@ -18,16 +18,16 @@ def faculty_applicant(college):
     return revoke_approval(college.unlinked_guide)
 
 
-def approve(client, person, **body):
+def post_approval(client, person, **body):
     return client.post(f"/api/people/{person.id}/approve", body)
 
 
-def decline(client, person, reason="Check your registration number."):
+def post_decline(client, person, reason="Check your registration number."):
     return client.post(f"/api/people/{person.id}/decline", {"reason": reason})
 
 
 def test_approval_links_the_guide_and_the_hod(college, admin_api, applicant):
-    response = approve(admin_api, applicant, guide_id=college.guide.id)
+    response = post_approval(admin_api, applicant, guide_id=college.guide.id)
 
     assert response.data["status"] == "active"
     assert get_supervisors(applicant) == {college.guide, college.hod}
@@ -35,7 +35,7 @@ def test_approval_links_the_guide_and_the_hod(college, admin_api, applicant):
 
 def test_approved_resident_submits_an_earlier_draft(college, admin_api, applicant, create_client):
     draft = EntryFactory(user=applicant, status="draft")
-    approve(admin_api, applicant, guide_id=college.guide.id)
+    post_approval(admin_api, applicant, guide_id=college.guide.id)
 
     response = create_client(applicant).post(f"/api/entries/{draft.id}/submit")
 
@@ -43,13 +43,13 @@ def test_approved_resident_submits_an_earlier_draft(college, admin_api, applican
 
 
 def test_approval_creates_the_elapsed_months(admin_api, applicant):
-    approve(admin_api, applicant)
+    post_approval(admin_api, applicant)
 
     assert applicant.resident_profile.months.filter(pending_since=None).count() == 13
 
 
 def test_approval_notifies_resident_and_guide(college, admin_api, applicant, mailoutbox):
-    approve(admin_api, applicant, guide_id=college.guide.id)
+    post_approval(admin_api, applicant, guide_id=college.guide.id)
 
     assert "Dr. Anil Rao is your guide" in applicant.notifications.get().body
     assert college.guide.notifications.get().body == "You are now the guide of Dr. Sana Khan."
@@ -57,7 +57,7 @@ def test_approval_notifies_resident_and_guide(college, admin_api, applicant, mai
 
 
 def test_approval_is_logged(college, admin_api, applicant):
-    approve(admin_api, applicant, guide_id=college.guide.id)
+    post_approval(admin_api, applicant, guide_id=college.guide.id)
 
     assert get_log() == ["Approved Dr. Sana Khan as a resident, with Dr. Anil Rao as guide"]
 
@@ -65,7 +65,7 @@ def test_approval_is_logged(college, admin_api, applicant):
 @pytest.mark.parametrize("guide", ["other_department_hod", "resident", "admin", "unlinked_guide"])
 @pytest.mark.usefixtures("faculty_applicant")
 def test_ineligible_guide_leaves_the_applicant_waiting(college, admin_api, applicant, guide):
-    response = approve(admin_api, applicant, guide_id=getattr(college, guide).id)
+    response = post_approval(admin_api, applicant, guide_id=getattr(college, guide).id)
 
     applicant.refresh_from_db()
     assert list(response.data["fields"]) == ["guide_id"]
@@ -73,26 +73,26 @@ def test_ineligible_guide_leaves_the_applicant_waiting(college, admin_api, appli
 
 
 def test_resident_cannot_be_approved_as_hod(admin_api, applicant):
-    assert list(approve(admin_api, applicant, as_hod=True).data["fields"]) == ["as_hod"]
+    assert list(post_approval(admin_api, applicant, as_hod=True).data["fields"]) == ["as_hod"]
 
 
 def test_faculty_approved_as_hod_replaces_the_hod(college, admin_api, faculty_applicant):
-    response = approve(admin_api, faculty_applicant, as_hod=True)
+    response = post_approval(admin_api, faculty_applicant, as_hod=True)
 
     college.hod.refresh_from_db()
     assert (response.data["role"], college.hod.role) == ("hod", "guide")
 
 
 def test_second_approval_conflicts(admin_api, applicant):
-    approve(admin_api, applicant)
+    post_approval(admin_api, applicant)
 
-    assert approve(admin_api, applicant).status_code == 409
+    assert post_approval(admin_api, applicant).status_code == 409
 
 
 def test_approval_accepts_the_listed_updated_at(admin_api, applicant):
     updated_at = admin_api.get(f"/api/people/{applicant.id}").data["updated_at"]
 
-    assert approve(admin_api, applicant, updated_at=updated_at).status_code == 200
+    assert post_approval(admin_api, applicant, updated_at=updated_at).status_code == 200
 
 
 def test_approval_of_a_changed_profile_conflicts(college, admin_api, faculty_applicant):
@@ -100,33 +100,33 @@ def test_approval_of_a_changed_profile_conflicts(college, admin_api, faculty_app
     faculty_applicant.department = college.other_department
     faculty_applicant.save()
 
-    assert approve(admin_api, faculty_applicant, updated_at=updated_at).status_code == 409
+    assert post_approval(admin_api, faculty_applicant, updated_at=updated_at).status_code == 409
 
 
 def test_declined_applicant_sees_the_reason(admin_api, applicant, create_client, mailoutbox):
-    decline(admin_api, applicant, "Wrong department.")
+    post_decline(admin_api, applicant, "Wrong department.")
 
     assert create_client(applicant).get("/api/me").data["decline_reason"] == "Wrong department."
     assert "Wrong department." in mailoutbox[0].body
 
 
 def test_decline_requires_a_reason(admin_api, applicant):
-    assert list(decline(admin_api, applicant, " ").data["fields"]) == ["reason"]
+    assert list(post_decline(admin_api, applicant, " ").data["fields"]) == ["reason"]
 
 
 def test_approved_person_cannot_be_declined(college, admin_api):
-    assert decline(admin_api, college.resident).status_code == 409
+    assert post_decline(admin_api, college.resident).status_code == 409
 
 
 def test_declined_applicant_leaves_the_waiting_group(admin_api, applicant):
-    decline(admin_api, applicant)
+    post_decline(admin_api, applicant)
 
     counts = admin_api.get("/api/people/counts").data
     assert (counts["waiting"], counts["declined"]) == (0, 1)
 
 
 def test_corrected_profile_waits_again(admin_api, faculty_applicant, create_client):
-    decline(admin_api, faculty_applicant)
+    post_decline(admin_api, faculty_applicant)
     profile = {
         "full_name": "Dr. Vivek Iyer",
         "designation": "Assistant Professor",
@@ -140,8 +140,8 @@ def test_corrected_profile_waits_again(admin_api, faculty_applicant, create_clie
 
 
 def test_approval_reverses_a_decline(admin_api, applicant):
-    decline(admin_api, applicant)
+    post_decline(admin_api, applicant)
 
-    person = approve(admin_api, applicant).data
+    person = post_approval(admin_api, applicant).data
 
     assert (person["status"], person["decline_reason"]) == ("active", "")

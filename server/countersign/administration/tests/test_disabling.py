@@ -15,44 +15,46 @@ from countersign.core.errors import AccessDeniedError, RuleError
 from countersign.core.tests.concurrency import run_overlapping
 
 
-def disable(client, person, **body):
+def send_disable_request(client, person, **body):
     return client.post(f"/api/people/{person.id}/disable", body)
 
 
-def enable(client, person):
+def send_enable_request(client, person):
     return client.post(f"/api/people/{person.id}/enable")
 
 
 def test_enabling_does_not_restore_an_ended_session(college, admin_api, create_client):
     resident_api = create_client(college.resident)
 
-    disable(admin_api, college.resident)
-    enable(admin_api, college.resident)
+    send_disable_request(admin_api, college.resident)
+    send_enable_request(admin_api, college.resident)
 
     assert resident_api.get("/api/me").status_code == 401
 
 
 def test_enabled_resident_keeps_their_guide(college, admin_api):
-    disable(admin_api, college.resident)
+    send_disable_request(admin_api, college.resident)
 
-    person = enable(admin_api, college.resident).data
+    person = send_enable_request(admin_api, college.resident).data
 
     assert (person["status"], person["course"]["guide"]["full_name"]) == ("active", "Dr. Anil Rao")
 
 
 def test_applicant_cannot_be_disabled(college, admin_api):
-    assert disable(admin_api, revoke_approval(college.unlinked_guide)).status_code == 409
+    assert (
+        send_disable_request(admin_api, revoke_approval(college.unlinked_guide)).status_code == 409
+    )
 
 
 def test_enabling_does_not_approve_an_applicant(college, admin_api):
     applicant = revoke_approval(college.unlinked_guide)
     User.objects.filter(id=applicant.id).update(status="disabled")
 
-    assert enable(admin_api, applicant).data["status"] == "pending_link"
+    assert send_enable_request(admin_api, applicant).data["status"] == "pending_link"
 
 
 def test_disabled_guides_residents_appear_in_the_overview(college, admin_api):
-    disable(admin_api, college.guide)
+    send_disable_request(admin_api, college.guide)
 
     overview = admin_api.get("/api/college/overview").data
     assert "Dr. Meera Nair" in get_names(overview["residents_without_guide"])
@@ -60,19 +62,19 @@ def test_disabled_guides_residents_appear_in_the_overview(college, admin_api):
 
 
 def test_disabled_guides_residents_are_notified(college, admin_api):
-    disable(admin_api, college.guide)
+    send_disable_request(admin_api, college.guide)
 
     assert college.resident.notifications.get().title == "You are waiting for a new guide"
 
 
 def test_successor_takes_a_disabled_guides_residents(college, admin_api):
-    disable(admin_api, college.guide, successor_id=college.unlinked_guide.id)
+    send_disable_request(admin_api, college.guide, successor_id=college.unlinked_guide.id)
 
     assert get_guide(college.resident) == college.unlinked_guide
 
 
 def test_disabled_hod_leaves_a_vacancy(college, admin_api):
-    disable(admin_api, college.hod)
+    send_disable_request(admin_api, college.hod)
 
     [department] = admin_api.get("/api/college/overview").data["departments_without_hod"]
     assert department["name"] == "General Surgery"
@@ -82,27 +84,27 @@ def test_disabled_hod_leaves_a_vacancy(college, admin_api):
 def test_enabled_faculty_regain_no_access(college, admin_api, role):
     faculty = getattr(college, role)
 
-    disable(admin_api, faculty)
-    enable(admin_api, faculty)
+    send_disable_request(admin_api, faculty)
+    send_enable_request(admin_api, faculty)
 
     assert faculty not in get_supervisors(college.resident)
 
 
 @pytest.mark.usefixtures("other_college")
 def test_last_admin_cannot_be_disabled(college, admin_api):
-    assert disable(admin_api, college.admin).data["code"] == "last_admin"
+    assert send_disable_request(admin_api, college.admin).data["code"] == "last_admin"
 
 
 def test_invited_admin_does_not_replace_the_last_admin(college, admin_api):
     remove_password(create_second_admin(college))
 
-    assert disable(admin_api, college.admin).data["code"] == "last_admin"
+    assert send_disable_request(admin_api, college.admin).data["code"] == "last_admin"
 
 
 def test_admin_with_a_colleague_can_be_disabled(college, admin_api):
     create_second_admin(college)
 
-    assert disable(admin_api, college.admin).data["status"] == "disabled"
+    assert send_disable_request(admin_api, college.admin).data["status"] == "disabled"
 
 
 @pytest.mark.django_db(transaction=True)

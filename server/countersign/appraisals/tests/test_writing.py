@@ -12,19 +12,19 @@ from countersign.notifications.models import Notification
 
 @pytest.fixture
 def post_appraisal(college, create_client):
-    def post(author=college.hod, **values):
+    def send_creation_request(author=college.hod, **values):
         body = {"resident_id": college.resident.id, "year": 2026, "quarter": 4, **values}
         return create_client(author).post("/api/appraisals", body)
 
-    return post
+    return send_creation_request
 
 
 @pytest.fixture
 def patch_appraisal(college, create_client):
-    def patch(appraisal, author=college.hod, **values):
+    def send_update_request(appraisal, author=college.hod, **values):
         return create_client(author).patch(f"/api/appraisals/{appraisal.id}", values)
 
-    return patch
+    return send_update_request
 
 
 @pytest.fixture

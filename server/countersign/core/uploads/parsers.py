@@ -12,7 +12,7 @@ from countersign.core.uploads.errors import FileTooLargeError, UploadInterrupted
 from countersign.core.uploads.limits import MAX_UPLOAD_MEGABYTES, MEGABYTE
 from countersign.core.uploads.names import clean_file_name
 
-# Room for the part headers and the text fields that accompany the file.
+# Bytes allowed for the part headers and the text fields that accompany the file.
 MAX_OVERHEAD_BYTES = 64 * 1024
 
 

@@ -20,7 +20,7 @@ MAX_PDF_PADDING_BYTES = 1024 * 1024
 
 @dataclass(frozen=True)
 class Upload:
-    """A file that is fit to store."""
+    """A validated upload."""
 
     name: str
     format: FileFormat

@@ -25,13 +25,13 @@ def phone(college, create_client):
 
 @pytest.fixture
 def send_alert(django_capture_on_commit_callbacks):
-    def send(user):
+    def send_user_alert(user):
         notification = NotificationFactory.build(user=user)
         with django_capture_on_commit_callbacks(execute=True):
             send_alerts([notification])
         return str(notification.id)
 
-    return send
+    return send_user_alert
 
 
 def test_message_repeats_until_acknowledged(college, phone, send_alert):

@@ -28,11 +28,11 @@ def table(period):
 
 @pytest.fixture
 def get_statuses(college, create_client):
-    def get(names, method, path, *body):
+    def send_requests(names, method, path, *body):
         clients = [create_client(getattr(college, name)) for name in names]
         return {getattr(client, method)(path, *body).status_code for client in clients}
 
-    return get
+    return send_requests
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from countersign.reminders.services import send_due_reminders
 def send_on(college, time_machine, django_capture_on_commit_callbacks):
     """Returns a function that sends the reminders of each day from `first_day` to `last_day`."""
 
-    def send(first_day, last_day=None):
+    def send_daily_reminders(first_day, last_day=None):
         day = date.fromisoformat(first_day)
         while day <= date.fromisoformat(last_day or first_day):
             time_machine.move_to(timezone.make_aware(datetime.combine(day, time(8))))
@@ -19,7 +19,7 @@ def send_on(college, time_machine, django_capture_on_commit_callbacks):
                 send_due_reminders()
             day += timedelta(days=1)
 
-    return send
+    return send_daily_reminders
 
 
 @pytest.fixture

@@ -65,7 +65,7 @@ def get_printed_range(selection: Selection, entries: list[LogEntry]) -> tuple[da
 def build_competencies(
     resident: ResidentProfile, entries: list[LogEntry]
 ) -> list[pdf.CompetencyProgress]:
-    """Counts `entries` only, so that the figures agree with the entries that the book lists."""
+    """Counts `entries` only, so that the figures agree with the entries that the PDF lists."""
     achieved_counts = Counter((entry.competency_id, entry.role or SESSIONS) for entry in entries)
     return [
         pdf.CompetencyProgress(

@@ -37,7 +37,7 @@ SECTION_WRITERS = {
 }
 
 # reportlab's fonts are process-wide and serve one document at a time. Rendering is CPU-bound
-# Python, so threads lose no throughput by taking turns.
+# Python, so threads lose no throughput when serialised.
 _render_lock = Lock()
 
 

@@ -11,7 +11,7 @@ from enum import StrEnum
 
 
 class Section(StrEnum):
-    """The selectable parts of the book, in printing order."""
+    """The selectable parts of the PDF, in printing order."""
 
     SUMMARY = "summary"
     POSTINGS = "postings"

@@ -38,7 +38,7 @@ def describe_item(item: ThesisItem) -> str:
     return f"Uploaded on {day}"
 
 
-def check_document(key: RequirementKey, items: list[ThesisItem]) -> Requirement:
+def evaluate_document(key: RequirementKey, items: list[ThesisItem]) -> Requirement:
     candidates = [item for item in items if item.category in QUALIFYING_CATEGORIES[key]]
     if not candidates:
         return Requirement(key, RequirementState.NOT_STARTED, "Not uploaded yet")
@@ -46,6 +46,6 @@ def check_document(key: RequirementKey, items: list[ThesisItem]) -> Requirement:
     return Requirement(key, STATES_BY_STATUS[item.status], describe_item(item), item.id)
 
 
-def check_documents(items: list[ThesisItem]) -> list[Requirement]:
+def evaluate_documents(items: list[ThesisItem]) -> list[Requirement]:
     """`items` are all the thesis items of one resident."""
-    return [check_document(key, items) for key in QUALIFYING_CATEGORIES]
+    return [evaluate_document(key, items) for key in QUALIFYING_CATEGORIES]

@@ -17,7 +17,7 @@ from countersign.logbook.selectors.progress import (
 )
 from countersign.postings.selectors import get_drp_progress
 from countersign.reports.readiness import training
-from countersign.reports.readiness.documents import check_documents
+from countersign.reports.readiness.documents import evaluate_documents
 from countersign.reports.readiness.pace import Pace, calculate_pace
 from countersign.reports.readiness.requirements import Requirement, RequirementKey, RequirementState
 from countersign.thesis.models import ThesisItem
@@ -76,11 +76,11 @@ def get_exam_readiness(residents: Collection[ResidentProfile]) -> dict[UUID, Exa
     readiness = {}
     for resident in residents:
         requirements = [
-            *check_documents(thesis_items[resident.pk]),
-            training.check_drp_posting(drp_progress[resident.pk]),
-            training.check_sign_offs(resident, signed_months[resident.pk]),
-            training.check_appraisals(resident, appraised_quarters[resident.pk]),
-            training.check_competencies(summarize_progress(modules[resident.pk])),
+            *evaluate_documents(thesis_items[resident.pk]),
+            training.evaluate_drp_posting(drp_progress[resident.pk]),
+            training.evaluate_sign_offs(resident, signed_months[resident.pk]),
+            training.evaluate_appraisals(resident, appraised_quarters[resident.pk]),
+            training.evaluate_competencies(summarize_progress(modules[resident.pk])),
         ]
         requirements.sort(key=lambda requirement: list(RequirementKey).index(requirement.key))
         readiness[resident.pk] = ExamReadiness(resident, modules[resident.pk], requirements)

@@ -17,7 +17,7 @@ from countersign.reports.readiness.requirements import (
 )
 
 
-def check_drp_posting(progress: DrpProgress) -> Requirement:
+def evaluate_drp_posting(progress: DrpProgress) -> Requirement:
     completed_days = min(progress.completed_days, progress.required_days)
     return Requirement(
         RequirementKey.DRP_POSTING,
@@ -26,7 +26,7 @@ def check_drp_posting(progress: DrpProgress) -> Requirement:
     )
 
 
-def check_sign_offs(resident: ResidentProfile, signed_months: set[date]) -> Requirement:
+def evaluate_sign_offs(resident: ResidentProfile, signed_months: set[date]) -> Requirement:
     """Every finished month of the course must be in `signed_months`."""
     key = RequirementKey.MONTHLY_SIGN_OFFS
     current_month = get_month_start(get_today())
@@ -39,7 +39,7 @@ def check_sign_offs(resident: ResidentProfile, signed_months: set[date]) -> Requ
     return Requirement(key, get_count_state(signed_count, len(months)), evidence)
 
 
-def check_appraisals(resident: ResidentProfile, appraised_quarters: set[Quarter]) -> Requirement:
+def evaluate_appraisals(resident: ResidentProfile, appraised_quarters: set[Quarter]) -> Requirement:
     """Every finished quarter of the course must be in `appraised_quarters`."""
     key = RequirementKey.APPRAISALS
     course_quarters = iterate_quarters(
@@ -55,7 +55,7 @@ def check_appraisals(resident: ResidentProfile, appraised_quarters: set[Quarter]
     return Requirement(key, get_count_state(appraised_count, len(quarters)), evidence)
 
 
-def check_competencies(summary: ProgressSummary) -> Requirement:
+def evaluate_competencies(summary: ProgressSummary) -> Requirement:
     key = RequirementKey.COMPETENCIES
     if not summary.item_count:
         return Requirement(key, RequirementState.NOT_STARTED, "The college hasn’t set a module yet")

@@ -39,7 +39,7 @@ class ResidentStanding:
         return self.weeks[-RECENT_WEEK_COUNT:]
 
     @property
-    def recent_missing_week_count(self) -> int:
+    def recent_unexcused_week_count(self) -> int:
         return sum(week.status == WeekStatus.MISSING for week in self.recent_weeks)
 
     @property
@@ -55,7 +55,7 @@ class ResidentStanding:
         """A due appraisal counts only for the HOD, because nobody else can write it."""
         return bool(
             self.overdue_months
-            or self.recent_missing_week_count
+            or self.recent_unexcused_week_count
             or self.pending_entry_count
             or self.pending_thesis_count
             or (self.due_quarters and self.faculty.role == UserRole.HOD)
@@ -104,7 +104,7 @@ def get_priority(standing: ResidentStanding) -> tuple[int, ...]:
     return (
         standing.needs_attention,
         len(standing.overdue_months),
-        standing.recent_missing_week_count,
+        standing.recent_unexcused_week_count,
         standing.pending_entry_count + standing.pending_thesis_count,
         is_enrolled(standing.resident),
     )

@@ -25,11 +25,11 @@ def get_dashboard(college, create_client):
 
 @pytest.fixture
 def get_standing(college, get_dashboard):
-    def get(user=college.hod):
+    def request_dashboard(user=college.hod):
         rows = {row["resident"]["id"]: row for row in get_dashboard(user)["residents"]}
         return rows[str(college.resident.id)]
 
-    return get
+    return request_dashboard
 
 
 def list_names(dashboard):

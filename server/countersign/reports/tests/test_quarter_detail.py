@@ -8,10 +8,10 @@ from countersign.logbook.tests.factories import EntryFactory
 
 @pytest.fixture
 def get_detail(college, create_client):
-    def get(quarter="2026/4", user=college.hod):
+    def request_detail(quarter="2026/4", user=college.hod):
         return create_client(user).get(f"/api/residents/{college.resident.id}/quarters/{quarter}")
 
-    return get
+    return request_detail
 
 
 def test_figures_cover_exactly_the_quarter(college, get_detail):

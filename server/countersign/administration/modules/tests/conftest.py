@@ -38,7 +38,7 @@ def get_items(client, module_path):
 
 @pytest.fixture
 def edit_item(client, module_path, get_items):
-    def edit(code, **values):
+    def send_item_update(code, **values):
         return client.patch(f"{module_path}/items/{get_items()[code]['id']}", values)
 
-    return edit
+    return send_item_update

@@ -16,11 +16,11 @@ def import_file(college, create_client):
 def import_rows(import_file):
     """Returns a function that imports dictionaries of cells by heading as one CSV file."""
 
-    def run(*rows, **fields):
+    def send_roster(*rows, **fields):
         output = StringIO()
         writer = csv.DictWriter(output, list(dict.fromkeys(key for row in rows for key in row)))
         writer.writeheader()
         writer.writerows(rows)
         return import_file(output.getvalue(), **fields)
 
-    return run
+    return send_roster

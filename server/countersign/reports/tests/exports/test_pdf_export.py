@@ -20,12 +20,12 @@ from countersign.thesis.tests.factories import ThesisItemFactory
 def export_text(create_client, college):
     """Returns a function that exports the resident's logbook, and reads its sections' text."""
 
-    def export(user=college.resident, **options):
+    def read_exported_text(user=college.resident, **options):
         body = {"resident_id": college.resident.id, **options}
         content = create_client(user).post("/api/export", body).getvalue()
         return extract_text(PdfReader(BytesIO(content)).pages[FRONT_MATTER_PAGE_COUNT:])
 
-    return export
+    return read_exported_text
 
 
 def test_verified_entry_is_listed_with_its_verifier_and_date(college, export_text):
