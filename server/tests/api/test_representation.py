@@ -8,10 +8,17 @@ from tests.api.access_matrix import get_first_allowed_actor
 from tests.api.operations import OPERATIONS
 from tests.api.transport import send_sample_request
 
+# A spreadsheet has no serializer, and its bytes include the time of its creation.
+SPREADSHEET_OPERATION_IDS = {
+    "exportComplianceReport",
+    "exportModule",
+    "exportRecords",
+    "getRosterTemplate",
+}
 READS = [
     (operation_id, get_first_allowed_actor(operation_id))
     for operation_id, operation in OPERATIONS.items()
-    if operation.method == "get"
+    if operation.method == "get" and operation_id not in SPREADSHEET_OPERATION_IDS
 ]
 
 
