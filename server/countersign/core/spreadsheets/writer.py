@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from io import BytesIO
 
 from django.utils import timezone
@@ -74,6 +74,6 @@ def _write_cell(
             local_time = value.astimezone(timezone.get_default_timezone()).replace(tzinfo=None)
             worksheet.write_datetime(*position, local_time, formats["timestamp"])
         case date():
-            worksheet.write_datetime(*position, value, formats["date"])
+            worksheet.write_datetime(*position, datetime.combine(value, time()), formats["date"])
         case _:
             worksheet.write_number(*position, value)

@@ -9,6 +9,7 @@ from django.db.models import (
     OuterRef,
     Q,
     QuerySet,
+    Subquery,
 )
 
 from countersign.accounts.models import User, UserRole
@@ -40,6 +41,8 @@ def get_outer_month_entries(status: EntryStatus) -> QuerySet[LogEntry]:
     )
 
 
+# Unlike a join, a subquery costs nothing while the pagination orders by month alone.
+SORT_NAME = Subquery(User.objects.filter(id=OuterRef("resident_id")).values("full_name"))
 COUNTED_MONTHS = MonthlyVerification.objects.annotate(
     **RESIDENT_NAME_ANNOTATION,
     submitted_count=build_row_count(get_outer_month_entries(EntryStatus.SUBMITTED)),
@@ -76,8 +79,7 @@ def search_months(
     if needs_my_sign_off is not None:
         is_unsigned = build_unsigned_filter(user)
         months = months.filter(is_unsigned if needs_my_sign_off else ~is_unsigned)
-    months = months.alias(resident_name=RESIDENT_NAME_ANNOTATION["resident_name"])
-    return months.order_by("-month", "resident_name", "id")
+    return months.alias(resident_name=SORT_NAME).order_by("-month", "resident_name", "id")
 
 
 def get_annotated_months(user: User) -> QuerySet[MonthlyVerification]:
