@@ -1,5 +1,6 @@
 import pytest
 
+from countersign.accounts.models import User
 from countersign.appraisals.tests.factories import AppraisalFactory
 from countersign.notifications.models import Notification
 
@@ -23,6 +24,8 @@ def test_hod_is_reminded_14_days_before_and_7_days_after_a_year_end(
 def test_notice_is_counted_from_the_last_day_of_a_30_day_month(
     college, send_on, list_reminder_days
 ):
+    User.objects.update(approved_at="2026-08-01T12:00+05:30")
+
     send_on("2026-09-15", "2026-09-17")
 
     assert list_reminder_days(college.hod) == ["2026-09-16"]
