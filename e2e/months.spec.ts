@@ -27,7 +27,7 @@ test('the HOD signs off 45 reviewed months in 2 taps', async ({ openApp, college
   const page = await openApp(college.hod, '/monthly');
   const counts = await countInputEvents(page);
 
-  await getButton(page, 'Sign off 45 reviewed months').tap();
+  await getButton(page, 'Sign off 45 ready months').tap();
   await getButton(page, 'Sign off 45 months').tap();
 
   await expect(page.getByText('Nothing to sign off')).toBeVisible();

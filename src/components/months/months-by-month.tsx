@@ -6,9 +6,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { SplitView } from '@/components/navigation/split-view';
-import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
-import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -22,12 +20,13 @@ import { canSignOff, describeMonthEntries } from '@/lib/reviews/months';
 import { MonthBadge } from './month-badge';
 import { MonthChips } from './month-chips';
 import { MonthScreen } from './month-screen';
+import { MonthlyListScreen } from './monthly-list-screen';
 import { SignOffBar } from './sign-off-bar';
 
 const monthParamSchema = z.iso.date().nullable().catch(null);
 
 /** Every resident's record for one calendar month, or all the months that await the user. */
-export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
+export function MonthsByMonth(): ReactNode {
   const calendarMonth = monthParamSchema.parse(useLocalSearchParams().month);
   const { selectedId, openDetail } = useDetailSelection(
     'openMonth',
@@ -46,20 +45,14 @@ export function MonthsByMonth({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
       }}
       detail={selectedId && <MonthScreen key={selectedId} monthId={selectedId} />}
       list={
-        <TabListScreen
-          title="Monthly"
-          eyebrow="Verification and sign-off"
-          actions={<NotificationBell />}
+        <MonthlyListScreen
+          view="month"
           header={
-            <>
-              {viewSwitch}
-              <MonthChips
-                value={calendarMonth}
-                onChange={(month) => router.setParams({ month: month ?? undefined })}
-              />
-            </>
+            <MonthChips
+              value={calendarMonth}
+              onChange={(month) => router.setParams({ month: month ?? undefined })}
+            />
           }
-          layout="grouped"
           items={months}
           getKey={(month) => month.id}
           renderItem={(month) => (

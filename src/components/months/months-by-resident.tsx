@@ -3,9 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
 import { SplitView } from '@/components/navigation/split-view';
-import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
-import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -18,6 +16,7 @@ import type { ResidentMonthCounts } from '@/lib/api/generated/api.schemas';
 import { containsWords, formatCount } from '@/lib/text';
 
 import { MONTH_BADGES } from './month-badge';
+import { MonthlyListScreen } from './monthly-list-screen';
 import { NoMonthsState } from './no-months-state';
 import { ResidentMonths } from './resident-months';
 
@@ -32,7 +31,7 @@ function CountsBadge({ counts }: { counts: ResidentMonthCounts }): ReactNode {
   return <Badge {...MONTH_BADGES.done} label="Up to date" />;
 }
 
-export function MonthsByResident({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
+export function MonthsByResident(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const { selectedId, openDetail } = useDetailSelection(
     'openResident',
@@ -50,21 +49,15 @@ export function MonthsByResident({ viewSwitch }: { viewSwitch: ReactNode }): Rea
       }}
       detail={selectedId && <ResidentMonths key={selectedId} residentId={selectedId} />}
       list={
-        <TabListScreen
-          title="Monthly"
-          eyebrow="Verification and sign-off"
-          actions={<NotificationBell />}
+        <MonthlyListScreen
+          view="resident"
           header={
-            <>
-              {viewSwitch}
-              <SearchField
-                placeholder="Search residents"
-                value={searchText}
-                onChangeText={setSearchText}
-              />
-            </>
+            <SearchField
+              placeholder="Search residents"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           }
-          layout="grouped"
           items={residents.filter((row) => containsWords(row.resident_name, searchText))}
           getKey={(row) => row.resident_id}
           renderItem={(row) => (

@@ -37,7 +37,7 @@ it('reports a month that received an entry before its sign-off', async () => {
   const college = await createCollege();
   const { month } = await createLastMonth(college);
   await renderApp({ user: college.hod, path: '/monthly' });
-  await pressButton('Sign off 1 reviewed month');
+  await pressButton('Sign off 1 ready month');
   await createTestEntry(college, { activity_date: month });
 
   await pressButton('Sign off 1 month');

@@ -62,7 +62,7 @@ export function SignOffBar({ months }: { months: Month[] }): ReactNode {
       <OfflineNotice feature="Verification" />
       <Button
         icon={Signature}
-        label={`Sign off ${formatCount(months.length, 'reviewed month')}`}
+        label={`Sign off ${formatCount(months.length, 'ready month')}`}
         disabled={!isOnline}
         onPress={() => setMonthsToConfirm(months)}
       />

@@ -59,62 +59,37 @@ function StackHeader({
   );
 }
 
-/** A pushed screen with a back button and a scrolling, keyboard-aware body. */
-export function StackScreen({
-  title,
-  subtitle,
-  backButton,
-  onBack,
-  actions,
+function StackFrame({
   footer,
   floatingButton,
-  ...bodyProps
-}: StackFrameProps & ScrollBodyProps): ReactNode {
+  children,
+  ...headerProps
+}: StackFrameProps & { children: ReactNode }): ReactNode {
   return (
     <ScreenFrame
-      header={
-        <StackHeader
-          title={title}
-          subtitle={subtitle}
-          backButton={backButton}
-          onBack={onBack}
-          actions={actions}
-        />
-      }
+      header={<StackHeader {...headerProps} />}
       footer={footer}
       floatingButton={floatingButton}
     >
-      <ScrollBody {...bodyProps} />
+      {children}
     </ScreenFrame>
   );
 }
 
-/** A pushed screen with a back button and a virtualised list. */
-export function StackListScreen<Item>({
-  title,
-  subtitle,
-  backButton,
-  onBack,
-  actions,
-  footer,
-  floatingButton,
-  ...listProps
-}: StackFrameProps & ListBodyProps<Item>): ReactNode {
+/** A pushed screen with a back button and a scrolling, keyboard-aware body. */
+export function StackScreen(props: StackFrameProps & ScrollBodyProps): ReactNode {
   return (
-    <ScreenFrame
-      header={
-        <StackHeader
-          title={title}
-          subtitle={subtitle}
-          backButton={backButton}
-          onBack={onBack}
-          actions={actions}
-        />
-      }
-      footer={footer}
-      floatingButton={floatingButton}
-    >
-      <ListBody {...listProps} />
-    </ScreenFrame>
+    <StackFrame {...props}>
+      <ScrollBody {...props} />
+    </StackFrame>
+  );
+}
+
+/** A pushed screen with a back button and a virtualised list. */
+export function StackListScreen<Item>(props: StackFrameProps & ListBodyProps<Item>): ReactNode {
+  return (
+    <StackFrame {...props}>
+      <ListBody {...props} />
+    </StackFrame>
   );
 }

@@ -1,3 +1,4 @@
+import type { Duration } from 'date-fns';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
@@ -31,6 +32,19 @@ export function PeriodDateFields({ form, admissionDate }: PeriodDateFieldsProps)
     name: ['kind', 'start_date', 'end_date'],
   });
   const hasBothDates = start_date !== '' && end_date !== '';
+  const durations = kind === 'leave' ? LEAVE_DURATIONS : POSTING_DURATIONS;
+  const selectedDuration = durations.find(
+    ({ duration }) => hasBothDates && getEndDate(start_date, duration) === end_date,
+  )?.duration;
+
+  function setEndDate(startDate: string, duration: Duration): void {
+    setValue('end_date', getEndDate(startDate, duration), { shouldDirty: true });
+  }
+
+  function changeStartDate(startDate: string): void {
+    if (selectedDuration) setEndDate(startDate, selectedDuration);
+    setValue('start_date', startDate, { shouldDirty: true, shouldValidate: true });
+  }
 
   // Either date can cause or fix the other's error, and an overlap is shown before Save.
   useEffect(() => {
@@ -44,6 +58,7 @@ export function PeriodDateFields({ form, admissionDate }: PeriodDateFieldsProps)
         name="start_date"
         label="Start date"
         minDate={admissionDate}
+        onChange={changeStartDate}
       />
       <ControlledDateField
         control={control}
@@ -58,17 +73,14 @@ export function PeriodDateFields({ form, admissionDate }: PeriodDateFieldsProps)
       />
       {start_date !== '' && (
         <ChipRow role="radiogroup" aria-label="Duration">
-          {(kind === 'leave' ? LEAVE_DURATIONS : POSTING_DURATIONS).map(({ label, duration }) => {
-            const endDate = getEndDate(start_date, duration);
-            return (
-              <Chip
-                key={label}
-                label={label}
-                selected={endDate === end_date}
-                onPress={() => setValue('end_date', endDate, { shouldDirty: true })}
-              />
-            );
-          })}
+          {durations.map(({ label, duration }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={duration === selectedDuration}
+              onPress={() => setEndDate(start_date, duration)}
+            />
+          ))}
         </ChipRow>
       )}
     </>

@@ -41,6 +41,19 @@ it('refuses, offline, a posting that overlaps an unsynced one', async () => {
   expect(await screen.findByText(/^These dates overlap your posting at Aundh/)).toBeOnTheScreen();
 });
 
+it('keeps the chosen duration when the start date moves', async () => {
+  const month = getToday().slice(0, 7);
+  await renderApp({ user: college.resident, path: '/postings/new' });
+  await pressButton(/^Start date/);
+  await pressButton(formatDate(`${month}-02`));
+  await pressRadio('3 months');
+
+  await pressButton(/^Start date/);
+  await pressButton(formatDate(`${month}-03`));
+
+  expect(await screen.findByRole('radio', { name: '3 months' })).toBeChecked();
+});
+
 it('saves a conflicting edit again when the resident asks', async () => {
   const { id } = await createPastPosting();
   await renderApp({ user: college.resident, path: `/postings/${id}` });

@@ -2,8 +2,7 @@ import { useImperativeHandle, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { DateBounds } from '@/lib/calendar';
-
+import type { CalendarProps } from './calendar-sheet';
 import { DateField } from './date-field';
 import { FormField, type FormFieldProps } from './form-field';
 import type { PickerFieldProps } from './picker-field';
@@ -77,7 +76,9 @@ export function ControlledDateField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: ControlledProps<Values, Output> & PickerFieldProps & Partial<DateBounds>): ReactNode {
+}: ControlledProps<Values, Output> &
+  PickerFieldProps &
+  Partial<Omit<CalendarProps, 'value'>>): ReactNode {
   const field = useChoiceField({ control, name });
   return (
     <DateField

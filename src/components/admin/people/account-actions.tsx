@@ -33,6 +33,8 @@ export function AccountActions({ person }: { person: Person }): ReactNode {
       />
     );
   }
+  // An applicant is declined instead, which lets them apply to another college.
+  if (person.approved_at === null) return null;
   return (
     <>
       <ListGroup>
