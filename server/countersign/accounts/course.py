@@ -20,12 +20,14 @@ def get_default_course_end_date(admission_date: date, specialty: Specialty) -> d
 
 
 def get_course_year(resident: ResidentProfile) -> int:
-    return calculate_course_year(resident.admission_date, resident.specialty.course_years)
+    return calculate_course_year(
+        resident.admission_date, resident.specialty.course_years, get_today()
+    )
 
 
-def calculate_course_year(admission_date: date, course_years: int) -> int:
-    """Returns the current year of a course, from 1 to `course_years`."""
-    return min(count_whole_years(admission_date, get_today()) + 1, course_years)
+def calculate_course_year(admission_date: date, course_years: int, day: date) -> int:
+    """Returns the year of a course on `day`, from 1 to `course_years`."""
+    return min(count_whole_years(admission_date, day) + 1, course_years)
 
 
 def iterate_begun_months(resident: ResidentProfile) -> Iterator[date]:

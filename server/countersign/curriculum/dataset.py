@@ -57,8 +57,12 @@ def get_deleted_codes(college_id: UUID, specialty: Specialty) -> set[str]:
 
 def import_curriculum_module(college_id: UUID, specialty: Specialty) -> None:
     """Adds the dataset's items for `specialty` that the college neither has nor has deleted."""
-    deleted_codes = get_deleted_codes(college_id, specialty)
+    stored_items = CompetencyItem.objects.filter(college_id=college_id, specialty=specialty)
+    used_codes = {
+        *stored_items.values_list("code", flat=True),
+        *get_deleted_codes(college_id, specialty),
+    }
     items = build_dataset_items(college_id, specialty)
     CompetencyItem.objects.bulk_create(
-        (item for item in items if item.code not in deleted_codes), ignore_conflicts=True
+        (item for item in items if item.code not in used_codes), ignore_conflicts=True
     )

@@ -9,6 +9,7 @@ from countersign.administration.models import AdminLogEntry
 from countersign.administration.people.selectors import (
     ACTIVE_RESIDENT_COUNT,
     DETAILED_PEOPLE,
+    GROUP_FILTERS,
     PeopleGroup,
     count_groups,
     filter_people,
@@ -20,24 +21,24 @@ from countersign.core.pagination import reload_rows
 from countersign.curriculum.models import DepartmentSpecialty
 
 OVERVIEW_ROW_COUNT = 3
+IS_ACTIVE_RESIDENT = Q(users__role=UserRole.RESIDENT, users__status=AccountStatus.ACTIVE)
+FACULTY = sort_people(User.objects.filter(GROUP_FILTERS[PeopleGroup.FACULTY]))
+OFFERINGS = DepartmentSpecialty.objects.select_related("specialty")
+DETAILED_DEPARTMENTS = (
+    Department.objects.annotate(
+        person_count=Count("users"), resident_count=Count("users", filter=IS_ACTIVE_RESIDENT)
+    )
+    .prefetch_related(
+        Prefetch("users", FACULTY.annotate(resident_count=ACTIVE_RESIDENT_COUNT), "faculty"),
+        Prefetch("offerings", OFFERINGS.order_by("specialty__name", "specialty__degree")),
+    )
+    .order_by(Lower("name"))
+)
 
 
 def get_departments(college_id: UUID) -> QuerySet[Department]:
     """Returns the departments with everything that DepartmentDetailSerializer reads."""
-    faculty = sort_people(filter_people(college_id, PeopleGroup.FACULTY))
-    offerings = DepartmentSpecialty.objects.select_related("specialty")
-    is_active_resident = Q(users__role=UserRole.RESIDENT, users__status=AccountStatus.ACTIVE)
-    return (
-        Department.objects.filter(college_id=college_id)
-        .annotate(
-            person_count=Count("users"), resident_count=Count("users", filter=is_active_resident)
-        )
-        .prefetch_related(
-            Prefetch("users", faculty.annotate(resident_count=ACTIVE_RESIDENT_COUNT), "faculty"),
-            Prefetch("offerings", offerings.order_by("specialty__name", "specialty__degree")),
-        )
-        .order_by(Lower("name"))
-    )
+    return DETAILED_DEPARTMENTS.filter(college_id=college_id)
 
 
 def get_departments_without_hod(college_id: UUID) -> QuerySet[Department]:

@@ -20,6 +20,14 @@ CATEGORY_ORDER = (
     CompetencyCategory.DIAGNOSTIC,
     CompetencyCategory.KNOWLEDGE,
 )
+MODULE_ITEMS = CompetencyItem.objects.defer("created_at", "updated_at").order_by("code")
+ENTRY_GROUPS = (
+    LogEntry.objects.filter(
+        competency__isnull=False, status__in=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED]
+    )
+    .values_list("resident_id", "competency_id", "role", "status")
+    .annotate(entry_count=Count("*"))
+)
 
 
 class EntryGroup(NamedTuple):
@@ -86,12 +94,12 @@ def get_competency_progress(
 def load_modules(
     residents: Collection[ResidentProfile],
 ) -> defaultdict[tuple[UUID, UUID], list[CompetencyItem]]:
-    items = CompetencyItem.objects.filter(
+    items = MODULE_ITEMS.filter(
         college_id__any={get_college_id(resident.user) for resident in residents},
         specialty_id__any={resident.specialty_id for resident in residents},
     )
     modules: defaultdict[tuple[UUID, UUID], list[CompetencyItem]] = defaultdict(list)
-    for item in items.order_by("code"):
+    for item in items:
         modules[item.college_id, item.specialty_id].append(item)
     return modules
 
@@ -99,14 +107,9 @@ def load_modules(
 def count_entries(
     residents: Collection[ResidentProfile],
 ) -> defaultdict[UUID, list[EntryGroup]]:
-    entries = LogEntry.objects.filter(
-        resident_id__any=[resident.pk for resident in residents],
-        competency__isnull=False,
-        status__in=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED],
-    )
-    rows = entries.values_list("resident_id", "competency_id", "role", "status")
+    rows = ENTRY_GROUPS.filter(resident_id__any=[resident.pk for resident in residents])
     groups: defaultdict[UUID, list[EntryGroup]] = defaultdict(list)
-    for resident_id, item_id, role, status, entry_count in rows.annotate(entry_count=Count("*")):
+    for resident_id, item_id, role, status, entry_count in rows:
         groups[resident_id].append(EntryGroup(item_id, role, status, entry_count))
     return groups
 

@@ -6,11 +6,11 @@ from typing import Any
 from django.conf import settings
 from django.db import connection
 from django.db.models import F, Q
-from django.db.models.functions import TruncMonth
 from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_month_start, get_today
+from countersign.core.expressions import MonthStart
 from countersign.core.row_level_security import bypass_row_level_security
 from countersign.logbook.models import MonthlyVerification
 
@@ -56,6 +56,11 @@ INSERT_DUE_MONTHS = INSERT_MISSING_MONTHS.format(
         WHERE existing.resident_id = profile.user_id AND existing.month = course.month
     )""",
 )
+UNUSED_MONTHS_OUTSIDE_COURSE = MonthlyVerification.objects.filter(
+    Q(month__lt=MonthStart("resident__admission_date"))
+    | Q(month__gt=F("resident__course_end_date")),
+    events=None,
+)
 
 
 def create_course_months(residents: Iterable[ResidentProfile]) -> None:
@@ -68,12 +73,7 @@ def create_course_months(residents: Iterable[ResidentProfile]) -> None:
     resident_ids = [resident.pk for resident in residents]
     with bypass_row_level_security():
         insert_months(INSERT_COURSE_MONTHS, resident_ids=resident_ids, today=get_today())
-        MonthlyVerification.objects.filter(
-            Q(month__lt=TruncMonth("resident__admission_date"))
-            | Q(month__gt=F("resident__course_end_date")),
-            resident_id__any=resident_ids,
-            events=None,
-        ).delete()
+        UNUSED_MONTHS_OUTSIDE_COURSE.filter(resident_id__any=resident_ids).delete()
 
 
 def create_due_months() -> int:

@@ -15,8 +15,8 @@ from countersign.reports.readiness.selectors import get_exam_readiness, is_in_fi
 from countersign.reports.selectors.weeks import (
     CourseWeek,
     WeekStatus,
-    get_course_weeks,
     get_missing_weeks,
+    get_recent_and_missing_weeks,
 )
 from countersign.reviews.selectors.queue import get_queue_entries
 from countersign.thesis.selectors import get_items_awaiting_review
@@ -71,7 +71,8 @@ def get_faculty_dashboard(faculty: User) -> FacultyDashboard:
     residents = get_supervised_residents(faculty)
     # A department's former residents accumulate, so their entries are not counted.
     enrolled_residents = [resident for resident in residents if is_enrolled(resident)]
-    standings = get_standings(faculty, residents, get_course_weeks(enrolled_residents))
+    weeks = get_recent_and_missing_weeks(enrolled_residents, RECENT_WEEK_COUNT)
+    standings = get_standings(faculty, residents, weeks)
     return FacultyDashboard(residents=sorted(standings, key=get_priority, reverse=True))
 
 

@@ -2,20 +2,37 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from django.db.models import OuterRef, Q
+
 from countersign.accounts.course import iterate_begun_months
 from countersign.accounts.models import ResidentProfile, User
 from countersign.accounts.selectors import get_visible_resident
-from countersign.appraisals.models import AppraisalStatus
-from countersign.core.expressions import MonthStart
-from countersign.logbook.models import MonthStatus
+from countersign.appraisals.models import Appraisal, AppraisalStatus
+from countersign.core.expressions import MonthStart, build_row_count
+from countersign.logbook.models import MonthlyVerification, MonthStatus
 from countersign.postings.selectors import get_drp_progress
 from countersign.reports.selectors.entry_figures import (
+    COUNTED_ENTRIES,
     FIGURE_AGGREGATES,
     EntryFigures,
-    get_counted_entries,
 )
 from countersign.reports.selectors.faculty_dashboard import ResidentStanding, get_standings
 from countersign.reports.selectors.weeks import get_course_weeks
+from countersign.thesis.models import ThesisItem
+
+MONTHLY_FIGURES = COUNTED_ENTRIES.values(month=MonthStart("activity_date")).annotate(
+    **FIGURE_AGGREGATES
+)
+IS_OUTER_RESIDENT = Q(resident_id=OuterRef("pk"))
+RECORD_COUNTS = ResidentProfile.objects.values(
+    verified_month_count=build_row_count(
+        MonthlyVerification.objects.filter(IS_OUTER_RESIDENT, status=MonthStatus.DONE)
+    ),
+    submitted_appraisal_count=build_row_count(
+        Appraisal.objects.filter(IS_OUTER_RESIDENT, status=AppraisalStatus.SUBMITTED)
+    ),
+    thesis_item_count=build_row_count(ThesisItem.objects.filter(IS_OUTER_RESIDENT)),
+)
 
 
 @dataclass(frozen=True)
@@ -36,14 +53,11 @@ class ResidentOverview(EntryFigures):
 def get_resident_overview(faculty: User, resident_id: UUID) -> ResidentOverview:
     resident = get_visible_resident(faculty, resident_id)
     [standing] = get_standings(faculty, [resident], get_course_weeks([resident]))
-    submitted_appraisals = resident.appraisals.filter(status=AppraisalStatus.SUBMITTED)
     activity = get_monthly_activity(resident)
     return ResidentOverview(
         standing=standing,
         activity=activity,
-        verified_month_count=resident.months.filter(status=MonthStatus.DONE).count(),
-        submitted_appraisal_count=submitted_appraisals.count(),
-        thesis_item_count=resident.thesis_items.count(),
+        **RECORD_COUNTS.get(pk=resident.pk),
         drp_day_count=get_drp_progress([resident_id])[resident_id].completed_days,
         **{name: sum(getattr(month, name) for month in activity) for name in FIGURE_AGGREGATES},
     )
@@ -51,8 +65,8 @@ def get_resident_overview(faculty: User, resident_id: UUID) -> ResidentOverview:
 
 def get_monthly_activity(resident: ResidentProfile) -> list[MonthActivity]:
     """Returns the course's begun months and any other month with an entry, oldest first."""
-    rows = get_counted_entries([resident.pk]).values(month=MonthStart("activity_date"))
-    activity = {row["month"]: MonthActivity(**row) for row in rows.annotate(**FIGURE_AGGREGATES)}
+    rows = MONTHLY_FIGURES.filter(resident_id=resident.pk)
+    activity = {row["month"]: MonthActivity(**row) for row in rows}
     for month in iterate_begun_months(resident):
         activity.setdefault(month, MonthActivity(month))
     return [activity[month] for month in sorted(activity)]

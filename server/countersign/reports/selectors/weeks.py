@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import chain
 from uuid import UUID
 
 from django.db.models import Count, TextChoices
@@ -11,6 +12,7 @@ from django.db.models import Count, TextChoices
 from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_today, get_week_start
 from countersign.postings.models import Rotation, RotationKind
+from countersign.reports.selectors.empty_weeks import find_empty_weeks
 from countersign.reports.selectors.entry_figures import get_counted_entries
 
 WEEK = timedelta(weeks=1)
@@ -47,9 +49,7 @@ def get_course_weeks(
     today = today or get_today()
     resident_ids = [resident.pk for resident in residents]
     entry_counts = count_entries_by_week(resident_ids, start_date, end_date)
-    leaves = defaultdict(list)
-    for leave in Rotation.objects.filter(resident_id__any=resident_ids, kind=RotationKind.LEAVE):
-        leaves[leave.resident_id].append(leave)
+    leaves = load_leaves(resident_ids)
     return {
         resident.pk: build_weeks(
             resident,
@@ -60,6 +60,35 @@ def get_course_weeks(
         )
         for resident in residents
     }
+
+
+def get_recent_and_missing_weeks(
+    residents: Collection[ResidentProfile], recent_week_count: int
+) -> dict[UUID, list[CourseWeek]]:
+    """Returns `get_course_weeks` without the logged weeks before the last `recent_week_count`."""
+    today = get_today()
+    start_date = get_week_start(today) - (recent_week_count - 1) * WEEK
+    resident_ids = [resident.pk for resident in residents]
+    earlier_weeks = find_empty_weeks(resident_ids, start_date - WEEK)
+    entry_counts = count_entries_by_week(resident_ids, start_date, today)
+    leaves = load_leaves(resident_ids)
+    return {
+        resident.pk: build_weeks(
+            resident,
+            chain(earlier_weeks[resident.pk], iterate_week_starts(resident, start_date, today)),
+            entry_counts[resident.pk],
+            leaves[resident.pk],
+            today,
+        )
+        for resident in residents
+    }
+
+
+def load_leaves(resident_ids: list[UUID]) -> defaultdict[UUID, list[Rotation]]:
+    leaves = defaultdict(list)
+    for leave in Rotation.objects.filter(resident_id__any=resident_ids, kind=RotationKind.LEAVE):
+        leaves[leave.resident_id].append(leave)
+    return leaves
 
 
 def get_missing_weeks(weeks: list[CourseWeek]) -> list[CourseWeek]:

@@ -6,7 +6,11 @@ from django.utils import timezone
 
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.postings.models import Rotation
-from countersign.reports.selectors.weeks import get_course_weeks, get_missing_weeks
+from countersign.reports.selectors.weeks import (
+    get_course_weeks,
+    get_missing_weeks,
+    get_recent_and_missing_weeks,
+)
 
 CURRENT_WEEK = date(2027, 1, 4)
 PREVIOUS_WEEK = date(2026, 12, 28)
@@ -124,3 +128,20 @@ def test_several_residents_are_counted_apart_in_two_queries(college, django_asse
         weeks = get_course_weeks(residents)
 
     assert [weeks[resident.pk][-1].entry_count for resident in residents] == [2, 0]
+
+
+@pytest.mark.parametrize(
+    "admission_date", [date(2026, 11, 4), date(2026, 12, 27), date(2027, 1, 9)]
+)
+def test_recent_and_missing_weeks_omit_only_the_earlier_logged_weeks(resident, admission_date):
+    resident.admission_date = admission_date
+    resident.save()
+    create_rotation(resident, date(2026, 11, 23), date(2026, 11, 29))
+    EntryFactory(user=resident.user, activity_date=date(2026, 11, 16), status="draft")
+    for activity_date in (date(2026, 11, 9), PREVIOUS_WEEK):
+        EntryFactory(user=resident.user, activity_date=activity_date)
+    course_weeks = get_course_weeks([resident])[resident.pk]
+
+    weeks = get_recent_and_missing_weeks([resident], recent_week_count=2)[resident.pk]
+
+    assert weeks == [week for week in course_weeks if week.week_start != date(2026, 11, 9)]

@@ -17,12 +17,16 @@ from countersign.accounts.selectors import (
     add_resident_names,
     count_by_resident,
     get_decision_rights,
+    get_visible_resident_ids,
 )
 from countersign.core.dates import get_month_end, get_month_start
 from countersign.core.expressions import MonthStart
 from countersign.logbook.models import EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import get_listed_entries
 from countersign.reviews.models import Feedback
+
+QUEUE_ENTRIES = LogEntry.objects.filter(status=EntryStatus.SUBMITTED, withdrawn_at=None).order_by(
+    "activity_date", "created_at", "id"
+)
 
 
 def get_queue_entries(
@@ -32,7 +36,7 @@ def get_queue_entries(
     month: date | None = None,
 ) -> QuerySet[LogEntry]:
     """Returns submitted entries, oldest first. A co-guide's feedback ends their part in one."""
-    entries = get_listed_entries(faculty, resident_id).filter(status=EntryStatus.SUBMITTED)
+    entries = QUEUE_ENTRIES.filter(resident_id__any=get_visible_resident_ids(faculty, resident_id))
     if not all(get_decision_rights(faculty).values()):
         has_own_feedback = Exists(Feedback.objects.filter(entry=OuterRef("id"), faculty=faculty))
         entries = entries.filter(build_decidable_filter(faculty) | ~has_own_feedback)
@@ -42,7 +46,7 @@ def get_queue_entries(
         entries = entries.filter(
             activity_date__range=(get_month_start(month), get_month_end(month))
         )
-    return entries.order_by("activity_date", "created_at", "id")
+    return entries
 
 
 def build_decidable_filter(faculty: User) -> Q:

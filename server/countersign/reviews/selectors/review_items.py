@@ -10,6 +10,7 @@ from django_stubs_ext import WithAnnotations
 from countersign.accounts.course import calculate_course_year
 from countersign.accounts.models import User
 from countersign.accounts.selectors import get_decision_rights
+from countersign.core.dates import get_today
 from countersign.core.expressions import IsNotDistinct, build_row_count
 from countersign.curriculum.models import COUNT_FIELDS
 from countersign.logbook.models import EntryEvent, EntryStatus, LogEntry
@@ -54,10 +55,11 @@ def build_review_items(
 ) -> list[ReviewItem]:
     """`entries` are rows of REVIEW_ENTRIES."""
     rights = get_decision_rights(faculty)
+    today = get_today()
     return [
         ReviewItem(
             entry=entry,
-            course_year=calculate_course_year(entry.admission_date, entry.course_years),
+            course_year=calculate_course_year(entry.admission_date, entry.course_years, today),
             can_decide=rights[entry.resident_id],
             achieved_count=entry.achieved_count,
             required_count=getattr(entry, f"required_{entry.role or SESSIONS}") or 0,
