@@ -12,6 +12,7 @@ from countersign.accounts.models.residents import CAN_DECIDE
 from countersign.core.errors import AccessDeniedError
 
 RESIDENT_NAME_ANNOTATION = {"resident_name": F("resident__user__full_name")}
+ACTIVE_HODS = User.objects.filter(role=UserRole.HOD, status=AccountStatus.ACTIVE)
 DECISION_RIGHTS = Supervision.objects.values_list("resident_id", CAN_DECIDE)
 
 
@@ -84,8 +85,7 @@ def get_supervision(faculty: User, resident_id: UUID) -> Supervision:
 
 
 def find_hod(department_id: UUID | None) -> User | None:
-    active_hods = User.objects.filter(role=UserRole.HOD, status=AccountStatus.ACTIVE)
-    return active_hods.filter(department_id=department_id).first() if department_id else None
+    return ACTIVE_HODS.filter(department_id=department_id).first() if department_id else None
 
 
 def can_submit(resident: ResidentProfile) -> bool:

@@ -1,5 +1,5 @@
 from django.apps import AppConfig
-from django.db.models import ForeignKey, UUIDField
+from django.db.models import CharField, ForeignKey, UUIDField
 
 from countersign.core.lookups import AnyLookup
 
@@ -8,5 +8,5 @@ class CoreConfig(AppConfig):
     name = "countersign.core"
 
     def ready(self) -> None:
-        ForeignKey.register_lookup(AnyLookup)
-        UUIDField.register_lookup(AnyLookup)
+        for field_class in (CharField, ForeignKey, UUIDField):
+            field_class.register_lookup(AnyLookup)

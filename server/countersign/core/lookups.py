@@ -8,9 +8,10 @@ from django.db.models.sql.compiler import SQLCompiler
 
 class AnyLookup(Lookup[Any]):
     """
-    `field__any=ids` is `field__in=ids` for a collection of UUIDs, bound as one array.
+    `field__any=values` is `field__in=values` for UUIDs or strings, bound as one array.
 
-    `in` has a placeholder per value, so each number of values would be another prepared statement.
+    `in` has a placeholder per value. Each number of values is then another prepared statement,
+    whose plan builds the array again for every row that it filters.
     """
 
     lookup_name = "any"
@@ -20,10 +21,10 @@ class AnyLookup(Lookup[Any]):
         self, compiler: SQLCompiler, connection: BaseDatabaseWrapper
     ) -> tuple[str, tuple[Any, ...]]:
         column, parameters = self.process_lhs(compiler, connection)
-        ids = list(self.rhs)
-        if not ids:
+        values = list(self.rhs)
+        if not values:
             raise EmptyResultSet
-        if len(ids) == 1:
+        if len(values) == 1:
             # Only an equality lets an index return rows in the order of its following columns.
-            return f"{column} = %s", (*parameters, ids[0])
-        return f"{column} = ANY(%s::uuid[])", (*parameters, ids)
+            return f"{column} = %s", (*parameters, values[0])
+        return f"{column} = ANY(%s)", (*parameters, values)

@@ -6,4 +6,6 @@ from rest_framework.renderers import JSONRenderer
 
 class OrjsonRenderer(JSONRenderer):
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return b"" if data is None else orjson.dumps(data, default=self.encoder_class().default)
+        if data is None:
+            return b""
+        return orjson.dumps(data, self.encoder_class().default, orjson.OPT_NON_STR_KEYS)

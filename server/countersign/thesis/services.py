@@ -123,6 +123,7 @@ def delete_item(user: User, item_id: UUID) -> None:
     # No policy lets a resident delete a version, feedback or another user's notification.
     with bypass_row_level_security():
         recipient_ids = [user.id, item.resident.guide_id]
+        # `created_at` limits the search of the inboxes to an index range.
         Notification.objects.filter(
             user__in=recipient_ids, created_at__gte=item.created_at, path=item.app_path
         ).delete()

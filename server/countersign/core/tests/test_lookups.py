@@ -20,3 +20,10 @@ def test_any_has_one_statement_for_any_number_of_ids():
         return colleges.query.sql_with_params()[0]
 
     assert compile_query(2) == compile_query(60)
+
+
+def test_any_matches_the_given_strings():
+    for name in "ABC":
+        College.objects.create(name=name)
+
+    assert {college.name for college in College.objects.filter(name__any=["A", "C"])} == {"A", "C"}

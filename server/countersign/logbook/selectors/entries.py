@@ -2,16 +2,16 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
-from django.db.models.functions import Collate
-from django.db.models.lookups import IContains
+from django.db.models.functions import Collate, Upper
+from django.db.models.lookups import Contains
 
 from countersign.accounts.models import User
 from countersign.accounts.selectors import RESIDENT_NAME_ANNOTATION, get_visible_resident_ids
 from countersign.logbook.models import EntryStatus, LogEntry
 
 LOOKUPS_BY_PARAMETER = {
-    "status": "status__in",
-    "type": "type__in",
+    "status": "status__any",
+    "type": "type__any",
     "role": "role",
     "competency_id": "competency_id",
     "start_date": "activity_date__gte",
@@ -57,7 +57,8 @@ def search_entries(user: User, query: dict[str, Any]) -> QuerySet[LogEntry]:
 
 
 def build_word_filter(word: str) -> Q:
-    # The C collation folds only ASCII letters, which is several times faster than folding all.
-    collation = "C" if word.isascii() else "default"
-    matches = [IContains(Collate(field, collation), word) for field in SEARCHED_FIELDS]
-    return Q(*matches, _connector=Q.OR)
+    if not word.isascii():
+        return Q(*[(f"{field}__icontains", word) for field in SEARCHED_FIELDS], _connector=Q.OR)
+    # The C collation converts only ASCII letters, which is several times faster.
+    texts = [Upper(Collate(field, "C")) for field in SEARCHED_FIELDS]
+    return Q(*[Contains(text, word.upper()) for text in texts], _connector=Q.OR)

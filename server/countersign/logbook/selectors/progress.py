@@ -23,7 +23,7 @@ CATEGORY_ORDER = (
 MODULE_ITEMS = CompetencyItem.objects.defer("created_at", "updated_at").order_by("code")
 ENTRY_GROUPS = (
     LogEntry.objects.filter(
-        competency__isnull=False, status__in=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED]
+        competency__isnull=False, status__any=[EntryStatus.SUBMITTED, EntryStatus.VERIFIED]
     )
     .values_list("resident_id", "competency_id", "role", "status")
     .annotate(entry_count=Count("*"))

@@ -123,3 +123,13 @@ def test_hidden_entry_is_indistinguishable_from_a_missing_one(college, create_cl
     hidden, missing = (client.get(f"/api/entries/{entry_id}") for entry_id in (entry.id, uuid4()))
 
     assert (hidden.status_code, hidden.data) == (403, missing.data)
+
+
+@pytest.mark.parametrize("search", ["%", "_", "\\"])
+def test_search_matches_a_wildcard_character_literally(college, create_client, search):
+    EntryFactory(user=college.resident, title="Burns")
+    EntryFactory(user=college.resident, title=f"Burns {search}")
+
+    page = create_client(college.resident).get("/api/entries", {"search": search})
+
+    assert get_titles(page) == [f"Burns {search}"]

@@ -16,8 +16,8 @@ from countersign.logbook.models import (
 
 COUNTED_ENTRIES = LogEntry.objects.filter(withdrawn_at=None).exclude(status=EntryStatus.DRAFT)
 FIGURE_AGGREGATES = {
-    "clinical_count": Count("id", filter=Q(type__in=CLINICAL_TYPES)),
-    "academic_count": Count("id", filter=Q(type__in=ACADEMIC_TYPES)),
+    "clinical_count": Count("id", filter=Q(type__any=CLINICAL_TYPES)),
+    "academic_count": Count("id", filter=Q(type__any=ACADEMIC_TYPES)),
     "teaching_count": Count("id", filter=Q(type=EntryType.TEACHING)),
     "verified_count": Count("id", filter=Q(status=EntryStatus.VERIFIED)),
     "score_count": Count("score"),

@@ -80,6 +80,7 @@ def get_standings(
     faculty: User, residents: list[ResidentProfile], weeks: dict[UUID, list[CourseWeek]]
 ) -> list[ResidentStanding]:
     resident_ids = [resident.pk for resident in residents]
+    # A second filter on `resident_id` would mislead the planner into reading every entry.
     only_resident_id = resident_ids[0] if len(resident_ids) == 1 else None
     entry_counts = count_by_resident(get_queue_entries(faculty, only_resident_id))
     thesis_counts = count_by_resident(get_items_awaiting_review(resident_ids))
