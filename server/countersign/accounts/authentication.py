@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import F
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
@@ -10,7 +11,7 @@ from countersign.accounts.models import AccountStatus, User
 from countersign.core.row_level_security import set_current_user
 
 SESSION_ID_CLAIM = "session_id"
-ENABLED_USERS = User.objects.exclude(status=AccountStatus.DISABLED)
+ENABLED_USERS = User.objects.exclude(status=AccountStatus.DISABLED).alias(session_id=F("sessions"))
 
 
 def authenticate_token(token: Token) -> User:
@@ -18,7 +19,7 @@ def authenticate_token(token: Token) -> User:
     # The identity comes first, because the policy would otherwise hide the user's own row.
     set_current_user(token["user_id"])
     try:
-        return ENABLED_USERS.get(id=token["user_id"], sessions=token[SESSION_ID_CLAIM])
+        return ENABLED_USERS.get(id=token["user_id"], session_id=token[SESSION_ID_CLAIM])
     except User.DoesNotExist as error:
         raise AuthenticationFailed from error
 

@@ -36,6 +36,14 @@ def get_shared_serializer(
     return serializer_class(partial=partial)
 
 
+def format_value(value: Any, field: Field) -> Any:
+    if formatter := FORMATTERS.get(type(value)):
+        return formatter(value)
+    if type(value) is MethodType:
+        value = value()
+    return None if value is None else field.to_representation(value)
+
+
 def build_getter(field: Field) -> Getter:
     return field.get_attribute if field.source == "*" else attrgetter(str(field.source))
 
@@ -67,9 +75,5 @@ class DirectRepresentationMixin(serializers.Serializer[Any]):
             except (AttributeError, ObjectDoesNotExist):
                 # The field decides whether a missing relation is null, a default or an error.
                 value = field.get_attribute(instance)
-            if type(value) is MethodType:
-                value = value()
-            if type(value) not in JSON_TYPES:
-                value = FORMATTERS.get(type(value), field.to_representation)(value)
-            data[name] = value
+            data[name] = value if type(value) in JSON_TYPES else format_value(value, field)
         return data
