@@ -2,9 +2,8 @@ from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import Func, OuterRef, QuerySet
+from django.db.models import Func, OuterRef, Q, QuerySet
 from django.db.models.functions import Cast
-from rest_framework.request import Request
 
 from countersign.accounts.authentication import get_user
 from countersign.accounts.models import User, UserRole
@@ -21,20 +20,20 @@ class ResidentRecordPagination(KeysetPagination):
     the page ends, from one page of index entries per resident, and sorts only the rows up to there.
     """
 
-    def select_rows(
-        self, queryset: QuerySet[Any], row_count: int, request: Request
-    ) -> QuerySet[Any]:
-        user = get_user(request)
-        if (
-            user.role != UserRole.RESIDENT
-            and not request.query_params.keys() & SINGLE_RESIDENT_PARAMETERS
-        ):
-            queryset = limit_to_first_rows(queryset, row_count, user)
-        return super().select_rows(queryset, row_count, request)
+    def fetch_rows(self, queryset: QuerySet[Any], row_count: int, view: Any) -> list[Any]:
+        user = get_user(view.request)
+        parameters = view.request.query_params.keys()
+        if user.role != UserRole.RESIDENT and not parameters & SINGLE_RESIDENT_PARAMETERS:
+            page_filter, expected_count = build_page_filter(queryset, row_count, user)
+            rows = super().fetch_rows(queryset.filter(page_filter), row_count, view)
+            # Fewer rows mean that one left the list between the queries, not that the list ends.
+            if len(rows) >= expected_count:
+                return rows
+        return super().fetch_rows(queryset, row_count, view)
 
 
-def limit_to_first_rows(queryset: QuerySet[Any], row_count: int, faculty: User) -> QuerySet[Any]:
-    """Bounds the first ordering column of `queryset` by its value in row number `row_count`."""
+def build_page_filter(queryset: QuerySet[Any], row_count: int, faculty: User) -> tuple[Q, int]:
+    """Bounds the first ordering column to the first `row_count` rows, and counts those found."""
     ordering = str(queryset.query.order_by[0])
     column, is_descending = ordering.removeprefix("-"), ordering.startswith("-")
     resident_rows = queryset.filter(resident_id=OuterRef("resident_id")).order_by(ordering)
@@ -45,5 +44,6 @@ def limit_to_first_rows(queryset: QuerySet[Any], row_count: int, faculty: User) 
     values = faculty.supervisions.annotate(value=resident_values).values_list("value", flat=True)
     first_values = list(values.order_by("-value" if is_descending else "value")[:row_count])
     if not first_values:
-        return queryset.none()
-    return queryset.filter(**{f"{column}__{'gte' if is_descending else 'lte'}": first_values[-1]})
+        return Q(pk__in=[]), 0
+    lookup = f"{column}__gte" if is_descending else f"{column}__lte"
+    return Q(**{lookup: first_values[-1]}), len(first_values)

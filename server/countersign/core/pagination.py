@@ -1,5 +1,5 @@
 import json
-from typing import Any
+from typing import Any, Protocol, runtime_checkable
 
 from django.core import signing
 from django.db.models import Q, QuerySet
@@ -39,15 +39,18 @@ def reload_rows(selection: QuerySet[Any], source: QuerySet[Any]) -> QuerySet[Any
     return source.filter(id__in=selection.values("id")).order_by(*selection.query.order_by)
 
 
+@runtime_checkable
+class HasPageQueryset(Protocol):
+    def get_page_queryset(self) -> QuerySet[Any]:
+        """Has a view's joins and annotations, for one page instead of every sorted row."""
+
+
 class KeysetPagination(BasePagination):
     """
     Pages by every column of the queryset's `order_by`, which must be non-null and end with `id`.
 
     REST framework's CursorPagination uses an offset among rows that tie on the first column, so it
     skips rows when earlier ones leave the list, as they do in a review queue.
-
-    If the view has a method `get_page_queryset`, the selected rows are loaded from its result.
-    Its joins and annotations then apply to one page instead of every row that is sorted.
     """
 
     next_url: str | None = None
@@ -63,10 +66,7 @@ class KeysetPagination(BasePagination):
                 raise RuleError("Reload the list and try again.", field="cursor") from error
             queryset = queryset.filter(build_keyset_filter(ordering, values))
 
-        selection = self.select_rows(queryset, query["page_size"] + 1, request)
-        if hasattr(view, "get_page_queryset"):
-            selection = reload_rows(selection, view.get_page_queryset())
-        rows = list(selection)
+        rows = self.fetch_rows(queryset, query["page_size"] + 1, view)
         page = rows[: query["page_size"]]
         if len(rows) > len(page):
             values = [str(getattr(page[-1], column.removeprefix("-"))) for column in ordering]
@@ -74,10 +74,11 @@ class KeysetPagination(BasePagination):
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return page
 
-    def select_rows(
-        self, queryset: QuerySet[Any], row_count: int, request: Request
-    ) -> QuerySet[Any]:
-        return queryset[:row_count]
+    def fetch_rows(self, queryset: QuerySet[Any], row_count: int, view: Any) -> list[Any]:
+        selection = queryset[:row_count]
+        if isinstance(view, HasPageQueryset):
+            return list(reload_rows(selection, view.get_page_queryset()))
+        return list(selection)
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})

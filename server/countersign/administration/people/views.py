@@ -35,7 +35,7 @@ class PersonListView(AdminView, ListView[User]):
         return selectors.list_people(self.college_id, **query)
 
     def get_page_queryset(self) -> QuerySet[User]:
-        return selectors.DETAILED_PEOPLE
+        return selectors.DETAILED_PEOPLE.all()
 
 
 class PeopleCountsView(AdminView):

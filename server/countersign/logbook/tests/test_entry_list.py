@@ -3,6 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from countersign.accounts import pagination
+from countersign.accounts.pagination import build_page_filter
 from countersign.logbook.models import LogEntry
 from countersign.logbook.tests.factories import EntryFactory
 
@@ -19,6 +21,26 @@ def test_next_page_skips_nothing_after_earlier_entries_are_reviewed(college, cre
     LogEntry.objects.filter(title__in=get_titles(first_page)).update(status="returned")
 
     assert get_titles(client.get(first_page.data["next"])) == ["C", "D"]
+
+
+def test_page_stays_full_if_an_entry_is_reviewed_during_the_request(
+    college, create_client, monkeypatch
+):
+    for day, title in enumerate("ABCDE", start=1):
+        EntryFactory(user=college.resident, title=title, activity_date=date(2027, 1, day))
+
+    def build_filter_then_review(*arguments):
+        result = build_page_filter(*arguments)
+        LogEntry.objects.filter(title__in=["A", "B"]).update(status="returned")
+        return result
+
+    monkeypatch.setattr(pagination, "build_page_filter", build_filter_then_review)
+
+    page = create_client(college.hod).get(
+        "/api/entries?status=submitted&ordering=oldest&page_size=2"
+    )
+
+    assert get_titles(page) == ["C", "D"]
 
 
 def test_department_pages_interleave_residents_by_date(college, create_client):

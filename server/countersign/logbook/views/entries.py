@@ -37,7 +37,7 @@ class EntryListView(ListView[LogEntry]):
         return search_entries(get_user(self.request), query)
 
     def get_page_queryset(self) -> QuerySet[LogEntry]:
-        return NAMED_ENTRIES
+        return NAMED_ENTRIES.all()
 
     @extend_schema(
         operation_id="createEntry", request=NewEntrySerializer, responses={201: EntrySerializer}

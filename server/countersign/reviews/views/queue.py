@@ -31,7 +31,7 @@ class ReviewQueueView(GenericAPIView[Any]):
     permission_classes = [IsFaculty]
 
     def get_page_queryset(self) -> QuerySet[LogEntry]:
-        return REVIEW_ENTRIES
+        return REVIEW_ENTRIES.all()
 
     @extend_schema(
         operation_id="listReviewQueue",
