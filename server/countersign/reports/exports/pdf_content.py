@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_month_start, get_today
+from countersign.core.errors import RuleError
 from countersign.logbook.models import EntryStatus, LogEntry
 from countersign.logbook.selectors.progress import SESSIONS, get_competency_progress
 from countersign.postings.models import RotationKind
@@ -55,11 +56,11 @@ def get_printed_range(selection: Selection, entries: list[LogEntry]) -> tuple[da
     resident = selection.resident
     dates = [resident.admission_date, min(get_today(), resident.course_end_date)]
     dates += [entry.activity_date for entry in entries]
-    first_date, last_date = min(dates), max(dates)
-    return (
-        min(max(selection.start_date, first_date), last_date),
-        min(max(selection.end_date, first_date), last_date),
-    )
+    start_date = max(selection.start_date, min(dates))
+    end_date = min(selection.end_date, max(dates))
+    if start_date > end_date:
+        raise RuleError("This period is outside the course so far. Pick other dates.")
+    return start_date, end_date
 
 
 def build_competencies(

@@ -143,3 +143,11 @@ def test_printed_range_is_limited_to_the_course_so_far(college):
     selection = Selection(resident, date(2020, 1, 1), date(2030, 1, 1))
 
     assert get_printed_range(selection, []) == (resident.admission_date, date(2027, 1, 8))
+
+
+def test_period_before_admission_is_refused(college, create_client):
+    period = {"start_date": "2020-01-01", "end_date": "2020-12-31"}
+
+    response = create_client(college.resident).post("/api/export", period)
+
+    assert response.json()["message"].startswith("This period is outside the course")
