@@ -42,7 +42,7 @@ const patientRefSchema = optionalTitleSchema
     'An email address could identify the patient. Use a case number, age and sex.',
   )
   .refine(
-    (text) => !/\p{Nd}(?:[\s().\u2010-\u2015-]*\p{Nd}){9}/u.test(text),
+    (text) => !/\p{Nd}(?:[\s()\u2010-\u2015-]*\p{Nd}){9}/u.test(text),
     'A number of 10 or more digits could identify the patient. Use a shorter one.',
   );
 

@@ -21,7 +21,7 @@ TYPES_BY_FIELD = {
     "audience": (EntryType.TEACHING,),
 }
 EMAIL_PATTERN = re.compile(r"\S@\S+\.\w")
-LONG_NUMBER_PATTERN = re.compile(r"\d(?:[\s().\u2010-\u2015-]*\d){9}")
+LONG_NUMBER_PATTERN = re.compile(r"\d(?:[\s()\u2010-\u2015-]*\d){9}")
 
 
 def check_entry(entry: LogEntry) -> None:
