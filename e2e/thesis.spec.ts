@@ -38,14 +38,14 @@ test('a thesis is uploaded, revised, accepted and archived, and readiness follow
     await chooseFile(residentPage, /Add a file or photo/, FIRST_DRAFT);
     await getField(residentPage, 'Title').fill(TITLE);
     await getButton(residentPage, 'Upload for review').click();
-    await expect(getButton(residentPage, /^Final thesis/)).toContainText('In review');
+    await expect(getButton(residentPage, /^Final thesis/)).toContainText('Under review');
   });
 
   await test.step('the guide asks for a revision', async () => {
     await guidePage.goto('/review');
     await guidePage.getByRole('radio', { name: /^Thesis/ }).click();
     await getButton(guidePage, new RegExp(TITLE)).click();
-    await getButton(guidePage, 'Revise').click();
+    await getButton(guidePage, 'Return').click();
     await getField(guidePage, 'What needs to change').fill('Recheck the sample size.');
     await getButton(guidePage, 'Send back version 1').click();
     await expect(guidePage.getByText('Revision requested')).toBeVisible();

@@ -51,6 +51,28 @@ export const OVERLAYS: readonly Overlay[] = [
       steps: [fillField('Full name', 'Dr. Meera'), 'Back'],
     },
     { name: 'calendar', path: '/entries/new', steps: [clickControl('radio', 'Pick a date')] },
+    {
+      name: 'academic-form',
+      path: '/entries/new',
+      steps: [clickControl('radio', 'Academic')],
+      isFullScreen: true,
+    },
+    {
+      name: 'teaching-form',
+      path: '/entries/new',
+      steps: [clickControl('radio', 'Teaching')],
+      isFullScreen: true,
+    },
+    { name: 'field-errors', path: '/entries/new', steps: ['Submit'], isFullScreen: true },
+    {
+      name: 'unlinked-entry',
+      path: '/entries/new',
+      steps: [
+        fillField('Procedure or diagnostic task', 'Ear syringing'),
+        clickControl('radio', 'Assisted'),
+      ],
+      isFullScreen: true,
+    },
     { name: 'module', path: '/entries/new', steps: ['Browse module'] },
     { name: 'file-source', path: '/entries/new', steps: ['Add a photo or PDF'] },
     { name: 'withdraw-entry', path: '/entries/{returned_entry}', steps: ['Withdraw'] },
@@ -90,10 +112,16 @@ export const OVERLAYS: readonly Overlay[] = [
   ...assignRole('hod', [
     { name: 'compliance-report', path: '/dashboard', steps: ['Compliance report'] },
     { name: 'queue-filter', path: '/review', steps: ['Resident'] },
+    {
+      name: 'missing-score',
+      path: '/reviews/{submitted_entry}',
+      steps: [/^Verify/],
+      isFullScreen: true,
+    },
     { name: 'return-entry', path: '/reviews/{submitted_entry}', steps: ['Return'] },
     { name: 'add-feedback', path: '/entries/{verified_entry}', steps: ['Add feedback'] },
     { name: 'reopen-entry', path: '/entries/{verified_entry}', steps: ['Reopen'] },
-    { name: 'revise-thesis-item', path: '/thesis-items/{thesis_item}', steps: ['Revise'] },
+    { name: 'revise-thesis-item', path: '/thesis-items/{thesis_item}', steps: ['Return'] },
     { name: 'sign-off', path: '/monthly', steps: [/^Sign off/] },
     { name: 'bulk-verify', path: '/review', steps: [...BULK_VERIFY_STEPS] },
     {

@@ -8,9 +8,9 @@ const COUNT_OFFSET = 1200;
 const FONT_SCALE_LIMITS = Object.entries({
   '[aria-hidden=true], [role=progressbar]': 1,
   '[role=tab]': 1.1,
-  '[role=heading], [role=img]': 1.3,
-  '[role=radiogroup], .rounded-full': 1.4,
-  '[role=button][aria-label]': 1.5,
+  '.z-10.max-w-content, [role=dialog] [role=heading], [role=img]': 1.3,
+  '[role=radiogroup].bg-input, .rounded-full, .bg-navy': 1.4,
+  '[role=button][aria-label], .rounded-card[aria-label]': 1.5,
 });
 
 export interface ScreenState {

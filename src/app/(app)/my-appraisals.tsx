@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AppraisalHistory } from '@/components/appraisals/appraisal-history';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { ChartSkeleton } from '@/components/ui/skeleton';
 import { useResidentAppraisals } from '@/hooks/use-appraisals';
 
 export default function ResidentAppraisalsScreen(): ReactNode {
@@ -16,7 +16,7 @@ export default function ResidentAppraisalsScreen(): ReactNode {
       subtitle={residentId && query.data?.resident.full_name}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<ChartSkeleton />}>
         {({ results }) => <AppraisalHistory rows={results} />}
       </QueryState>
     </StackScreen>

@@ -13,6 +13,7 @@ import { ControlledTextField } from '@/components/ui/controlled-fields';
 import { FormError } from '@/components/ui/form-error';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 import { createSession } from '@/lib/api/generated/auth';
 import { startSession } from '@/lib/session/session-actions';
 import { useSessionStore } from '@/lib/session/session-store';
@@ -24,6 +25,7 @@ const schema = z.object({
 });
 
 export default function SignInScreen(): ReactNode {
+  const isWide = useWideLayout();
   const hasSessionExpired = useSessionStore((state) => state.endReason === 'expired');
   const form = useApiForm({
     schema,
@@ -36,8 +38,8 @@ export default function SignInScreen(): ReactNode {
   }
 
   return (
-    <PlainScreen>
-      <View className="max-h-20 min-h-2 grow" />
+    <PlainScreen contentClassName={isWide ? 'justify-center' : undefined}>
+      {!isWide && <View className="max-h-20 min-h-2 grow" />}
       <BrandMark />
       <View className="mb-5 mt-1">
         <Text role="heading" variant="display">
@@ -75,7 +77,7 @@ export default function SignInScreen(): ReactNode {
         </View>
       </Card>
       <FormError form={form} />
-      <View className="grow" />
+      {!isWide && <View className="grow" />}
       <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Text>New here?</Text>
         <Button variant="link" label="Create an account" onPress={() => router.push('/sign-up')} />

@@ -63,6 +63,7 @@ export function AffiliationFields({ form }: { form: Form }): ReactNode {
         control={control}
         name="department_id"
         label="Department"
+        placeholder={collegeId ? undefined : 'Choose a college first'}
         disabled={!departments.data}
         emptyMessage="Your college’s admin has not added departments yet."
         options={(departments.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
@@ -72,6 +73,7 @@ export function AffiliationFields({ form }: { form: Form }): ReactNode {
           control={control}
           name="specialty_id"
           label="Specialty"
+          placeholder={departmentId ? undefined : 'Choose a department first'}
           disabled={!specialties.data}
           emptyMessage="Your college’s admin has not added this department’s courses yet."
           options={(specialties.data ?? []).map((specialty) => ({

@@ -59,14 +59,6 @@ export function ProfileScreen(): ReactNode {
           )}
         </View>
       </Card>
-      <AccountDetails account={account} />
-      <GroupLabel title="Appearance" />
-      <SegmentedControl
-        label="Appearance"
-        options={THEME_OPTIONS}
-        value={preference}
-        onChange={setPreference}
-      />
       <GroupLabel title="Account" />
       <ListGroup>
         <SettingsRow
@@ -88,6 +80,14 @@ export function ProfileScreen(): ReactNode {
           onPress={() => router.push('/privacy')}
         />
       </ListGroup>
+      <AccountDetails account={account} />
+      <GroupLabel title="Appearance" />
+      <SegmentedControl
+        label="Appearance"
+        options={THEME_OPTIONS}
+        value={preference}
+        onChange={setPreference}
+      />
       <ListGroup>
         <SignOutRow unsyncedCount={unsyncedItems.length} />
         <CloseAccountRow unsyncedCount={unsyncedItems.length} />

@@ -13,9 +13,7 @@ interface AdminLogRowProps {
 export function AdminLogRow({ entry, numberOfLines }: AdminLogRowProps): ReactNode {
   return (
     <View className="gap-0.5 px-3.5 py-3">
-      <Text variant="strong" numberOfLines={numberOfLines}>
-        {entry.description}
-      </Text>
+      <Text numberOfLines={numberOfLines}>{entry.description}</Text>
       <Text variant="caption">
         {entry.actor_name} · {formatTimestamp(entry.created_at)}
       </Text>

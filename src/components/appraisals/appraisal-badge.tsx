@@ -15,5 +15,5 @@ export function AppraisalBadge({ row }: { row: ResidentQuarter }): ReactNode {
     return <Badge tone="warning" icon={Pencil} label="Draft · due" />;
   if (row.appraisal) return <Badge icon={Pencil} label="Draft" />;
   if (row.is_due) return <Badge tone="warning" icon={Clock} label="Due" />;
-  return <Badge icon={CircleDashed} label="Open" />;
+  return <Badge icon={CircleDashed} label="Not started" />;
 }

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ControlledSegmentedField, ControlledTextField } from '@/components/ui/controlled-fields';
 import { FormError } from '@/components/ui/form-error';
 import { SCORE_OPTIONS } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useAppraisalForm } from '@/hooks/use-appraisal-form';
 import { ApiError } from '@/lib/api/errors';
@@ -94,6 +95,7 @@ export function AppraisalForm({ detail, onDuplicate }: AppraisalFormProps): Reac
       }
     >
       <QuarterFigures detail={detail} />
+      <Text variant="secondary">1 is well below expectation, 3 meets it and 5 is outstanding.</Text>
       {SCORE_NAMES.map((name) => (
         <ControlledSegmentedField
           key={name}

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useAccount } from '@/hooks/use-account';
@@ -30,6 +33,23 @@ export function AppraisalHistory({ rows }: { rows: readonly ResidentQuarter[] })
   });
   return (
     <>
+      {writableRows.length > 0 && (
+        <ListGroup>
+          {writableRows.map((row) => (
+            <ListRow
+              key={row.quarter.display_name}
+              title={row.quarter.display_name}
+              trailing={
+                <View className="flex-row items-center gap-1">
+                  <AppraisalBadge row={row} />
+                  <Icon icon={ChevronRight} tone="muted" size={18} />
+                </View>
+              }
+              onPress={() => router.push(getAppraisalPath(row.resident.id, row.quarter))}
+            />
+          ))}
+        </ListGroup>
+      )}
       {cards.length > 0 ? (
         <AppraisalTrend appraisals={cards.map(({ appraisal }) => appraisal)} />
       ) : (
@@ -41,23 +61,7 @@ export function AppraisalHistory({ rows }: { rows: readonly ResidentQuarter[] })
         />
       )}
       {role !== 'hod' && dueNames.length > 0 && (
-        <Banner
-          tone="muted"
-          icon={Clock}
-          message={`Awaiting the head of department: ${dueNames.join(', ')}`}
-        />
-      )}
-      {writableRows.length > 0 && (
-        <ListGroup>
-          {writableRows.map((row) => (
-            <ListRow
-              key={row.quarter.display_name}
-              title={row.quarter.display_name}
-              trailing={<AppraisalBadge row={row} />}
-              onPress={() => router.push(getAppraisalPath(row.resident.id, row.quarter))}
-            />
-          ))}
-        </ListGroup>
+        <Banner tone="muted" icon={Clock} message={`Not appraised yet: ${dueNames.join(', ')}`} />
       )}
       {cards.map((card) => (
         <AppraisalCard key={card.appraisal.id} {...card} />

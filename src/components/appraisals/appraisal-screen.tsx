@@ -6,7 +6,7 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { CardSkeleton, FormSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useQuarterDetail } from '@/hooks/use-appraisals';
 import { canWriteAppraisal, type QuarterKey } from '@/lib/appraisals/quarters';
@@ -39,7 +39,15 @@ export function AppraisalScreen({ residentId, quarter }: AppraisalScreenProps): 
       actions={row && <AppraisalBadge row={row} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <CardSkeleton />
+            <FormSkeleton />
+          </>
+        }
+      >
         {(detail) => (
           <>
             <QuarterFigures detail={detail} />

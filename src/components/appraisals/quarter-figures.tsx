@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { RowContent } from '@/components/ui/list-row';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import type { QuarterDetail } from '@/lib/api/generated/api.schemas';
+import { countEntries } from '@/lib/residents/standing';
 import { formatNumber } from '@/lib/text';
 
 /** What a resident logged in the quarter. The card opens their page. */
@@ -19,7 +20,7 @@ export function QuarterFigures({ detail }: { detail: QuarterDetail }): ReactNode
       <Card className="gap-2.5" onPress={() => router.push(`/residents/${resident.id}`)}>
         <RowContent
           title={resident.full_name}
-          subtitle={`${quarter.display_name} · ${formatNumber(detail.verified_count)} verified`}
+          subtitle={`${quarter.display_name}\n${formatNumber(detail.verified_count)} of ${formatNumber(countEntries(detail))} verified`}
           leading={<Avatar name={resident.full_name} />}
           trailing={<Icon icon={ChevronRight} tone="muted" size={18} />}
         />

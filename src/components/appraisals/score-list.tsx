@@ -28,7 +28,7 @@ export function ScoreList({ scores }: { scores: AppraisalScores }): ReactNode {
                   key={value}
                   className={mergeClassNames(
                     'h-2 flex-1 rounded-[3px]',
-                    value <= score ? fillClassName : 'bg-input',
+                    value <= score ? fillClassName : 'bg-border',
                   )}
                 />
               ))}

@@ -70,6 +70,7 @@ export function AttachmentCard({ attachment, children }: AttachmentCardProps): R
               accessibilityLabel=""
               onError={() => setUndecodableUri(file.uri)}
               cachePolicy="none"
+              contentFit="contain"
               style={PREVIEW_STYLE}
             />
           )}

@@ -11,6 +11,7 @@ import { FormError } from '@/components/ui/form-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { FormSubmission } from '@/hooks/use-api-form';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 
 interface AuthScreenProps extends PropsWithChildren {
   title: string;
@@ -30,9 +31,10 @@ export function AuthScreen({
   links,
   children,
 }: AuthScreenProps): ReactNode {
+  const isWide = useWideLayout();
   useDocumentTitle(title);
   return (
-    <PlainScreen>
+    <PlainScreen contentClassName={isWide ? 'justify-center' : undefined}>
       <View className="flex-row pt-1">
         <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
       </View>

@@ -19,7 +19,7 @@ export const EMAIL_FIELD_PROPS = {
 export const MOBILE_FIELD_PROPS = {
   label: 'Mobile number',
   icon: Smartphone,
-  placeholder: '+91 98765 43210',
+  placeholder: '10-digit number',
   inputMode: 'tel',
   autoComplete: 'tel',
 } satisfies TextFieldProps;

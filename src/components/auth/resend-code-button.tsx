@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useCountdown } from '@/hooks/use-countdown';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
@@ -17,11 +18,17 @@ export function ResendCodeButton({ resendCode }: { resendCode: () => Promise<voi
     },
     onError: (error) => showErrorToast(error.message),
   });
+  if (remainingSeconds > 0) {
+    return (
+      <Text tone="muted" className="py-3 text-center">
+        Send a new code in {remainingSeconds} s
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      disabled={remainingSeconds > 0}
+      label="Send a new code"
       loading={mutation.isPending}
       onPress={() => mutation.mutate()}
     />

@@ -18,7 +18,7 @@ export function ResidentFilters({ state }: { state: ResidentFilterState }): Reac
         <Text role="heading" aria-level={2} variant="section">
           Residents
         </Text>
-        <Text variant="secondary">Bars: last 12 weeks</Text>
+        <Text variant="secondary">Last 12 weeks</Text>
       </View>
       <SearchField
         placeholder="Search residents"

@@ -19,11 +19,11 @@ interface StandingRowProps {
 export function StandingRow({ standing, selected, onPress }: StandingRowProps): ReactNode {
   const { resident, recent_weeks: weeks } = standing;
   const [urgentWork, ...otherWork] = listOpenWork(standing);
-  const facts = [describeEnrolment(resident), describeMissingWeeks(standing)];
+  const missingWeeksText = describeMissingWeeks(standing);
   return (
     <ListRow
       title={resident.full_name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={describeEnrolment(resident)}
       leading={
         <Avatar name={resident.full_name} tone={resident.is_enrolled ? 'primary' : 'muted'} />
       }
@@ -32,6 +32,7 @@ export function StandingRow({ standing, selected, onPress }: StandingRowProps): 
       onPress={onPress}
     >
       {weeks.length > 0 && <WeekStrip weeks={weeks} />}
+      {missingWeeksText ? <Text variant="caption">Whole course: {missingWeeksText}</Text> : null}
       {otherWork.length > 0 && (
         <View className="flex-row flex-wrap gap-x-3.5">
           {otherWork.map(({ label, tone }) => (

@@ -11,7 +11,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { DetailRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { DetailSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useEntry } from '@/hooks/use-entries';
 import { invalidateAllQueries } from '@/lib/api/query-client';
@@ -63,7 +63,7 @@ export function EntryDetail({ entryId, onRemoved }: EntryDetailProps): ReactNode
       footer={query.data && renderActions(query.data)}
       onRefresh={invalidateAllQueries}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(entry) => (
           <>
             <RejectionBanner sync={entry.sync} />

@@ -11,6 +11,7 @@ interface EntryRowProps {
   entry: Entry;
   onPress?: () => void;
   selected?: boolean;
+  title?: string;
   subtitle?: string;
   trailing?: ReactNode;
 }

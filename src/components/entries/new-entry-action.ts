@@ -22,3 +22,6 @@ export const NEW_ENTRY_ACTION: Action = {
   icon: Plus,
   onPress: () => openNewEntry(),
 };
+
+export const OFFLINE_LOGGING_MESSAGE =
+  'You can still add entries. They sync when you are back online.';

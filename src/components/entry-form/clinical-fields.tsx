@@ -21,6 +21,7 @@ import { createOptions, ENTRY_ROLE_LABELS } from '@/lib/entries/labels';
 
 import { CompetencyChips } from './competency-chips';
 import { ModuleSheet } from './module-sheet';
+import { ModuleStatus } from './module-status';
 import { ProgressHint } from './progress-hint';
 import type { CompetencyLink } from './use-competency-link';
 
@@ -136,6 +137,7 @@ export function ClinicalFields({ link }: { link: CompetencyLink }): ReactNode {
           onChange={selectCompetency}
         />
       )}
+      {link.options.length === 0 && <ModuleStatus />}
       <RoleField />
       {link.competency && <ProgressHint competency={link.competency} countName={role} />}
       {!link.competency && role && title.trim() !== '' && link.options.length > 0 && (

@@ -33,7 +33,7 @@ export function CompetencyChips({
   function renderChip(competency: Competency): ReactNode {
     const isSelected = competency.id === selected?.id;
     return (
-      <View key={competency.id} className="max-w-[260px]">
+      <View key={competency.id} className={isWide ? 'max-w-full' : 'max-w-[260px]'}>
         <Chip
           label={competency.title}
           selected={isSelected}

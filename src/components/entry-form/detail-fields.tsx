@@ -37,7 +37,8 @@ export const DetailFields = memo(function DetailFields({
           control={control}
           name="patient_ref"
           label="Patient reference"
-          placeholder="Case number, age, sex. No names."
+          placeholder="Your serial number, age, sex"
+          hint="No name or hospital number."
           autoCorrect={false}
           onNext={() => setFocus('diagnosis')}
           optional

@@ -12,6 +12,7 @@ import { createOptions, ENTRY_TYPE_LABELS, PARTICIPATION_LABELS } from '@/lib/en
 
 import { CompetencyChips } from './competency-chips';
 import { ModuleSheet } from './module-sheet';
+import { ModuleStatus } from './module-status';
 import { ProgressHint } from './progress-hint';
 import type { CompetencyLink } from './use-competency-link';
 
@@ -86,6 +87,7 @@ export function SessionFields({ link }: { link: CompetencyLink }): ReactNode {
       >
         <ModuleSheet link={link} open={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
       </PickerField>
+      {link.options.length === 0 && <ModuleStatus />}
       {hasOtherSuggestions && (
         <CompetencyChips
           suggestions={link.suggestions}

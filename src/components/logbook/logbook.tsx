@@ -2,7 +2,11 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { memo, type ReactNode } from 'react';
 
 import { EntryDetail } from '@/components/entries/entry-detail';
-import { NEW_ENTRY_ACTION, openNewEntry } from '@/components/entries/new-entry-action';
+import {
+  NEW_ENTRY_ACTION,
+  OFFLINE_LOGGING_MESSAGE,
+  openNewEntry,
+} from '@/components/entries/new-entry-action';
 import { PartialListNote } from '@/components/entries/partial-list-note';
 import { SplitView } from '@/components/navigation/split-view';
 import { StackListScreen } from '@/components/navigation/stack-screen';
@@ -14,6 +18,8 @@ import { QueryState } from '@/components/ui/query-state';
 import { GroupLabel } from '@/components/ui/section-header';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
+import { useResidentName } from '@/hooks/use-residents';
+import { isAccessDenied } from '@/lib/api/errors';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 import { getToday } from '@/lib/dates';
@@ -50,9 +56,11 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   const filters = useLogbookFilters();
   const query = useEntries({ ...filters.queryParams, resident_id: residentId });
   const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', getEntryPath);
+  const residentName = useResidentName(residentId);
   const isOwn = residentId === undefined;
   const today = getToday();
   const entries = query.data ?? [];
+  const isLogbookEmpty = query.data?.length === 0 && !filters.isActive && !filters.search.field;
   const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
 
   function renderItem(item: Item, index: number): ReactNode {
@@ -80,7 +88,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   function renderMainAction(): ReactNode {
     if (filters.status === 'draft' && entries.length > 0)
       return <SubmitDraftsButton drafts={entries} />;
-    if (query.data?.length === 0) return null;
+    if (query.data?.length === 0 || isAccessDenied(query.error)) return null;
     return <NewEntryButton week={filters.week} />;
   }
 
@@ -91,7 +99,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
     renderItem,
     pagination: query,
     onRefresh: invalidateAllQueries,
-    actions: (
+    actions: !isLogbookEmpty && (
       <>
         <TypeFilterButton value={filters.type} />
         {filters.search.button}
@@ -101,12 +109,14 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
       <>
         {filters.search.field}
         {isOwn && <UnsyncedBanner />}
-        <LogbookHeader filters={filters} dashboard={dashboard} showsDrafts={isOwn} />
+        {!isLogbookEmpty && (
+          <LogbookHeader filters={filters} dashboard={dashboard} showsDrafts={isOwn} />
+        )}
         {query.isPartial && <PartialListNote />}
       </>
     ),
     empty: (
-      <QueryState query={query}>
+      <QueryState query={query} offlineMessage={isOwn ? OFFLINE_LOGGING_MESSAGE : undefined}>
         {() => <LogbookEmptyState filters={filters} isOwn={isOwn} />}
       </QueryState>
     ),
@@ -114,6 +124,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
 
   return (
     <SplitView
+      hasItems={entries.length > 0}
       placeholder={{
         icon: NotebookText,
         title: 'Choose an entry',
@@ -140,7 +151,7 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
             {...screenProps}
             layout="plain"
             title="Logbook"
-            subtitle={entries[0]?.resident_name}
+            subtitle={residentName}
           />
         )
       }

@@ -12,6 +12,7 @@ import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useSearchToggle } from '@/components/ui/use-search-toggle';
 import { useModule } from '@/hooks/use-modules';
 import type { ModuleItem } from '@/lib/api/generated/api.schemas';
@@ -31,6 +32,8 @@ const FILTER_LABELS = { all: 'All', ...CATEGORY_LABELS, inactive: 'Inactive' };
 
 function ItemBadge({ item: { is_active, count_source } }: { item: ModuleItem }): ReactNode {
   if (!is_active) return <Badge tone="destructive" icon={EyeOff} label="Inactive" />;
+  // Most items have a default count, so only the exceptions are marked.
+  if (count_source === 'default') return null;
   return (
     <Badge tone={COUNT_SOURCE_TONES[count_source]} label={COUNT_SOURCE_LABELS[count_source]} />
   );
@@ -88,12 +91,16 @@ export function ModuleDetail({ specialtyId }: { specialtyId: string }): ReactNod
       renderItem={(item) => (
         <ListRow
           title={item.title}
-          subtitle={`${item.code} · ${describeRequiredCounts(item)}`}
+          subtitle={`${item.code} · Needs ${describeRequiredCounts(item)}`}
           trailing={<ItemBadge item={item} />}
           onPress={() => router.push(`/modules/${specialtyId}/items/${item.id}`)}
         />
       )}
-      empty={<QueryState query={query}>{() => emptyState}</QueryState>}
+      empty={
+        <QueryState query={query} skeleton={<SummarySkeleton />}>
+          {() => emptyState}
+        </QueryState>
+      }
       onRefresh={query.refetch}
       floatingButton={
         query.data && (

@@ -16,6 +16,7 @@ export function MonthChips({ value, onChange }: MonthChipsProps): ReactNode {
   const counts = useMonthSummary().data?.months ?? [];
   const [latest, ...earlier] = counts;
   const unsignedCount = counts.reduce((sum, row) => sum + row.unsigned_count, 0);
+  if (!latest && value === null) return null;
   return (
     <ChipRow scrollable role="radiogroup" aria-label="Month">
       <Chip

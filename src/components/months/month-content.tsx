@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { BulkVerifyBar } from '@/components/reviews/bulk-verify-bar';
 import { ChangedEntriesSheet } from '@/components/reviews/changed-entries-sheet';
 import { useEntrySelection } from '@/components/reviews/use-entry-selection';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useAccount } from '@/hooks/use-account';
@@ -67,6 +69,17 @@ export function MonthContent({ detail }: { detail: MonthDetail }): ReactNode {
       onRefresh={invalidateAllQueries}
     >
       <MonthFigures detail={detail} />
+      {account.role === 'resident' && month.status === 'pending' && (
+        <Banner
+          tone="muted"
+          icon={Clock}
+          message={
+            month.submitted_count > 0
+              ? 'Waiting for your guide or head of department to review your entries.'
+              : 'Waiting for your head of department to sign off.'
+          }
+        />
+      )}
       <MissingWeeksBanner weeks={detail.missing_weeks} />
       <MonthEntries
         title="Awaiting review"

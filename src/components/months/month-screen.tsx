@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useMonthDetail } from '@/hooks/use-months';
 
 import { MonthContent } from './month-content';
@@ -12,7 +12,7 @@ export function MonthScreen({ monthId }: { monthId: string }): ReactNode {
   if (query.data) return <MonthContent detail={query.data} />;
   return (
     <StackScreen title="Monthly verification">
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<SummarySkeleton />}>
         {() => null}
       </QueryState>
     </StackScreen>

@@ -1,14 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { SplitView } from '@/components/navigation/split-view';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
@@ -38,6 +36,7 @@ export function MonthsByMonth(): ReactNode {
 
   return (
     <SplitView
+      hasItems={months.length > 0}
       placeholder={{
         icon: CalendarCheck,
         title: 'Choose a month',
@@ -58,15 +57,9 @@ export function MonthsByMonth(): ReactNode {
           renderItem={(month) => (
             <ListRow
               title={month.resident_name}
-              subtitle={`${formatShortMonth(month.month)} · ${describeMonthEntries(month)}`}
+              subtitle={`${formatShortMonth(month.month)} · ${canSignOff(month) ? 'Ready' : describeMonthEntries(month)}`}
               leading={<Avatar name={month.resident_name} />}
-              trailing={
-                canSignOff(month) ? (
-                  <Badge tone="primary" icon={Signature} label="Ready" />
-                ) : (
-                  <MonthBadge month={month} />
-                )
-              }
+              trailing={<MonthBadge month={month} />}
               selected={month.id === selectedId}
               onPress={() => openDetail(month.id)}
             />

@@ -13,7 +13,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { useMonthSummary } from '@/hooks/use-months';
 import type { ResidentMonthCounts } from '@/lib/api/generated/api.schemas';
-import { containsWords, formatCount } from '@/lib/text';
+import { containsWords } from '@/lib/text';
 
 import { MONTH_BADGES } from './month-badge';
 import { MonthlyListScreen } from './monthly-list-screen';
@@ -42,6 +42,7 @@ export function MonthsByResident(): ReactNode {
 
   return (
     <SplitView
+      hasItems={residents.length > 0}
       placeholder={{
         icon: Users,
         title: 'Choose a resident',
@@ -52,18 +53,20 @@ export function MonthsByResident(): ReactNode {
         <MonthlyListScreen
           view="resident"
           header={
-            <SearchField
-              placeholder="Search residents"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            residents.length > 0 && (
+              <SearchField
+                placeholder="Search residents"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )
           }
           items={residents.filter((row) => containsWords(row.resident_name, searchText))}
           getKey={(row) => row.resident_id}
           renderItem={(row) => (
             <ListRow
               title={row.resident_name}
-              subtitle={`${row.done_count} of ${formatCount(row.total_count, 'month')}`}
+              subtitle={`${row.done_count} of ${row.total_count} verified`}
               leading={<Avatar name={row.resident_name} />}
               trailing={<CountsBadge counts={row} />}
               selected={row.resident_id === selectedId}

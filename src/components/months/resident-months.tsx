@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { StackListScreen } from '@/components/navigation/stack-screen';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { ProgressRing } from '@/components/ui/progress';
 import { QueryState } from '@/components/ui/query-state';
-import { Text } from '@/components/ui/text';
+import { RingSummary } from '@/components/ui/ring-summary';
+import { ListSkeleton, SummarySkeleton } from '@/components/ui/skeleton';
 import { useMonths, useMonthSummary } from '@/hooks/use-months';
+import { useResidentName } from '@/hooks/use-residents';
 import type { Month, MonthSummary } from '@/lib/api/generated/api.schemas';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 import { formatDate, formatMonth } from '@/lib/dates';
@@ -22,21 +23,19 @@ import { SignOffBar } from './sign-off-bar';
 function SummaryCard({ summary }: { summary: MonthSummary }): ReactNode {
   const counts = summary.residents.at(0);
   const nextDate = summary.next_verification_date;
+  const description = nextDate
+    ? `Next verification: ${formatDate(nextDate)}`
+    : 'The course has ended.';
+  if (!counts) return <Banner tone="muted" message={description} />;
   return (
-    <Card className="flex-row items-center gap-3.5">
-      {counts && (
-        <ProgressRing label="Verified months" value={counts.done_count} max={counts.total_count} />
-      )}
-      <View className="flex-1 gap-0.5">
-        <Text variant="section">
-          {counts
-            ? `${counts.done_count} of ${formatCount(counts.total_count, 'month')} verified`
-            : 'Nothing is due yet'}
-        </Text>
-        <Text variant="secondary">
-          {nextDate ? `Next verification: ${formatDate(nextDate)}` : 'The course has ended.'}
-        </Text>
-      </View>
+    <Card>
+      <RingSummary
+        label="Verified months"
+        value={counts.done_count}
+        max={counts.total_count}
+        title={`${counts.done_count} of ${formatCount(counts.total_count, 'month')} verified`}
+        description={description}
+      />
     </Card>
   );
 }
@@ -49,12 +48,13 @@ function describeMonth(month: Month): string {
 export function ResidentMonths({ residentId }: { residentId?: string }): ReactNode {
   const query = useMonths({ resident_id: residentId });
   const { data: summary } = useMonthSummary(residentId);
+  const residentName = useResidentName(residentId);
   const months = query.data ?? [];
   const reviewedMonths = months.filter(canSignOff);
   return (
     <StackListScreen
       title="Monthly verification"
-      subtitle={residentId && summary?.residents.at(0)?.resident_name}
+      subtitle={residentName}
       header={summary && <SummaryCard summary={summary} />}
       layout="grouped"
       items={months}
@@ -67,7 +67,11 @@ export function ResidentMonths({ residentId }: { residentId?: string }): ReactNo
           onPress={() => router.push(`/months/${month.id}`)}
         />
       )}
-      empty={<QueryState query={query}>{() => <NoMonthsState />}</QueryState>}
+      empty={
+        <QueryState query={query} skeleton={summary ? <ListSkeleton /> : <SummarySkeleton />}>
+          {() => <NoMonthsState />}
+        </QueryState>
+      }
       pagination={query}
       onRefresh={invalidateAllQueries}
       footer={reviewedMonths.length > 0 && <SignOffBar months={reviewedMonths} />}

@@ -55,7 +55,8 @@ export function ScreenFrame({
         <BodyInsetsContext value={bodyInsets}>{children}</BodyInsetsContext>
         {floatingButton ? (
           <View
-            className="absolute right-4"
+            className="absolute w-full max-w-content items-end self-center px-4"
+            pointerEvents="box-none"
             style={{ bottom: bodyBottomInset + FLOATING_BUTTON_MARGIN }}
           >
             {floatingButton}

@@ -12,10 +12,12 @@ interface SplitViewProps {
   /** The selected item's StackScreen, or null when nothing is selected. */
   detail: ReactNode;
   placeholder: Required<Pick<EmptyStateProps, 'icon' | 'title' | 'message'>>;
+  /** The placeholder invites a choice, so it is shown only while `list` has items. */
+  hasItems: boolean;
 }
 
 /** Shows `list` beside `detail` on a wide screen, and `list` alone on a phone. */
-export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactNode {
+export function SplitView({ list, detail, placeholder, hasItems }: SplitViewProps): ReactNode {
   const isWide = useWideLayout();
   const insets = useSafeAreaInsets();
   return (
@@ -29,7 +31,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactN
         <View className="flex-1 justify-center">
           <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
             <DetailPaneContext value>
-              {detail || <EmptyState {...placeholder} variant="plain" />}
+              {detail || (hasItems && <EmptyState {...placeholder} variant="plain" />)}
             </DetailPaneContext>
           </SafeAreaInsetsContext>
         </View>

@@ -1,11 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState, type ReactNode } from 'react';
 
 import { StackListScreen } from '@/components/navigation/stack-screen';
-import { Button } from '@/components/ui/button';
 import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import {
   NOTIFICATIONS_KEY,
@@ -71,10 +72,9 @@ export function InboxScreen(): ReactNode {
       actions={
         unreadCount > 0 &&
         newestNotification && (
-          <Button
-            variant="link"
+          <IconButton
+            icon={MailOpen}
             label="Mark all read"
-            className="max-w-[40%]"
             disabled={markAllRead.isPending}
             onPress={() => markReadUntil(newestNotification)}
           />
@@ -82,7 +82,7 @@ export function InboxScreen(): ReactNode {
       }
       header={
         <>
-          <PushPrompt />
+          {query.data && <PushPrompt />}
           <FilterChips
             label="Show"
             options={[

@@ -3,10 +3,10 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -85,7 +85,7 @@ export function NotificationRow({
           <IconButton
             variant="plain"
             tone="primary"
-            icon={Check}
+            icon={MailOpen}
             label={`Mark as read: ${title}`}
             onPress={onMarkRead}
           />

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { ProgressRing } from '@/components/ui/progress';
-import { Text } from '@/components/ui/text';
+import { RingSummary } from '@/components/ui/ring-summary';
 import { getDrpProgress, type DateSpan, type DrpProgress } from '@/lib/postings';
 import { formatCount } from '@/lib/text';
 
@@ -20,17 +18,18 @@ export function DrpProgressCard({ postings }: { postings: DateSpan[] }): ReactNo
   const progress = getDrpProgress(postings);
   const { completedDays, requiredDays } = progress;
   return (
-    <Card className="flex-row items-center gap-4">
-      <ProgressRing label="DRP days completed" value={completedDays} max={requiredDays} />
-      <View className="flex-1">
-        <Text variant="secondary">District Residency Programme</Text>
-        <Text variant="heading">
-          {completedDays < requiredDays
+    <Card>
+      <RingSummary
+        label="DRP days completed"
+        value={completedDays}
+        max={requiredDays}
+        title={
+          completedDays < requiredDays
             ? `${completedDays} of ${requiredDays} days`
-            : formatCount(completedDays, 'day')}
-        </Text>
-        <Text variant="secondary">{describeRemainder(progress)}</Text>
-      </View>
+            : formatCount(completedDays, 'day')
+        }
+        description={`District Residency Programme\n${describeRemainder(progress)}`}
+      />
     </Card>
   );
 }

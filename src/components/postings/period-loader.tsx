@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { DetailSkeleton, FormSkeleton } from '@/components/ui/skeleton';
 import { usePeriods } from '@/hooks/use-periods';
 import type { LocalPeriod } from '@/lib/sync/types';
 
@@ -32,7 +32,10 @@ export function PeriodLoader({
   if (period) return children(period);
   return (
     <StackScreen title="Posting">
-      <QueryState query={query} skeleton={<CardSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={keepsFirstVersion ? <FormSkeleton /> : <DetailSkeleton />}
+      >
         {() => (
           <EmptyState
             icon={SearchX}

@@ -25,7 +25,13 @@ export function PeriodIcon({ period }: { period: Period }): ReactNode {
 
 export function PeriodBadge({ period }: { period: LocalPeriod }): ReactNode {
   if (period.sync) return <SyncBadge state={period.sync.state} />;
-  return <Badge {...STATUS_BADGES[getPostingStatus(period)]} />;
+  const status = getPostingStatus(period);
+  const isPastLeave = status === 'completed' && getPeriodKind(period) === 'leave';
+  return isPastLeave ? (
+    <Badge icon={CircleCheck} label="Taken" />
+  ) : (
+    <Badge {...STATUS_BADGES[status]} />
+  );
 }
 
 export function PeriodRow({

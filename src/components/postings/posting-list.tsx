@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { usePeriods } from '@/hooks/use-periods';
 import { getPeriodKind, type PeriodKind } from '@/lib/postings';
@@ -34,7 +35,7 @@ const SECTIONS = [
     kind: 'leave',
     title: 'Leave',
     emptyTitle: 'No leave recorded',
-    guidance: 'A week spent wholly on leave raises no reminder.',
+    guidance: 'You get no reminder for a full week of leave.',
   },
 ] as const;
 
@@ -84,7 +85,7 @@ function PeriodSection({ section, periods }: PeriodSectionProps): ReactNode {
 /** A resident's DRP progress, postings, rotations and leave. It has no scroll view of its own. */
 export function PostingList({ residentId }: { residentId?: string }): ReactNode {
   return (
-    <QueryState query={usePeriods(residentId)}>
+    <QueryState query={usePeriods(residentId)} skeleton={<SummarySkeleton />}>
       {(periods) =>
         SECTIONS.map((section) => (
           <PeriodSection

@@ -41,6 +41,7 @@ export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps
     <Card {...cardProps} className="gap-2.5">
       <RowContent
         title={competency.title}
+        showsFullTitle={!cardProps.onPress}
         subtitle={`${competency.code} · ${COUNT_SOURCE_LABELS[competency.count_source]}`}
         trailing={<CompetencyBadge competency={competency} />}
       />
@@ -49,7 +50,7 @@ export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps
           <View key={name} className="grow gap-1">
             <View
               className={mergeClassNames(
-                'flex-row justify-between gap-1',
+                'flex-row gap-1',
                 name === 'performed' ? 'min-w-[100px]' : 'min-w-[86px]',
               )}
             >

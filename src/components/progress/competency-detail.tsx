@@ -12,14 +12,16 @@ import { FloatingButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useLocalCompetencies } from '@/hooks/use-competencies';
 import { useEntries } from '@/hooks/use-entries';
 import { useResidentName } from '@/hooks/use-residents';
-import type { Competency } from '@/lib/api/generated/api.schemas';
+import type { Competency, Entry } from '@/lib/api/generated/api.schemas';
 import { COUNT_SOURCE_DESCRIPTIONS } from '@/lib/competencies/labels';
 import { inferEntryType } from '@/lib/competencies/suggestions';
+import { formatDay } from '@/lib/dates';
+import { ENTRY_ROLE_LABELS } from '@/lib/entries/labels';
 
 import { CompetencyCard } from './competency-card';
 
@@ -28,12 +30,24 @@ function logCompetency(competency: Competency): void {
   openNewEntry({ type: inferEntryType(competency), title, competencyId: id });
 }
 
+/** Returns the text of a row whose own title would repeat the competency's. */
+function describeByRole({
+  role,
+  activity_date,
+  diagnosis,
+}: Entry): { title: string; subtitle: string } | null {
+  const details = [formatDay(activity_date), diagnosis].filter(Boolean);
+  return role && { title: ENTRY_ROLE_LABELS[role], subtitle: details.join(' · ') };
+}
+
 function CompetencySummary({ competency }: { competency: Competency | undefined }): ReactNode {
   if (!competency) return <Banner tone="muted" message="This item is no longer in the module." />;
   return (
     <>
       <CompetencyCard competency={competency} />
-      <Text variant="secondary">{COUNT_SOURCE_DESCRIPTIONS[competency.count_source]}</Text>
+      {competency.count_source !== 'college' && (
+        <Text variant="secondary">{COUNT_SOURCE_DESCRIPTIONS[competency.count_source]}</Text>
+      )}
     </>
   );
 }
@@ -56,7 +70,7 @@ export function CompetencyDetail({ competencyId, residentId }: CompetencyDetailP
       subtitle={residentName}
       layout="grouped"
       header={
-        <QueryState query={moduleQuery} skeleton={<CardSkeleton />}>
+        <QueryState query={moduleQuery} skeleton={<SummarySkeleton />}>
           {() => (
             <>
               <CompetencySummary competency={competency} />
@@ -69,7 +83,11 @@ export function CompetencyDetail({ competencyId, residentId }: CompetencyDetailP
       items={entriesQuery.data ?? []}
       getKey={({ id }) => id}
       renderItem={(entry) => (
-        <EntryRow entry={entry} onPress={() => router.push(`/entries/${entry.id}`)} />
+        <EntryRow
+          entry={entry}
+          {...(entry.title === competency?.title && describeByRole(entry))}
+          onPress={() => router.push(`/entries/${entry.id}`)}
+        />
       )}
       empty={
         competency && (

@@ -8,7 +8,7 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useSearchToggle } from '@/components/ui/use-search-toggle';
 import { useLocalCompetencies } from '@/hooks/use-competencies';
 import type { Competency, ModuleProgress } from '@/lib/api/generated/api.schemas';
@@ -86,7 +86,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
       </>
     ),
     empty: (
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={4} />}>
+      <QueryState query={query} skeleton={<SummarySkeleton />}>
         {renderEmptyState}
       </QueryState>
     ),
@@ -95,6 +95,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
 
   return (
     <SplitView
+      hasItems={competencies.length > 0}
       list={<Fragment key={search.listKey}>{list}</Fragment>}
       placeholder={{
         icon: Target,

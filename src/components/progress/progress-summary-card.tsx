@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { ProgressRing } from '@/components/ui/progress';
-import { Text } from '@/components/ui/text';
+import { RingSummary } from '@/components/ui/ring-summary';
 import type { ProgressSummary } from '@/lib/api/generated/api.schemas';
 import { formatCount, formatNumber } from '@/lib/text';
 
@@ -13,17 +11,17 @@ interface ProgressSummaryCardProps {
 }
 
 export function ProgressSummaryCard({ summary, note }: ProgressSummaryCardProps): ReactNode {
+  const { achieved, required } = summary;
+  const completeText = `${formatNumber(summary.complete_item_count)} of ${formatCount(summary.item_count, 'item')} complete`;
   return (
-    <Card className="flex-row items-center gap-3.5">
-      <ProgressRing label="Overall progress" value={summary.achieved} max={summary.required} />
-      <View className="flex-1">
-        <Text variant="rowTitle">
-          {formatNumber(summary.complete_item_count)} of {formatCount(summary.item_count, 'item')}{' '}
-          complete
-        </Text>
-        {note ? <Text variant="secondary">{note}</Text> : null}
-        <Text variant="secondary">Only verified entries count.</Text>
-      </View>
+    <Card>
+      <RingSummary
+        label="Overall progress"
+        value={achieved}
+        max={required}
+        title={`${formatNumber(achieved)} of ${formatCount(required, 'required entry', 'required entries')} verified`}
+        description={note ? `${completeText}\n${note}` : completeText}
+      />
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider, ListGroup } from '@/components/ui/list-group';
-import { ProgressRing } from '@/components/ui/progress';
 import { QueryState } from '@/components/ui/query-state';
+import { RingSummary } from '@/components/ui/ring-summary';
 import { GroupLabel } from '@/components/ui/section-header';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useExamReadiness } from '@/hooks/use-exam-readiness';
 import type { ExamReadiness as Readiness, RequirementKey } from '@/lib/api/generated/api.schemas';
@@ -34,15 +34,13 @@ function ReadinessSummary({ readiness }: { readiness: Readiness }): ReactNode {
   const { is_ready: isReady, met_count: metCount, requirements } = readiness;
   return (
     <Card>
-      <View className="flex-row items-center gap-3.5">
-        <ProgressRing label="Requirements met" value={metCount} max={requirements.length} />
-        <View className="flex-1">
-          <Text variant="rowTitle">
-            {`${isReady ? 'All' : `${metCount} of`} ${requirements.length} requirements met`}
-          </Text>
-          <Text variant="secondary">Course end date: {formatDate(readiness.course_end_date)}</Text>
-        </View>
-      </View>
+      <RingSummary
+        label="Requirements met"
+        value={metCount}
+        max={requirements.length}
+        title={`${isReady ? 'All' : `${metCount} of`} ${requirements.length} requirements met`}
+        description={`Course end date: ${formatDate(readiness.course_end_date)}`}
+      />
       <Divider />
       <Text variant="caption">
         The university decides eligibility for the exam. Attendance is not tracked here.
@@ -93,7 +91,7 @@ export function ReadinessChecklist({ readiness, residentId }: ReadinessChecklist
 export function ExamReadiness({ residentId }: { residentId: string }): ReactNode {
   const query = useExamReadiness(residentId);
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<SummarySkeleton />}>
       {(readiness) => (
         <>
           <ReadinessOverview readiness={readiness} />

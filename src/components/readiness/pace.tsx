@@ -49,7 +49,11 @@ export function PaceCard({ pace }: { pace: Pace }): ReactNode {
   return (
     <Card>
       <RowContent title="Pace" trailing={<Badge {...badge} />} />
-      <PaceBar label="Competencies verified" percent={pace.achieved_percent} tone={badge.tone} />
+      <PaceBar
+        label="Required entries verified"
+        percent={pace.achieved_percent}
+        tone={badge.tone}
+      />
       <PaceBar label="Course time passed" percent={pace.elapsed_percent} tone="muted" />
     </Card>
   );

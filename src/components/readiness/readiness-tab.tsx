@@ -5,6 +5,7 @@ import { SplitView } from '@/components/navigation/split-view';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { QueryState } from '@/components/ui/query-state';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useExamReadiness } from '@/hooks/use-exam-readiness';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 
@@ -29,6 +30,7 @@ export function ReadinessTab({ header, ...heading }: ReadinessTabProps): ReactNo
   const checklist = query.data && <ReadinessChecklist readiness={query.data} />;
   return (
     <SplitView
+      hasItems={query.data !== undefined}
       placeholder={PLACEHOLDER}
       detail={
         checklist && (
@@ -40,7 +42,7 @@ export function ReadinessTab({ header, ...heading }: ReadinessTabProps): ReactNo
       list={
         <TabScreen {...heading} onRefresh={query.refetch}>
           {header}
-          <QueryState query={query}>
+          <QueryState query={query} skeleton={<SummarySkeleton />}>
             {(readiness) => <ReadinessOverview readiness={readiness} />}
           </QueryState>
           {!isWide && checklist}

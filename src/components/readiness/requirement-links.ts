@@ -18,7 +18,7 @@ const UPLOAD_CATEGORIES: Partial<Record<RequirementKey, ThesisCategory>> = {
 
 const RESIDENT_LINKS: Partial<Record<RequirementKey, RequirementLink>> = {
   drp_posting: { path: '/postings', actionLabel: 'Record postings' },
-  monthly_sign_offs: { path: '/months', actionLabel: 'See the months' },
+  monthly_sign_offs: { path: '/months', actionLabel: 'See monthly verification' },
   appraisals: { path: '/my-appraisals', actionLabel: 'See appraisals' },
   competencies: { path: '/entries/new', actionLabel: 'Log an entry' },
 };

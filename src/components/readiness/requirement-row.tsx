@@ -15,7 +15,7 @@ import { getRequirementLink } from './requirement-links';
 
 const STATE_BADGES: Record<RequirementState, ComponentProps<typeof Badge>> = {
   met: { label: 'Done', tone: 'success', icon: Check },
-  awaiting_review: { label: 'In review', tone: 'primary', icon: Clock },
+  awaiting_review: { label: 'Under review', tone: 'primary', icon: Clock },
   revise: { label: 'Revise', tone: 'warning', icon: Undo2 },
   in_progress: { label: 'In progress', tone: 'primary', icon: CircleDotDashed },
   not_started: { label: 'To do', tone: 'muted', icon: Circle },

@@ -14,8 +14,8 @@ import { formatMonth } from '@/lib/dates';
 import { listOpenWork } from '@/lib/residents/standing';
 import { formatCount } from '@/lib/text';
 
-function describeOthers(itemCount: number): string | undefined {
-  return itemCount > 1 ? `and ${itemCount - 1} more` : undefined;
+function describeBacklog(oldestName: string, itemCount: number): string {
+  return itemCount > 1 ? `${oldestName} and ${itemCount - 1} more` : oldestName;
 }
 
 /** Links to the work that faculty have open for a resident. A backlog opens at its oldest item. */
@@ -31,8 +31,8 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
         <SettingsRow
           icon={CalendarClock}
           tone="destructive"
-          title={`${formatMonth(oldestMonth.month)} is overdue`}
-          subtitle={describeOthers(months.length)}
+          title="Sign-off overdue"
+          subtitle={describeBacklog(formatMonth(oldestMonth.month), months.length)}
           onPress={() => router.push(`/months/${oldestMonth.id}`)}
         />
       )}
@@ -47,8 +47,8 @@ export function OpenWorkList({ standing }: { standing: ResidentStanding }): Reac
         <SettingsRow
           icon={ClipboardPen}
           tone="warning"
-          title={`Appraisal due: ${oldestQuarter.display_name}`}
-          subtitle={describeOthers(quarters.length)}
+          title="Appraisal due"
+          subtitle={describeBacklog(oldestQuarter.display_name, quarters.length)}
           onPress={() => router.push(getAppraisalPath(resident.id, oldestQuarter))}
         />
       )}

@@ -10,6 +10,7 @@ import { CourseWeeks } from '@/components/weeks/course-weeks';
 import { useThemeColors } from '@/hooks/use-theme';
 import type { ResidentOverview } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/dates';
+import { countEntries } from '@/lib/residents/standing';
 
 import { ActivityChart, toMonthColumn } from './activity-chart';
 import { MissingWeekList } from './missing-week-list';
@@ -31,7 +32,11 @@ export function ResidentActivity({ overview }: { overview: ResidentOverview }): 
     <>
       <SectionHeader title="Entries by month" />
       <Card className="gap-2">
-        <ActivityChart activity={activity} />
+        {countEntries(overview) > 0 ? (
+          <ActivityChart activity={activity} />
+        ) : (
+          <Text tone="muted">No entries submitted yet.</Text>
+        )}
       </Card>
       <SectionHeader title="Weeks" />
       <Card>

@@ -7,14 +7,14 @@ import { ProgressSummaryCard } from '@/components/progress/progress-summary-card
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useCompetencies } from '@/hooks/use-competencies';
 import { formatCount } from '@/lib/text';
 
 export function ResidentProgress({ residentId }: { residentId: string }): ReactNode {
   const query = useCompetencies(residentId);
   return (
-    <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
+    <QueryState query={query} skeleton={<SummarySkeleton />}>
       {({ summary }) =>
         summary.item_count === 0 ? (
           <CategoryProgress summary={summary} />

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card';
 import { RowContent } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useResidentOverview } from '@/hooks/use-residents';
 import type { ResidentOverview } from '@/lib/api/generated/api.schemas';
 import { invalidateAllQueries } from '@/lib/api/query-client';
@@ -73,18 +73,22 @@ export function ResidentScreen({ residentId, opensAtReadiness }: ResidentScreenP
       }
       onRefresh={invalidateAllQueries}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(overview) => (
           <>
             <ResidentCard overview={overview} />
-            <OpenWorkList standing={overview.standing} />
             <SegmentedControl
               label="Section"
               options={SEGMENT_OPTIONS}
               value={segment}
               onChange={(value) => router.setParams({ segment: value })}
             />
-            {segment === 'activity' && <ResidentActivity overview={overview} />}
+            {segment === 'activity' && (
+              <>
+                <OpenWorkList standing={overview.standing} />
+                <ResidentActivity overview={overview} />
+              </>
+            )}
             {segment === 'progress' && <ResidentProgress residentId={residentId} />}
             {segment === 'records' && <ResidentRecords overview={overview} />}
             {segment === 'readiness' && <ExamReadiness residentId={residentId} />}

@@ -13,10 +13,9 @@ import type {
   ChangedEntry,
   EntryRevisionRequest,
 } from '@/lib/api/generated/api.schemas';
+import { describeScore } from '@/lib/reviews/feedback';
 import { formatCount } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toast';
-
-const SCORE_LABEL = 'Score for the selected entries';
 
 function showResult({
   verified_count: entryCount,
@@ -58,9 +57,13 @@ export function BulkVerifyBar({ entries, onVerified }: BulkVerifyBarProps): Reac
   return (
     <>
       <OfflineNotice feature="Verification" />
-      <FormField label={SCORE_LABEL} optional>
+      <FormField
+        label="Score"
+        labelDetail={score ? describeScore(score) : undefined}
+        optional={!score}
+      >
         <ScorePicker
-          label={SCORE_LABEL}
+          label="Score for the selected entries"
           value={score}
           onChange={(pressed) => setScore(pressed === score ? null : pressed)}
         />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/navigation/split-view';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { useQueueSummary } from '@/hooks/use-review-queue';
 import { getReviewPath, type ReviewQueueFilters } from '@/lib/reviews/filters';
 
 import { QueueList } from './queue-list';
@@ -18,8 +19,10 @@ export function EntryQueue({ filters }: { filters: ReviewQueueFilters }): ReactN
   const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', (entryId) =>
     getReviewPath(entryId, filters),
   );
+  const entryCount = useQueueSummary(filters).data?.entry_count;
   return (
     <SplitView
+      hasItems={Boolean(entryCount)}
       placeholder={PLACEHOLDER}
       list={<QueueList filters={filters} openEntryId={selectedId} onOpenEntry={openDetail} />}
       detail={

@@ -45,6 +45,7 @@ function ThreadCard({ item }: { item: ThreadItem }): ReactNode {
   return (
     <Card className="gap-2.5 py-3">
       <RowContent
+        showsFullTitle
         title={`${isOwnAction ? 'You' : item.actor_name} ${verb}`}
         subtitle={formatTimestamp(item.created_at)}
         leading={<IconTile icon={icon} tone={tone} />}

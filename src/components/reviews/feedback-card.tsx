@@ -41,6 +41,7 @@ export function FeedbackCard({
   return (
     <Card className="gap-2.5">
       <RowContent
+        showsFullTitle
         title={`${feedback.faculty_name} ${verb}`}
         subtitle={`${feedback.faculty_role_label} · ${formatTimestamp(feedback.created_at)}`}
         leading={<Avatar name={feedback.faculty_name} tone={tone} />}
@@ -51,7 +52,7 @@ export function FeedbackCard({
       {children}
       {feedback.comment ? <Text selectable>{feedback.comment}</Text> : null}
       <FeedbackSection label="Strengths" text={feedback.strengths} />
-      <FeedbackSection label="To improve" text={feedback.improvements} />
+      <FeedbackSection label="Improvements" text={feedback.improvements} />
     </Card>
   );
 }

@@ -50,27 +50,35 @@ export function PhraseField({ phrases, ...fieldProps }: PhraseFieldProps): React
   );
 }
 
-interface FeedbackFieldsProps extends Pick<PhraseFieldProps, 'control' | 'phrases'> {
-  isScoreRequired?: boolean;
+interface ScoreFieldProps extends Pick<PhraseFieldProps, 'control'> {
+  optional?: boolean;
 }
 
-/** The score, strengths and improvements of a form with `feedbackSchema`. */
-export function FeedbackFields({
-  control,
-  phrases,
-  isScoreRequired,
-}: FeedbackFieldsProps): ReactNode {
+/** A score from 1 to 5, with the meaning of the chosen one. */
+export function ScoreField({ control, optional }: ScoreFieldProps): ReactNode {
   const score = useWatch({ control, name: 'score' });
   return (
+    <ControlledSegmentedField
+      control={control}
+      name="score"
+      label="Score"
+      labelDetail={score ? describeScore(score) : undefined}
+      optional={optional}
+      options={SCORE_OPTIONS}
+    />
+  );
+}
+
+interface FeedbackFieldsProps extends Pick<PhraseFieldProps, 'control' | 'phrases'> {
+  /** For a form that has its ScoreField elsewhere. */
+  hidesScore?: boolean;
+}
+
+/** The optional score, strengths and improvements of a form with `feedbackSchema`. */
+export function FeedbackFields({ control, phrases, hidesScore }: FeedbackFieldsProps): ReactNode {
+  return (
     <>
-      <ControlledSegmentedField
-        control={control}
-        name="score"
-        label="Score"
-        labelDetail={score ? describeScore(score) : undefined}
-        optional={!isScoreRequired}
-        options={SCORE_OPTIONS}
-      />
+      {!hidesScore && <ScoreField control={control} optional />}
       <PhraseField
         control={control}
         phrases={phrases}

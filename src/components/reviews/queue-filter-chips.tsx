@@ -44,6 +44,7 @@ function FilterChip({ title, options, value, valueLabel, onChange }: FilterChipP
 export function QueueFilterChips({ residentId, type, month }: ReviewQueueFilters): ReactNode {
   const { residents = [], types = [], months = [] } = useQueueSummary().data ?? {};
   const residentName = residents.find((row) => row.resident_id === residentId)?.resident_name;
+  if (residents.length === 0 && !residentId && !type && !month) return null;
   return (
     <ChipRow scrollable>
       <FilterChip

@@ -18,7 +18,7 @@ import { useWideLayout } from '@/hooks/use-wide-layout';
 import type { FeedbackPhrases, ReviewItem } from '@/lib/api/generated/api.schemas';
 
 import { EntryThread } from './entry-thread';
-import { FeedbackFields, PhraseField } from './feedback-fields';
+import { FeedbackFields, PhraseField, ScoreField } from './feedback-fields';
 import { ReviewCard } from './review-card';
 import { useReviewForm } from './use-review-form';
 
@@ -62,8 +62,9 @@ export function ReviewForm({
       isOnline && { v: () => submitAction('verify'), r: () => setReturnSheetOpen(true) }),
   });
 
-  const decisionButtons = (
+  const decisionControls = (
     <>
+      <ScoreField control={control} />
       <View className="flex-row gap-2.5">
         <Button
           variant="secondary"
@@ -106,14 +107,14 @@ export function ReviewForm({
       footer={
         <>
           {isOnline ? notice : <OfflineNotice feature="Verification" />}
-          {canDecide ? decisionButtons : feedbackButton}
+          {canDecide ? decisionControls : feedbackButton}
         </>
       }
     >
       {children}
       <ReviewCard item={item} />
       <AttachmentPreview entry={entry} />
-      <FeedbackFields control={control} phrases={phrases} isScoreRequired={canDecide} />
+      <FeedbackFields control={control} phrases={phrases} hidesScore={canDecide} />
       {!canDecide && (
         <PhraseField control={control} name="comment" label="Comment" placeholder="Anything else" />
       )}

@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { CardSkeleton, FormSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFeedbackPhrases } from '@/hooks/use-reviews';
 import { isAccessDenied } from '@/lib/api/errors';
@@ -69,7 +69,15 @@ export function ReviewScreen(options: ReviewSessionOptions): ReactNode {
   if (!item || isAccessDenied(itemQuery.error)) {
     return (
       <StackScreen title="Review" backButton="close" actions={headerActions}>
-        <QueryState query={itemQuery} skeleton={<CardSkeleton cardCount={2} />}>
+        <QueryState
+          query={itemQuery}
+          skeleton={
+            <>
+              <CardSkeleton />
+              <FormSkeleton />
+            </>
+          }
+        >
           {() => null}
         </QueryState>
       </StackScreen>

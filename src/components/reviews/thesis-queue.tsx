@@ -7,6 +7,7 @@ import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ThesisReviewList } from '@/components/thesis/thesis-review-list';
 import { ThesisSplitView } from '@/components/thesis/thesis-split-view';
 import { Banner } from '@/components/ui/banner';
+import { useThesisReviewQueue } from '@/hooks/use-thesis-items';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 import type { ReviewQueueFilters } from '@/lib/reviews/filters';
 
@@ -18,8 +19,9 @@ const SHOW_ALL_ACTION = {
 };
 
 export function ThesisQueue({ filters }: { filters: ReviewQueueFilters }): ReactNode {
+  const { data: items = [] } = useThesisReviewQueue(filters.residentId);
   return (
-    <ThesisSplitView>
+    <ThesisSplitView hasItems={items.length > 0}>
       {(selection) => (
         <TabScreen
           title="Review"

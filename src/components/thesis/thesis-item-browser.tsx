@@ -21,17 +21,17 @@ export function ThesisItemBrowser({
   empty,
   renderScreen,
 }: ThesisItemBrowserProps): ReactNode {
-  function renderItems(allItems: ThesisItem[], selection: ItemSelection): ReactNode {
-    const items = isListed ? allItems.filter(isListed) : allItems;
+  const allItems = query.data ?? [];
+  const items = isListed ? allItems.filter(isListed) : allItems;
+
+  function renderItems(selection: ItemSelection): ReactNode {
     return items.length > 0 ? <ThesisItemSections items={items} {...selection} /> : empty;
   }
 
   return (
-    <ThesisSplitView>
+    <ThesisSplitView hasItems={items.length > 0}>
       {(selection) =>
-        renderScreen(
-          <QueryState query={query}>{(items) => renderItems(items, selection)}</QueryState>,
-        )
+        renderScreen(<QueryState query={query}>{() => renderItems(selection)}</QueryState>)
       }
     </ThesisSplitView>
   );

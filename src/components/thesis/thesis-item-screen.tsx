@@ -5,7 +5,7 @@ import { StackScreen } from '@/components/navigation/stack-screen';
 import { Banner } from '@/components/ui/banner';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { DetailSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useThesisItem } from '@/hooks/use-thesis-items';
@@ -44,7 +44,7 @@ export function ThesisItemScreen({ itemId, onDeleted }: ThesisItemScreenProps): 
       footer={loadedItem && renderFooter(loadedItem)}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: ['thesis-item', itemId] })}
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(item) => (
           <>
             <Text role="heading" aria-level={2} variant="title">

@@ -30,7 +30,7 @@ export function ThesisReviewActions({ item, openedVersion }: ThesisReviewActions
           <Button
             variant="secondary"
             tone="warning"
-            label="Revise"
+            label="Return"
             onPress={() => setAction('revise')}
             className="grow"
           />

@@ -18,17 +18,19 @@ export interface ItemSelection {
 }
 
 interface ThesisSplitViewProps {
+  hasItems: boolean;
   children: (selection: ItemSelection) => ReactNode;
 }
 
 /** A screen that lists items, with the selected one beside it when the window is wide. */
-export function ThesisSplitView({ children }: ThesisSplitViewProps): ReactNode {
+export function ThesisSplitView({ hasItems, children }: ThesisSplitViewProps): ReactNode {
   const { selectedId, openDetail, closeDetail } = useDetailSelection(
     'openItem',
     (id) => `/thesis-items/${id}`,
   );
   return (
     <SplitView
+      hasItems={hasItems}
       placeholder={PLACEHOLDER}
       list={children({ selectedId, onOpen: openDetail })}
       detail={

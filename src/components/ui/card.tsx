@@ -58,7 +58,7 @@ export function InsetCard({ className, ...props }: SurfaceProps): ReactNode {
   return (
     <View
       className={mergeClassNames(
-        'rounded-field border border-border/60 bg-input px-3.5 py-3',
+        'rounded-field border border-border bg-input px-3.5 py-3',
         className,
       )}
       style={{ boxShadow: shadows.inset }}

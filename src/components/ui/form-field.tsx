@@ -46,7 +46,7 @@ export function FormField({
 
   return (
     <View ref={fieldRef} collapsable={false} className={mergeClassNames('gap-1.5', className)}>
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap gap-x-1.5">
         <Text variant="label" tone={hasError ? 'destructive' : 'default'} className="shrink">
           {label}
         </Text>
@@ -57,7 +57,7 @@ export function FormField({
         )}
         {labelDetail ? (
           <Text variant="secondary" className="shrink font-semibold">
-            · {labelDetail}
+            {labelDetail}
           </Text>
         ) : null}
       </View>

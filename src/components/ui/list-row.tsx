@@ -21,17 +21,25 @@ export interface RowContentProps {
   leading?: ReactNode;
   /** A badge or value. A button goes in ListRow's `action`. */
   trailing?: ReactNode;
+  /** Lifts the limit of three lines, for a title that no other screen shows whole. */
+  showsFullTitle?: boolean;
 }
 
 /** The title, subtitle and side slots that all rows share. */
-export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactNode {
+export function RowContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  showsFullTitle,
+}: RowContentProps): ReactNode {
   const columnStyle = useTextColumnStyle(96);
   return (
     <View className="flex-row items-center gap-2.5">
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-        <View style={columnStyle}>
-          <Text variant="rowTitle" numberOfLines={3}>
+        <View className="min-w-32" style={columnStyle}>
+          <Text variant="rowTitle" numberOfLines={showsFullTitle ? undefined : 3}>
             {title}
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

@@ -12,6 +12,7 @@ import { ListSkeleton } from './skeleton';
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton?: ReactNode;
+  offlineMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -19,6 +20,7 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   skeleton = <ListSkeleton />,
+  offlineMessage = 'This needs a connection. Check your signal and try again.',
   children,
 }: QueryStateProps<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
@@ -32,7 +34,8 @@ export function QueryState<Data>({
         icon={LockKeyhole}
         tone="muted"
         title="You don’t have access to this"
-        message="It may have been removed, or it belongs to someone you aren’t linked to. Ask your college admin if you need it."
+        message="It may have been removed, or your access has changed. Ask your college admin if you need it."
+        action={{ ...retryAction, label: 'Check again' }}
       />
     );
   }
@@ -44,7 +47,7 @@ export function QueryState<Data>({
         icon={WifiOff}
         tone="muted"
         title="You’re offline"
-        message="This needs a connection. Check your signal and try again."
+        message={offlineMessage}
         action={retryAction}
       />
     );

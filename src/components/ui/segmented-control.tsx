@@ -24,13 +24,15 @@ export function SegmentedControl<Value extends string | number>({
   invalid,
   disabled,
 }: SegmentedControlProps<Value>): ReactNode {
+  // With large text, a word does not fit in a quarter of a phone's width.
+  const widthClassName = options.length === 4 ? 'shrink grow' : 'flex-1';
   return (
     <View
       role="radiogroup"
       aria-label={label}
       aria-invalid={invalid}
       className={mergeClassNames(
-        'flex-row rounded-field border border-border/60 bg-input p-px',
+        'flex-row rounded-field border border-border bg-input p-px',
         invalid && 'border-destructive bg-destructive-tint',
         disabled && 'opacity-60',
       )}
@@ -46,7 +48,10 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityHint={label}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 rounded-field p-0.5 active:opacity-70"
+            className={mergeClassNames(
+              'min-h-11 rounded-field p-0.5 active:opacity-70',
+              widthClassName,
+            )}
           >
             <View
               className={mergeClassNames(

@@ -89,12 +89,75 @@ function TileRowSkeleton(): ReactNode {
   );
 }
 
-/** The loading shape of four StatTiles above a list. */
-export function DashboardSkeleton(): ReactNode {
+/** The loading shape of a summary card above a list. */
+export function SummarySkeleton(): ReactNode {
+  return (
+    <>
+      <Card className="flex-row items-center gap-3.5">
+        <Skeleton className="h-[76px] w-[76px] rounded-full" />
+        <View className="flex-1 gap-2.5">
+          <Skeleton className="w-4/5" />
+          <Skeleton className="h-3 w-3/5" />
+        </View>
+      </Card>
+      <ListSkeleton />
+    </>
+  );
+}
+
+/** The loading shape of a title above a group of DetailRows. */
+export function DetailSkeleton(): ReactNode {
+  return (
+    <LoadingRegion>
+      <Skeleton className="h-7 w-3/4" />
+      <Skeleton className="w-2/5" />
+      <ListGroup>
+        {Array.from({ length: 5 }, (_, index) => (
+          <View key={index} className="flex-row justify-between p-[15px]">
+            <Skeleton className="w-1/4" />
+            <Skeleton className="w-2/5" />
+          </View>
+        ))}
+      </ListGroup>
+    </LoadingRegion>
+  );
+}
+
+/** The loading shape of labelled fields. */
+export function FormSkeleton(): ReactNode {
+  return (
+    <LoadingRegion>
+      {Array.from({ length: 5 }, (_, index) => (
+        <View key={index} className="gap-2.5">
+          <Skeleton className="w-1/3" />
+          <Skeleton className="h-12 rounded-field" />
+        </View>
+      ))}
+    </LoadingRegion>
+  );
+}
+
+/** The loading shape of two StatTiles above a chart. */
+export function ChartSkeleton(): ReactNode {
+  return (
+    <LoadingRegion>
+      <TileRowSkeleton />
+      <Card>
+        <Skeleton className="w-1/3" />
+        <Skeleton className="h-48 rounded-field" />
+      </Card>
+    </LoadingRegion>
+  );
+}
+
+/** The loading shape of four StatTiles above a list. `children` follow the list's heading. */
+export function DashboardSkeleton({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <TileRowSkeleton />
       <TileRowSkeleton />
+      <Skeleton className="my-0.5 h-5 w-1/3" />
+      {children}
       <ListSkeleton />
     </>
   );
@@ -107,5 +170,17 @@ export function HomeSkeleton(): ReactNode {
       <Skeleton className="h-[138px] rounded-[20px]" />
       <TileRowSkeleton />
     </LoadingRegion>
+  );
+}
+
+/** The loading shape of a row of chips. */
+export function ChipRowSkeleton(): ReactNode {
+  const chip = <Skeleton className="h-[38px] max-w-36 flex-1 rounded-xl" />;
+  return (
+    <View className="flex-row gap-2 py-[3px]">
+      {chip}
+      {chip}
+      {chip}
+    </View>
   );
 }

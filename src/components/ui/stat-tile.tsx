@@ -30,9 +30,9 @@ export function StatTile({ icon, label, value, tone, onPress }: StatTileProps): 
       onPress={onPress}
       className="flex-1 justify-between gap-1.5 p-3"
     >
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
         <IconTile icon={icon} tone={tone} size="small" solid />
-        <View style={labelStyle}>
+        <View className="self-center" style={labelStyle}>
           <Text variant="secondary" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>

@@ -41,9 +41,12 @@ export function isStarterList(counts: ItemCountsBySource): boolean {
   return counts.starter * 2 > getTotalCount(counts);
 }
 
-/** Example: "Assisted 5 · Performed 10". */
+/** Example: "5 assisted, 10 performed". */
 export function describeRequiredCounts(item: ModuleItem): string {
   return COUNT_NAMES.filter((name) => item[`required_${name}`] > 0)
-    .map((name) => `${COUNT_LABELS[name]}\u00a0${formatNumber(item[`required_${name}`])}`)
-    .join(' · ');
+    .map(
+      (name) =>
+        `${formatNumber(item[`required_${name}`])}\u00a0${COUNT_LABELS[name].toLowerCase()}`,
+    )
+    .join(', ');
 }

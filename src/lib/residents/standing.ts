@@ -1,4 +1,8 @@
-import type { ResidentStanding, ResidentSummary } from '@/lib/api/generated/api.schemas';
+import type {
+  MonthActivity,
+  ResidentStanding,
+  ResidentSummary,
+} from '@/lib/api/generated/api.schemas';
 import { formatMonthName } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import type { Tone } from '@/lib/theme/tones';
@@ -23,13 +27,17 @@ export function describeMissingWeeks(standing: ResidentStanding): string | null 
   return leaveCount === weekCount ? `${summary} (on leave)` : `${summary} (${leaveCount} on leave)`;
 }
 
+/** Counts a period's entries of every kind, verified or not. */
+export function countEntries(figures: Omit<MonthActivity, 'month'>): number {
+  return figures.clinical_count + figures.academic_count + figures.teaching_count;
+}
+
 /** Lists the work that faculty have open for a resident, most urgent first. */
 export function listOpenWork(standing: ResidentStanding): OpenWorkBadge[] {
   const { overdue_months: months, due_quarters: quarters } = standing;
   const badges: OpenWorkBadge[] = [];
   if (months[0]) {
-    const subject =
-      months.length === 1 ? formatMonthName(months[0].month) : formatCount(months.length, 'month');
+    const subject = months.length === 1 ? formatMonthName(months[0].month) : months.length;
     badges.push({ label: `${subject} overdue`, tone: 'destructive' });
   }
   if (standing.pending_entry_count > 0) {

@@ -5,9 +5,9 @@ export function canSignOff(month: Month): boolean {
   return month.needs_my_sign_off && month.submitted_count === 0;
 }
 
-/** Examples: "5 to review", "12 verified, 1 returned", "No entries". */
+/** Examples: "5 unreviewed", "12 verified, 1 returned", "No entries". */
 export function describeMonthEntries(month: Month): string {
-  if (month.submitted_count > 0) return `${formatNumber(month.submitted_count)} to review`;
+  if (month.submitted_count > 0) return `${formatNumber(month.submitted_count)} unreviewed`;
   const counts = Object.entries({ verified: month.verified_count, returned: month.returned_count });
   const parts = counts
     .filter(([, count]) => count > 0)

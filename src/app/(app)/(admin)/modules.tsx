@@ -41,6 +41,7 @@ export default function ModulesScreen(): ReactNode {
 
   return (
     <SplitView
+      hasItems={summaries.length > 0}
       placeholder={{
         icon: Library,
         title: 'Choose a module',

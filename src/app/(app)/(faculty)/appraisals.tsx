@@ -13,6 +13,7 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useQuarterAppraisals } from '@/hooks/use-appraisals';
 import type { Quarter, ResidentQuarter } from '@/lib/api/generated/api.schemas';
@@ -54,6 +55,7 @@ export default function AppraisalsTab(): ReactNode {
 
   return (
     <SplitView
+      hasItems={rows.length > 0}
       placeholder={{
         icon: ClipboardPen,
         title: 'Choose a resident',
@@ -87,7 +89,7 @@ export default function AppraisalsTab(): ReactNode {
             <AppraisalRow row={row} selected={row === selectedRow} onPress={() => openRow(row)} />
           )}
           empty={
-            <QueryState query={query}>
+            <QueryState query={query} skeleton={<SummarySkeleton />}>
               {() => (
                 <EmptyState
                   icon={ClipboardPen}

@@ -14,9 +14,10 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ResidentScreen } from '@/components/residents/resident-screen';
 import { QueryState } from '@/components/ui/query-state';
-import { DashboardSkeleton } from '@/components/ui/skeleton';
+import { ChipRowSkeleton, DashboardSkeleton, Skeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useFacultyDashboard } from '@/hooks/use-residents';
+import { isAccessDenied } from '@/lib/api/errors';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 
 export default function DashboardTab(): ReactNode {
@@ -33,6 +34,7 @@ export default function DashboardTab(): ReactNode {
 
   return (
     <SplitView
+      hasItems={hasResidents}
       placeholder={{
         icon: UserRound,
         title: 'Choose a resident',
@@ -53,7 +55,7 @@ export default function DashboardTab(): ReactNode {
           eyebrow={[role === 'hod' ? 'Head' : 'Guide', department?.name].join(' · ')}
           actions={
             <>
-              {role === 'hod' && <ComplianceReportButton />}
+              {role === 'hod' && !isAccessDenied(query.error) && <ComplianceReportButton />}
               <NotificationBell />
             </>
           }
@@ -78,7 +80,15 @@ export default function DashboardTab(): ReactNode {
             />
           )}
           empty={
-            <QueryState query={query} skeleton={<DashboardSkeleton />}>
+            <QueryState
+              query={query}
+              skeleton={
+                <DashboardSkeleton>
+                  <Skeleton className="h-12 rounded-field" />
+                  <ChipRowSkeleton />
+                </DashboardSkeleton>
+              }
+            >
               {() =>
                 hasResidents ? <EmptyFilterState state={filterState} /> : <NoResidentsState />
               }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NEW_ENTRY_ACTION } from '@/components/entries/new-entry-action';
+import { NEW_ENTRY_ACTION, OFFLINE_LOGGING_MESSAGE } from '@/components/entries/new-entry-action';
 import {
   AccountAlert,
   ThesisRevisionAlert,
@@ -19,6 +19,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { HomeSkeleton } from '@/components/ui/skeleton';
 import { useAccount, useResidentProfile } from '@/hooks/use-account';
 import { useResidentDashboard } from '@/hooks/use-resident-dashboard';
+import { isAccessDenied } from '@/lib/api/errors';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 
 export default function HomeScreen(): ReactNode {
@@ -33,12 +34,18 @@ export default function HomeScreen(): ReactNode {
       actions={<NotificationBell />}
       onRefresh={invalidateAllQueries}
       // Logging needs no server data.
-      floatingButton={!query.data && <FloatingButton {...NEW_ENTRY_ACTION} />}
+      floatingButton={
+        !query.data && !isAccessDenied(query.error) && <FloatingButton {...NEW_ENTRY_ACTION} />
+      }
     >
       <UnsyncedBanner />
       <AccountAlert />
       <UnfinishedEntryAlert />
-      <QueryState query={query} skeleton={<HomeSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={<HomeSkeleton />}
+        offlineMessage={OFFLINE_LOGGING_MESSAGE}
+      >
         {(dashboard) => <HomeSummary dashboard={dashboard} />}
       </QueryState>
       <ThesisRevisionAlert />

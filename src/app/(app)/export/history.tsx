@@ -29,7 +29,7 @@ export default function ExportHistoryScreen(): ReactNode {
             <EmptyState
               icon={QrCode}
               title="No exports yet"
-              message="Each exported PDF has a QR code with which an examiner can check it."
+              message="An examiner can scan each PDF’s QR code to check that it is genuine."
               action={{ label: 'Export the logbook', onPress: goBack }}
             />
           )}

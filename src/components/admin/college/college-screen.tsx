@@ -92,6 +92,7 @@ export function CollegeScreen(): ReactNode {
   return (
     <>
       <SplitView
+        hasItems={departments.length > 0}
         list={list}
         detail={
           selectedId && (

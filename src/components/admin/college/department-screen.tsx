@@ -13,7 +13,7 @@ import { SettingsRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { RequestDialog } from '@/components/ui/request-dialog';
 import { GroupLabel } from '@/components/ui/section-header';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { DetailSkeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { useDepartmentDetail } from '@/hooks/use-college';
@@ -86,7 +86,7 @@ export function DepartmentScreen({ departmentId, onRemoved }: DepartmentScreenPr
   const query = useDepartmentDetail(departmentId);
   return (
     <StackScreen title="Department" onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(department) => (
           <>
             <Text role="heading" aria-level={2} variant="title">

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { ControlledDateField, ControlledTextField } from '@/components/ui/controlled-fields';
 import { FormError } from '@/components/ui/form-error';
 import { QueryState } from '@/components/ui/query-state';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useApiForm } from '@/hooks/use-api-form';
 import { usePerson } from '@/hooks/use-people';
@@ -114,7 +115,9 @@ export function CorrectionScreen({ personId }: { personId: string }): ReactNode 
   if (query.data) return <CorrectionForm person={query.data} />;
   return (
     <StackScreen title={TITLE} backButton="close">
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryState>
     </StackScreen>
   );
 }

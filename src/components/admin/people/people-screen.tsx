@@ -7,6 +7,7 @@ import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
+import { CardSkeleton, ListSkeleton } from '@/components/ui/skeleton';
 import { useAccount } from '@/hooks/use-account';
 import type { Person } from '@/lib/api/generated/api.schemas';
 
@@ -68,7 +69,12 @@ export function PeopleScreen(): ReactNode {
       getKey={(person) => person.id}
       renderItem={renderPerson}
       empty={
-        <QueryState query={search.query}>{() => <PeopleEmptyState search={search} />}</QueryState>
+        <QueryState
+          query={search.query}
+          skeleton={search.filter === 'waiting' ? <CardSkeleton cardCount={3} /> : <ListSkeleton />}
+        >
+          {() => <PeopleEmptyState search={search} />}
+        </QueryState>
       }
       footer={
         selection && <BulkLinkActions residents={selection} onLinked={() => setSelection(null)} />
@@ -81,6 +87,7 @@ export function PeopleScreen(): ReactNode {
   return (
     <>
       <SplitView
+        hasItems={people.length > 0}
         list={list}
         detail={
           selectedId && (

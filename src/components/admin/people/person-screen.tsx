@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { usePerson } from '@/hooks/use-people';
 import { describePerson } from '@/lib/admin/people';
@@ -80,7 +80,7 @@ export function PersonScreen({ personId, onOpenPerson }: PersonScreenProps): Rea
         )
       }
     >
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={3} />}>
+      <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(person) => (
           <>
             <PersonHeader person={person} />

@@ -5,7 +5,7 @@ import { EntryEditor } from '@/components/entry-form/entry-editor';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { RoleGuard } from '@/components/session/role-guard';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { useEntry } from '@/hooks/use-entries';
 import { createEntryValues } from '@/lib/entries/form-values';
 import { isEditable } from '@/lib/entries/status';
@@ -21,7 +21,7 @@ function EditEntry({ entryId }: { entryId: string }): ReactNode {
   if (entry) {
     return <EntryEditor entry={entry} initialValues={createEntryValues(getEntryContent(entry))} />;
   }
-  const skeleton = <CardSkeleton cardCount={2} />;
+  const skeleton = <FormSkeleton />;
   return (
     <StackScreen title="Edit entry" backButton="close">
       <QueryState query={query} skeleton={skeleton}>

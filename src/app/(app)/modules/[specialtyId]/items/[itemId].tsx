@@ -7,7 +7,7 @@ import { goBack } from '@/components/navigation/go-back';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { useModule } from '@/hooks/use-modules';
 
 export default function EditModuleItemScreen(): ReactNode {
@@ -18,7 +18,7 @@ export default function EditModuleItemScreen(): ReactNode {
   if (item) return <ModuleItemForm specialtyId={specialtyId} item={item} />;
   return (
     <StackScreen title="Edit item" backButton="close">
-      <QueryState query={query} skeleton={<CardSkeleton cardCount={2} />}>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             icon={SearchX}
