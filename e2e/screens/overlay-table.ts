@@ -137,7 +137,7 @@ export const OVERLAYS: readonly Overlay[] = [
     },
   ]),
   ...assignRole('admin', [
-    { name: 'invite-admin', path: '/people', steps: ['Invite an admin'] },
+    { name: 'invite-admin', path: '/people?filter=admins', steps: ['Invite an admin'] },
     { name: 'department-filter', path: '/people', steps: ['Filter by department'] },
     { name: 'decline', path: '/people', steps: ['Decline'] },
     {

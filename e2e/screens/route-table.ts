@@ -1,5 +1,9 @@
-/** `visitor` has no session, `registrant` no profile, and `applicant` no approval yet. */
-export type Role = 'visitor' | 'registrant' | 'applicant' | 'resident' | 'guide' | 'hod' | 'admin';
+/**
+ * `visitor` has no session, `registrant` no profile, and `applicant` no approval yet. `new_admin`
+ * is the only account of a college without departments.
+ */
+export type Role =
+  'visitor' | 'registrant' | 'applicant' | 'resident' | 'guide' | 'hod' | 'admin' | 'new_admin';
 
 export interface Screen {
   /** `{name}` is a value of `get_path_params` in server/dev/screen_routes.py. */
@@ -95,6 +99,12 @@ export const SCREENS: readonly Screen[] = [
   { path: '/modules/{specialty}/file-import', roles: ['admin'] },
   { path: '/modules/{specialty}/items/new', roles: ['admin'] },
   { path: '/modules/{specialty}/items/{competency}', roles: ['admin'] },
+
+  { path: '/overview', roles: ['new_admin'] },
+  { path: '/people', roles: ['new_admin'] },
+  { path: '/college', roles: ['new_admin'] },
+  { path: '/modules', roles: ['new_admin'] },
+  { path: '/admin-log', roles: ['new_admin'] },
 ];
 
 /** Omits the parameter that opens the detail pane of a wide screen. */

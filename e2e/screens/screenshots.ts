@@ -18,7 +18,7 @@ const SIZES = (process.env.SIZES ?? '390x844,360x640,820x1180,1280x800').split('
 const THEMES = (['light', 'dark'] as const).filter(
   (theme) => process.env.THEMES?.includes(theme) ?? true,
 );
-const ROLES_WITHOUT_RECORDS = ['visitor', 'registrant', 'applicant'];
+const ROLES_WITHOUT_RECORDS = ['visitor', 'registrant', 'applicant', 'new_admin'];
 // A virtualised list measures its rows over several frames after a resize.
 const LAYOUT_DELAY_MS = 200;
 

@@ -1,5 +1,6 @@
 """Gives the screen tests a session for each role and the ids that their paths need."""
 
+import secrets
 from dataclasses import asdict
 from uuid import UUID, uuid4
 
@@ -16,7 +17,7 @@ from countersign.core.row_level_security import bypass_row_level_security
 from countersign.logbook.models import EntryStatus, LogEntry, MonthlyVerification
 from countersign.postings.models import DrpPosting
 from countersign.thesis.models import ThesisItem, ThesisStatus
-from dev.people import read_demo_email
+from dev.people import CollegeBuilder, read_demo_email
 from dev.sample_college import create_sample_college
 
 ROLES = ("resident", "guide", "hod", "admin", "applicant")
@@ -32,7 +33,16 @@ def create_demo_sessions(request: HttpRequest) -> JsonResponse:
             role=UserRole.RESIDENT,
             status=AccountStatus.PENDING_LINK,
         )
+        users["new_admin"] = create_new_college_admin()
         return build_response(users)
+
+
+def create_new_college_admin() -> User:
+    suffix = secrets.token_hex(4)
+    builder = CollegeBuilder(f"New Medical College {suffix}", f"{suffix}.example.edu")
+    builder.college.privacy_contact = ""
+    builder.college.save()
+    return builder.create_user("Ramesh Kulkarni", UserRole.ADMIN)
 
 
 @csrf_exempt

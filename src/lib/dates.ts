@@ -107,10 +107,19 @@ export function formatWeek(weekStart: string): string {
     : `${format(start, 'd MMM')} – ${endText}`;
 }
 
+export function getTimestampDate(timestamp: string): string {
+  return toIndianTime(parseISO(timestamp).getTime()).date;
+}
+
+/** Example: "5:12 pm". */
+export function formatTime(timestamp: string): string {
+  const { hour, minute } = toIndianTime(parseISO(timestamp).getTime());
+  return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
 /** Example: "2 Jan 2027, 5:12 pm". */
 export function formatTimestamp(timestamp: string): string {
-  const { date, hour, minute } = toIndianTime(parseISO(timestamp).getTime());
-  return `${formatDate(date)}, ${hour % 12 || 12}:${minute} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${formatDate(getTimestampDate(timestamp))}, ${formatTime(timestamp)}`;
 }
 
 /** Examples: "just now", "5 min ago", "2 h ago", "3 d ago". After a week it is the date. */
@@ -122,7 +131,7 @@ export function formatElapsedTime(timestamp: string): string {
   if (hourCount < 1) return `${minuteCount} min ago`;
   if (dayCount < 1) return `${hourCount} h ago`;
   if (dayCount < 7) return `${dayCount} d ago`;
-  return formatDate(toIndianTime(parseISO(timestamp).getTime()).date);
+  return formatDate(getTimestampDate(timestamp));
 }
 
 export function getMonthEnd(date: string): string {

@@ -14,9 +14,10 @@ const WORDING: ImportWording = {
   completionMessage: 'Each new person gets an email that tells them how to set a password.',
 };
 const COLUMNS = {
-  Everyone: ['Name', 'Email', 'Mobile', 'Department'],
-  Residents: ['Course', 'Batch', 'Admission date', 'Registration number', 'Guide email'],
-  Faculty: ['Designation', 'Role: HOD for a head'],
+  Everyone: ['Name', 'Email', 'Department'],
+  Residents: ['Course', 'Batch', 'Admission date', 'Registration number'],
+  Faculty: ['Designation'],
+  Optional: ['Mobile', 'Guide email', 'Co-guide emails', 'Role'],
 };
 
 function RosterImport(): ReactNode {
@@ -34,7 +35,7 @@ function RosterImport(): ReactNode {
   ) : (
     <ImportInstructions
       title="Import roster"
-      templateMessage="Add all your residents and faculty at once. Start from the template, or use the list that your office already keeps."
+      templateMessage="Add all your residents and faculty at once. Start from the template, or use the list that your office already keeps. Write HOD under Role for a head of department."
       templateAction={{
         label: 'Download template',
         loading: download.isPending,

@@ -26,12 +26,18 @@ function CourseDetails({ profile }: { profile: ResidentProfile }): ReactNode {
   );
 }
 
-export function AccountDetails({ account }: { account: Account }): ReactNode {
+interface AccountDetailsProps {
+  account: Account;
+  showsName?: boolean;
+}
+
+export function AccountDetails({ account, showsName }: AccountDetailsProps): ReactNode {
   return (
     <>
       {account.resident_profile && <CourseDetails profile={account.resident_profile} />}
       <GroupLabel title="Details" />
       <ListGroup>
+        {showsName && <DetailRow label="Name" value={account.full_name} />}
         {account.college && <DetailRow label="College" value={account.college.name} />}
         {account.department && <DetailRow label="Department" value={account.department.name} />}
         {account.designation ? <DetailRow label="Designation" value={account.designation} /> : null}

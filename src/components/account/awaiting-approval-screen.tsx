@@ -11,7 +11,7 @@ import { SignOutRow } from '@/components/account/sign-out-row';
 import { PlainScreen } from '@/components/navigation/plain-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
-import { DetailRow, SettingsRow } from '@/components/ui/list-row';
+import { SettingsRow } from '@/components/ui/list-row';
 import { useAccount } from '@/hooks/use-account';
 import { ACCOUNT_QUERY } from '@/lib/session/account-query';
 import { showErrorToast, showInfoToast } from '@/lib/toast';
@@ -48,10 +48,8 @@ export function AwaitingApprovalScreen(): ReactNode {
           action={{ label: 'Check again', onPress: checkApproval }}
         />
       )}
-      <ListGroup>
-        <DetailRow label="Name" value={account.full_name} />
-      </ListGroup>
-      <AccountDetails account={account} />
+
+      <AccountDetails account={account} showsName />
       <ListGroup>
         <SettingsRow icon={UserPen} title="Edit details" onPress={openProfileSetup} />
         <SignOutRow />

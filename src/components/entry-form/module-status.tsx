@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ChipRowSkeleton } from '@/components/ui/skeleton';
@@ -8,7 +9,15 @@ import { useCompetencies } from '@/hooks/use-competencies';
 export function ModuleStatus(): ReactNode {
   const { data, isFetching, refetch } = useCompetencies();
   if (data) return null;
-  if (isFetching) return <ChipRowSkeleton />;
+  if (isFetching) {
+    return (
+      <View>
+        <ChipRowSkeleton />
+        <ChipRowSkeleton />
+        <ChipRowSkeleton />
+      </View>
+    );
+  }
   return (
     <Banner
       tone="warning"

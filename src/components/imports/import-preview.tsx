@@ -34,6 +34,11 @@ function isFileProblem(error: Error): boolean {
   return error instanceof FileError || (error instanceof ApiError && 'file' in error.fields);
 }
 
+function describePreview(report: ImportReport | undefined): string {
+  const isUpToDate = report && countRows(report, 'added', 'updated', 'error') === 0;
+  return isUpToDate ? 'Already up to date' : 'Nothing is saved yet';
+}
+
 function getFilterOptions(report: ImportReport) {
   const outcomeOptions = IMPORT_OUTCOMES.map((outcome) => ({
     value: outcome,
@@ -65,7 +70,7 @@ export function ImportPreview({
     <ListGroup>
       <ListRow
         title={sourceName}
-        subtitle={preview.isFetching ? 'Checking every row…' : 'Nothing is saved yet'}
+        subtitle={preview.isFetching ? 'Checking every row…' : describePreview(report)}
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}
         action={
           onChooseFile && (

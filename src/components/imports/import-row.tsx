@@ -17,7 +17,7 @@ export const OUTCOME_BADGES: Record<
   { label: string; icon: LucideIcon; tone: Tone }
 > = {
   error: { label: 'Error', icon: CircleAlert, tone: 'destructive' },
-  kept: { label: 'Kept', icon: ShieldCheck, tone: 'warning' },
+  kept: { label: 'Kept', icon: ShieldCheck, tone: 'academic' },
   updated: { label: 'Changed', icon: Pencil, tone: 'primary' },
   added: { label: 'New', icon: Plus, tone: 'success' },
   unchanged: { label: 'No change', icon: Equal, tone: 'muted' },
@@ -37,7 +37,12 @@ export function ImportResultRow({ row }: { row: ImportRow }): ReactNode {
         </Text>
       ) : null}
       {row.messages.map((message) => (
-        <Text key={message} variant="label" tone={badge.tone} className="-mt-1 font-semibold">
+        <Text
+          key={message}
+          variant="secondary"
+          tone={row.outcome === 'error' ? 'destructive' : 'default'}
+          className="-mt-1"
+        >
           {message}
         </Text>
       ))}

@@ -66,6 +66,7 @@ it('removes a withdrawn entry from the counts', async () => {
   const { id, revision } = await createTestEntry(college);
   const guideApi = await createApiClient(college.guide);
   await guideApi.post(`/entries/${id}/return`, { revision, comment: 'A duplicate.' });
+  await createTestEntry(college, { title: 'Chest drain' });
   await renderApp({ user: college.resident, path: '/logbook' });
   await pressButton(/^Open appendicectomy/);
 

@@ -6,12 +6,12 @@ import { CountSource, type ItemCountsBySource } from '@/lib/api/generated/api.sc
 import { mergeClassNames } from '@/lib/class-names';
 import { COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
 import { COUNT_SOURCE_TONES } from '@/lib/modules/items';
-import { formatNumber } from '@/lib/text';
+import { formatCount } from '@/lib/text';
 import { FILL_CLASS_NAMES } from '@/lib/theme/tones';
 
 const LEGEND_CAPTIONS: Record<CountSource, string> = {
   curriculum: 'The curriculum prints this number.',
-  default: 'The curriculum gives no number.',
+  default: 'In the curriculum, without a number.',
   starter: 'A suggestion for the department to check.',
   college: 'Added or changed by your college.',
 };
@@ -54,10 +54,12 @@ export function CountSourceLegend({ counts }: CountSourcesProps): ReactNode {
             )}
           />
           <View className="flex-1">
-            <Text variant="label">{COUNT_SOURCE_LABELS[source]}</Text>
+            <View className="flex-row flex-wrap justify-between gap-x-2.5">
+              <Text variant="label">{COUNT_SOURCE_LABELS[source]}</Text>
+              <Text variant="label">{formatCount(counts[source], 'item')}</Text>
+            </View>
             <Text variant="caption">{LEGEND_CAPTIONS[source]}</Text>
           </View>
-          <Text variant="strong">{formatNumber(counts[source])}</Text>
         </View>
       ))}
     </View>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +11,7 @@ import { Badge } from '@/components/ui/badge';
 import { FloatingButton } from '@/components/ui/button';
 import { FilterChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SummarySkeleton } from '@/components/ui/skeleton';
@@ -33,7 +35,7 @@ const FILTER_LABELS = { all: 'All', ...CATEGORY_LABELS, inactive: 'Inactive' };
 function ItemBadge({ item: { is_active, count_source } }: { item: ModuleItem }): ReactNode {
   if (!is_active) return <Badge tone="destructive" icon={EyeOff} label="Inactive" />;
   // Most items have a default count, so only the exceptions are marked.
-  if (count_source === 'default') return null;
+  if (count_source === 'default') return <Icon icon={ChevronRight} tone="muted" size={18} />;
   return (
     <Badge tone={COUNT_SOURCE_TONES[count_source]} label={COUNT_SOURCE_LABELS[count_source]} />
   );
@@ -91,7 +93,7 @@ export function ModuleDetail({ specialtyId }: { specialtyId: string }): ReactNod
       renderItem={(item) => (
         <ListRow
           title={item.title}
-          subtitle={`${item.code} · Needs ${describeRequiredCounts(item)}`}
+          subtitle={`${item.code} · Requires ${describeRequiredCounts(item)}`}
           trailing={<ItemBadge item={item} />}
           onPress={() => router.push(`/modules/${specialtyId}/items/${item.id}`)}
         />

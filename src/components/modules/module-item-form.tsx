@@ -29,6 +29,7 @@ import { showSuccessToast } from '@/lib/toast';
 
 import { DeleteItemButton } from './delete-item-button';
 
+const SINGLE_LINE_LENGTH = 36;
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
   label: CATEGORY_LABELS[value],
@@ -61,7 +62,8 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
 
   return (
     <StackScreen
-      title={item ? `Edit ${item.code}` : 'New item'}
+      title={item ? 'Edit item' : 'New item'}
+      subtitle={item?.code}
       backButton="close"
       actions={
         item &&
@@ -80,6 +82,7 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
         control={control}
         name="title"
         label="Title"
+        multiline={item && item.title.length > SINGLE_LINE_LENGTH}
         onNext={() => form.setFocus('required_observed')}
       />
       <ControlledSelectField
@@ -114,8 +117,7 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
         })}
       </View>
       <Text variant="secondary">
-        Only verified entries count. Sessions are entries without a role, such as seminars and
-        teaching.
+        Only verified entries count. Use Sessions for seminars and teaching.
       </Text>
       {item ? (
         <ListGroup>
@@ -125,7 +127,7 @@ export function ModuleItemForm({ specialtyId, item }: ModuleItemFormProps): Reac
             render={({ field }) => (
               <CheckboxRow
                 title="Active"
-                subtitle="An inactive item leaves residents’ progress and can’t be chosen for new entries."
+                subtitle="An inactive item no longer counts toward progress, and can’t be chosen for new entries."
                 checked={field.value}
                 onChange={field.onChange}
               />

@@ -1,5 +1,6 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/badge';
@@ -26,7 +27,8 @@ function describeCounts(counts: ItemCountsBySource): string {
 }
 
 function ModuleStatus({ counts }: { counts: ItemCountsBySource }): ReactNode {
-  if (getTotalCount(counts) === 0) return <Badge tone="destructive" label="Empty" />;
+  if (getTotalCount(counts) === 0)
+    return <Badge tone="destructive" icon={TriangleAlert} label="Empty" />;
   if (isStarterList(counts)) return <Badge tone="warning" label={COUNT_SOURCE_LABELS.starter} />;
   return <Icon icon={ChevronRight} tone="muted" size={18} />;
 }

@@ -21,7 +21,7 @@ const TOPICS: Record<UserRole, string> = {
   resident: 'when an entry is verified or returned, and on Saturday if your week is empty',
   guide: 'of documents to review, and a summary of your residents on Monday',
   hod: 'of overdue months and appraisals, and a summary of your residents on Monday',
-  admin: 'of changes to your account',
+  admin: 'when people are waiting for approval or for a guide',
 };
 
 function describePermission(permission: PushPermission, role: UserRole) {

@@ -37,7 +37,7 @@ function describeByRole({
   diagnosis,
 }: Entry): { title: string; subtitle: string } | null {
   const details = [formatDay(activity_date), diagnosis].filter(Boolean);
-  return role && { title: ENTRY_ROLE_LABELS[role], subtitle: details.join(' · ') };
+  return role && { title: ENTRY_ROLE_LABELS[role], subtitle: details.join('\n') };
 }
 
 function CompetencySummary({ competency }: { competency: Competency | undefined }): ReactNode {

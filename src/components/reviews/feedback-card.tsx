@@ -43,7 +43,7 @@ export function FeedbackCard({
       <RowContent
         showsFullTitle
         title={`${feedback.faculty_name} ${verb}`}
-        subtitle={`${feedback.faculty_role_label} · ${formatTimestamp(feedback.created_at)}`}
+        subtitle={`${feedback.faculty_role_label}\n${formatTimestamp(feedback.created_at)}`}
         leading={<Avatar name={feedback.faculty_name} tone={tone} />}
         trailing={
           feedback.score && <Badge icon={Star} tone={tone} label={`${feedback.score} / 5`} />

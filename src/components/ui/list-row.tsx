@@ -108,13 +108,22 @@ interface SettingsRowProps extends Pick<
   icon: LucideIcon;
   tone?: Tone;
   value?: string;
+  /** What a press does, such as "Replace". It is drawn as a link, instead of the chevron. */
+  actionLabel?: string;
 }
 
 /** A row with an icon tile, an optional value and, when it opens something, a chevron. */
-export function SettingsRow({ icon, tone, value, ...rowProps }: SettingsRowProps): ReactNode {
+export function SettingsRow({
+  icon,
+  tone,
+  value,
+  actionLabel,
+  ...rowProps
+}: SettingsRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
+      showsFullTitle
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <View className="max-w-full flex-row items-center gap-1">
@@ -123,7 +132,12 @@ export function SettingsRow({ icon, tone, value, ...rowProps }: SettingsRowProps
               {value}
             </Text>
           ) : null}
-          {rowProps.onPress && <Icon icon={ChevronRight} tone="muted" size={18} />}
+          {actionLabel ? (
+            <Text variant="label" tone="primary">
+              {actionLabel}
+            </Text>
+          ) : null}
+          {rowProps.onPress && !actionLabel && <Icon icon={ChevronRight} tone="muted" size={18} />}
         </View>
       }
     />

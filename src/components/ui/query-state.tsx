@@ -1,13 +1,24 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
+import { AccountContext } from '@/hooks/use-account';
 import { ApiError, isAccessDenied } from '@/lib/api/errors';
 import type { QueryResult } from '@/lib/api/query-result';
 
 import { EmptyState } from './empty-state';
 import { ListSkeleton } from './skeleton';
+
+const NO_ACCESS_TEXT = {
+  title: 'You don’t have access to this',
+  message:
+    'It may have been removed, or your access has changed. Ask your college admin if you need it.',
+};
+const ADMIN_NO_ACCESS_TEXT = {
+  title: 'This isn’t available',
+  message: 'Another admin may have removed it, or it belongs to another college.',
+};
 
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
@@ -24,6 +35,7 @@ export function QueryState<Data>({
   children,
 }: QueryStateProps<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
+  const isAdmin = use(AccountContext)?.role === 'admin';
   const apiError = error instanceof ApiError ? error : null;
   const retryAction = { label: 'Retry', onPress: () => query.refetch() };
 
@@ -33,8 +45,7 @@ export function QueryState<Data>({
       <EmptyState
         icon={LockKeyhole}
         tone="muted"
-        title="You don’t have access to this"
-        message="It may have been removed, or your access has changed. Ask your college admin if you need it."
+        {...(isAdmin ? ADMIN_NO_ACCESS_TEXT : NO_ACCESS_TEXT)}
         action={{ ...retryAction, label: 'Check again' }}
       />
     );

@@ -27,10 +27,10 @@ export function describeRequirements({ counts }: Competency): string {
     .join(', ');
 }
 
-/** Example: "Month 17 of 36." */
+/** Example: "Month 17 of 36". */
 export function describeCourseMonth({ admission_date, course_end_date }: ResidentProfile): string {
   const today = getToday();
-  if (today > course_end_date) return 'Your course has ended.';
+  if (today > course_end_date) return 'Your course has ended';
   const month = Math.max(1, countMonths(admission_date, today));
-  return `Month ${month} of ${countMonths(admission_date, course_end_date)}.`;
+  return `Month ${month} of ${countMonths(admission_date, course_end_date)}`;
 }

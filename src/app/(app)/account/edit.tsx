@@ -61,6 +61,7 @@ export default function EditDetailsScreen(): ReactNode {
         control={form.control}
         name="full_name"
         {...FULL_NAME_FIELD_PROPS}
+        hint={role === 'admin' ? undefined : FULL_NAME_FIELD_PROPS.hint}
         onNext={() => form.setFocus(isFaculty ? 'designation' : 'mobile')}
       />
       {isFaculty && (

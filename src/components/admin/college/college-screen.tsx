@@ -10,6 +10,7 @@ import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
 import { FloatingButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { SettingsRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
@@ -41,6 +42,9 @@ export function CollegeScreen(): ReactNode {
     <TabListScreen
       title="College"
       eyebrow={college?.name}
+      actions={
+        <IconButton icon={ScrollText} label="Admin log" onPress={() => router.push('/admin-log')} />
+      }
       layout="grouped"
       header={
         <>
@@ -51,13 +55,6 @@ export function CollegeScreen(): ReactNode {
               title="Privacy contact"
               subtitle={college?.privacy_contact || 'Not set yet'}
               onPress={() => setOpenSheet('contact')}
-            />
-            <SettingsRow
-              icon={ScrollText}
-              tone="academic"
-              title="Admin log"
-              subtitle="Who changed what, and when"
-              onPress={() => router.push('/admin-log')}
             />
           </ListGroup>
           <SectionHeader title="Departments" />

@@ -44,7 +44,11 @@ function DepartmentActions({ department, onRemoved }: DepartmentActionsProps): R
           icon={Trash2}
           tone={isEmpty ? 'destructive' : 'muted'}
           title="Remove department"
-          subtitle={isEmpty ? undefined : `Move its ${people} elsewhere first`}
+          subtitle={
+            isEmpty
+              ? undefined
+              : `Move its ${people} first, including any who are waiting or disabled`
+          }
           onPress={isEmpty ? () => setAction('remove') : undefined}
         />
       </ListGroup>

@@ -21,7 +21,7 @@ export function HodSection({ department }: { department: DepartmentDetail }): Re
           tone={hod ? 'academic' : 'warning'}
           title={hod?.full_name ?? 'Appoint a head'}
           subtitle={hod?.designation ?? 'Months and appraisals need one'}
-          value={hod ? 'Replace' : undefined}
+          actionLabel={hod ? 'Replace' : undefined}
           onPress={() => setIsAppointing(true)}
         />
       </ListGroup>

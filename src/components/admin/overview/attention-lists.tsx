@@ -63,7 +63,7 @@ export function AttentionLists({ overview }: { overview: CollegeOverview }): Rea
                 icon={Landmark}
                 tone="warning"
                 title={name}
-                value="Appoint"
+                actionLabel="Appoint"
                 onPress={() => router.push(`/departments/${id}`)}
               />
             ))}

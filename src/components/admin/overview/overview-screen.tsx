@@ -17,20 +17,25 @@ import { DashboardSkeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { useAccount } from '@/hooks/use-account';
 import { useCollegeOverview } from '@/hooks/use-college';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 import type { PeopleFilter } from '@/lib/admin/people';
 import type { AdminLogEntry, PeopleCounts } from '@/lib/api/generated/api.schemas';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { AttentionLists } from './attention-lists';
 import { SetupChecklist } from './setup-checklist';
 
 function PeopleTiles({ counts }: { counts: PeopleCounts }): ReactNode {
+  const isWide = useWideLayout();
+  const pairClassName = mergeClassNames('flex-row gap-3', isWide && 'flex-1');
+
   function getTileProps(filter: PeopleFilter): { value: number; onPress: () => void } {
     return { value: counts[filter], onPress: () => openPeople(filter) };
   }
 
   return (
-    <>
-      <View className="flex-row gap-3">
+    <View className={mergeClassNames('gap-3', isWide && 'flex-row')}>
+      <View className={pairClassName}>
         <StatTile icon={Hourglass} tone="warning" label="Waiting" {...getTileProps('waiting')} />
         <StatTile
           icon={Unlink}
@@ -39,7 +44,7 @@ function PeopleTiles({ counts }: { counts: PeopleCounts }): ReactNode {
           {...getTileProps('without_guide')}
         />
       </View>
-      <View className="flex-row gap-3">
+      <View className={pairClassName}>
         <StatTile icon={Stethoscope} label="Residents" {...getTileProps('residents')} />
         <StatTile
           icon={GraduationCap}
@@ -48,7 +53,7 @@ function PeopleTiles({ counts }: { counts: PeopleCounts }): ReactNode {
           {...getTileProps('faculty')}
         />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -82,11 +87,10 @@ export function OverviewScreen(): ReactNode {
       <QueryState query={query} skeleton={<DashboardSkeleton />}>
         {(overview) => (
           <>
-            {Object.values(overview.setup).includes(false) ? (
+            {Object.values(overview.setup).includes(false) && (
               <SetupChecklist setup={overview.setup} />
-            ) : (
-              <PeopleTiles counts={overview.people_counts} />
             )}
+            {overview.setup.has_people && <PeopleTiles counts={overview.people_counts} />}
             <AttentionLists overview={overview} />
             <RecentActions entries={overview.recent_actions} />
           </>

@@ -56,7 +56,12 @@ export function ApprovalForm({ person, departmentId }: ApprovalFormProps): React
       {person.role === 'resident' ? (
         <SelectField
           label="Guide"
-          hint={department && describeHod(department)}
+          optional
+          hint={
+            guideId
+              ? department && describeHod(department)
+              : 'They can’t submit entries without a guide.'
+          }
           value={guideId}
           onChange={setGuideId}
           onClear={() => setGuideId(null)}

@@ -101,7 +101,7 @@ function CorrectionForm({ person }: { person: Person }): ReactNode {
             control={form.control}
             name="course_end_date"
             label="Course end date"
-            hint="Change it for leave or a prior diploma. Left as it is, it moves with the admission date when you save."
+            hint="Follows the admission date when you save. Change it for leave or a prior diploma."
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Person } from '@/lib/api/generated/api.schemas';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatMobile } from '@/lib/text';
 import {
   batchYearSchema,
   createChoiceSchema,
@@ -31,7 +31,7 @@ export function getCorrectionValues({ course, ...person }: Person): CorrectionVa
   return {
     full_name: person.full_name,
     email: person.email,
-    mobile: person.mobile,
+    mobile: formatMobile(person.mobile),
     designation: person.designation,
     department_id: person.department?.id,
     specialty_id: course?.specialty.id,

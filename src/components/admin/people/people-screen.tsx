@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { SplitView } from '@/components/navigation/split-view';
 import { TabListScreen } from '@/components/navigation/tab-screen';
 import { useDetailSelection } from '@/components/navigation/use-detail-selection';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { CardSkeleton, ListSkeleton } from '@/components/ui/skeleton';
@@ -50,16 +51,20 @@ export function PeopleScreen(): ReactNode {
     <TabListScreen
       title="People"
       eyebrow={college?.name}
-      actions={
-        <>
-          <IconButton icon={UserPlus} label="Invite an admin" onPress={() => setIsInviting(true)} />
-          <IconButton {...IMPORT_ROSTER_ACTION} />
-        </>
-      }
+      actions={<IconButton {...IMPORT_ROSTER_ACTION} />}
       layout={search.filter === 'waiting' ? 'cards' : 'grouped'}
       header={
         <>
           <PeopleFilters search={search} />
+          {search.filter === 'admins' && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon={UserPlus}
+              label="Invite an admin"
+              onPress={() => setIsInviting(true)}
+            />
+          )}
           {isResidentList && (people.length > 0 || selection) && (
             <SelectionBar query={search.query} selection={selection} onChange={setSelection} />
           )}

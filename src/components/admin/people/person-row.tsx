@@ -26,16 +26,23 @@ export function PersonAvatar({ person, size }: { person: Person; size?: 'large' 
   return <Avatar name={person.full_name} tone={tone} size={size} />;
 }
 
-/** The state of `person` that most needs the admin's attention, if there is one. */
-export function PersonBadge({ person }: { person: Person }): ReactNode {
+/** The state of `person` that most needs the admin's attention, or else `fallback`. */
+export function PersonBadge({
+  person,
+  fallback,
+}: {
+  person: Person;
+  fallback?: ReactNode;
+}): ReactNode {
   if (person.status === 'disabled') return <Badge tone="muted" icon={Ban} label="Disabled" />;
   if (person.decline_reason) return <Badge tone="destructive" icon={Undo2} label="Declined" />;
   if (person.status === 'pending_link') {
     return <Badge tone="warning" icon={Hourglass} label="Waiting" />;
   }
-  if (person.course?.guide === null) return <Badge tone="warning" icon={Unlink} label="No guide" />;
+  if (person.course?.guide === null)
+    return <Badge tone="destructive" icon={Unlink} label="No guide" />;
   if (!person.has_password) return <Badge tone="primary" icon={Mail} label="Invited" />;
-  return person.role === 'hod' ? <Badge tone="academic" label="HOD" /> : null;
+  return person.role === 'hod' ? <Badge tone="academic" label="HOD" /> : fallback;
 }
 
 interface PersonRowProps {
@@ -47,19 +54,14 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, hidesBadge, ...rowProps }: PersonRowProps): ReactNode {
+  const chevron = <Icon icon={ChevronRight} tone="muted" size={18} />;
   return (
     <ListRow
       {...rowProps}
       title={person.full_name}
       subtitle={describePerson(person)}
       leading={<PersonAvatar person={person} />}
-      trailing={
-        hidesBadge ? (
-          <Icon icon={ChevronRight} tone="muted" size={18} />
-        ) : (
-          <PersonBadge person={person} />
-        )
-      }
+      trailing={hidesBadge ? chevron : <PersonBadge person={person} fallback={chevron} />}
     />
   );
 }

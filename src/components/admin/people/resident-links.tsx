@@ -56,19 +56,10 @@ export function ResidentLinks({ person, course, departmentId }: ResidentLinksPro
           tone={guide ? 'academic' : 'warning'}
           title={guide?.full_name ?? 'Link a guide'}
           subtitle={guide ? 'Guide' : 'They can’t submit entries without one'}
-          value={guide ? 'Change' : undefined}
+          actionLabel={guide ? 'Change' : undefined}
           disabled={guideLink.isPending}
           onPress={() => setOpenSheet('guide')}
         />
-        {department && (
-          <SettingsRow
-            icon={Landmark}
-            tone={department.hod ? 'academic' : 'warning'}
-            title={department.hod?.full_name ?? 'Not appointed yet'}
-            subtitle="Head of department"
-            onPress={() => router.push(`/departments/${departmentId}`)}
-          />
-        )}
         {coGuides.map((coGuide) => (
           <SettingsRow
             key={coGuide.id}
@@ -93,6 +84,15 @@ export function ResidentLinks({ person, course, departmentId }: ResidentLinksPro
           disabled={coGuideLink.isPending}
           onPress={() => setOpenSheet('co-guide')}
         />
+        {department && (
+          <SettingsRow
+            icon={Landmark}
+            tone={department.hod ? 'academic' : 'warning'}
+            title={department.hod?.full_name ?? 'Not appointed yet'}
+            subtitle="Head of department"
+            onPress={() => router.push(`/departments/${departmentId}`)}
+          />
+        )}
       </ListGroup>
       <SelectSheet
         open={openSheet === 'guide'}

@@ -23,7 +23,7 @@ function listUnselected(residents: Person[], selection: Person[]): Person[] {
 }
 
 function describeSelection(selection: Person[] | null): string {
-  if (!selection) return 'Link several residents at once';
+  if (!selection) return 'Link several to a guide';
   const department = selection.at(0)?.department;
   return department
     ? `${formatNumber(selection.length)} selected in ${department.name}`
