@@ -50,9 +50,8 @@ export function AppraisalHistory({ rows }: { rows: readonly ResidentQuarter[] })
           ))}
         </ListGroup>
       )}
-      {cards.length > 0 ? (
-        <AppraisalTrend appraisals={cards.map(({ appraisal }) => appraisal)} />
-      ) : (
+      {cards.length > 0 && <AppraisalTrend appraisals={cards.map(({ appraisal }) => appraisal)} />}
+      {cards.length === 0 && writableRows.length === 0 && (
         <EmptyState
           icon={ClipboardPen}
           tone="warning"

@@ -245,3 +245,12 @@ it('reverts to a procedure when a diagnostic item is deselected', async () => {
 
   expect(screen.getByRole('checkbox', { name: /diagnostic/i })).not.toBeChecked();
 });
+
+it('warns while the module is not on the device', async () => {
+  await openForm();
+  await setOnline(false);
+
+  await act(() => void queryClient.resetQueries({ queryKey: ['competencies'] }));
+
+  expect(await screen.findByText(/^Your competencies didn’t load/)).toBeOnTheScreen();
+});

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ChipRowSkeleton } from '@/components/ui/skeleton';
@@ -9,15 +8,7 @@ import { useCompetencies } from '@/hooks/use-competencies';
 export function ModuleStatus(): ReactNode {
   const { data, isFetching, refetch } = useCompetencies();
   if (data) return null;
-  if (isFetching) {
-    return (
-      <View>
-        <ChipRowSkeleton />
-        <ChipRowSkeleton />
-        <ChipRowSkeleton />
-      </View>
-    );
-  }
+  if (isFetching) return <ChipRowSkeleton rowCount={3} />;
   return (
     <Banner
       tone="warning"

@@ -80,7 +80,7 @@ it('alerts the resident to a thesis item that needs revision', async () => {
   const guideApi = await createApiClient(college.guide);
   await guideApi.post(`/thesis-items/${id}/revise`, {
     version,
-    improvements: 'Add the sample size.',
+    comment: 'Add the sample size.',
   });
 
   await renderApp({ user: college.resident, path: '/home' });

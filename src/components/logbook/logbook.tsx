@@ -16,6 +16,7 @@ import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { FloatingButton } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
 import { GroupLabel } from '@/components/ui/section-header';
+import { SummarySkeleton } from '@/components/ui/skeleton';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
 import { useResidentName } from '@/hooks/use-residents';
@@ -116,7 +117,11 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
       </>
     ),
     empty: (
-      <QueryState query={query} offlineMessage={isOwn ? OFFLINE_LOGGING_MESSAGE : undefined}>
+      <QueryState
+        query={query}
+        skeleton={isOwn && !dashboard ? <SummarySkeleton /> : undefined}
+        offlineMessage={isOwn ? OFFLINE_LOGGING_MESSAGE : undefined}
+      >
         {() => <LogbookEmptyState filters={filters} isOwn={isOwn} />}
       </QueryState>
     ),

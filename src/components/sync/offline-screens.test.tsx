@@ -54,8 +54,8 @@ it('signs in, logs an entry without a connection and syncs it on reconnection', 
 
   await setOnline(true);
 
+  await waitFor(async () => expect(await fetchTitles(college.resident)).toEqual(['Chest drain']));
   await waitFor(() => expect(screen.queryByText('1 unsynced')).not.toBeOnTheScreen());
-  expect(await fetchTitles(college.resident)).toEqual(['Chest drain']);
 });
 
 it('lists, filters and opens entries after a restart without a connection', async () => {

@@ -173,14 +173,18 @@ export function HomeSkeleton(): ReactNode {
   );
 }
 
-/** The loading shape of a row of chips. */
-export function ChipRowSkeleton(): ReactNode {
-  const chip = <Skeleton className="h-[38px] max-w-36 flex-1 rounded-xl" />;
+/** The loading shape of rows of chips. */
+export function ChipRowSkeleton({ rowCount = 1 }: { rowCount?: number }): ReactNode {
+  const chip = <Skeleton className="h-9 max-w-36 flex-1 rounded-xl" />;
   return (
-    <View className="flex-row gap-2 py-[3px]">
-      {chip}
-      {chip}
-      {chip}
-    </View>
+    <LoadingRegion>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} className="flex-row gap-2">
+          {chip}
+          {chip}
+          {chip}
+        </View>
+      ))}
+    </LoadingRegion>
   );
 }
