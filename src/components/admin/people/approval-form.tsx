@@ -50,6 +50,10 @@ export function ApprovalForm({ person, departmentId }: ApprovalFormProps): React
   });
   const department = departmentQuery.data;
   const isApproving = approval.isPending || approval.isSuccess;
+  const guideHints = [
+    !guideId && 'They need a guide to submit entries.',
+    department && describeHod(department),
+  ];
 
   return (
     <>
@@ -57,11 +61,7 @@ export function ApprovalForm({ person, departmentId }: ApprovalFormProps): React
         <SelectField
           label="Guide"
           optional
-          hint={
-            guideId
-              ? department && describeHod(department)
-              : 'They can’t submit entries without a guide.'
-          }
+          hint={guideHints.filter(Boolean).join('\n')}
           value={guideId}
           onChange={setGuideId}
           onClear={() => setGuideId(null)}
