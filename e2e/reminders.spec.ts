@@ -14,6 +14,9 @@ async function recordNotifications(page: Page) {
   await page.exposeFunction('recordNotification', (title: string) => titles.push(title));
   await page.addInitScript(() => {
     window.Notification = class extends Notification {
+      // Chromium's headless shell reports 'denied' even after a grant.
+      static override readonly permission = 'granted';
+
       constructor(title: string, options?: NotificationOptions) {
         super(title, options);
         Reflect.get(window, 'recordNotification')(title);

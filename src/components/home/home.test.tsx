@@ -76,10 +76,10 @@ it('resubmits a returned entry from a form that quotes the guide', async () => {
 
 it('alerts the resident to a thesis item that needs revision', async () => {
   const college = await createCollege();
-  const { id, version } = await createTestThesisItem(college);
+  const { id, revision } = await createTestThesisItem(college);
   const guideApi = await createApiClient(college.guide);
   await guideApi.post(`/thesis-items/${id}/revise`, {
-    version,
+    revision,
     comment: 'Add the sample size.',
   });
 
