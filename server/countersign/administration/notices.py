@@ -1,6 +1,7 @@
 """Tells people about a change to their account or links, in the inbox and by email."""
 
 from collections.abc import Iterable, Sequence
+from typing import NamedTuple
 
 from django.conf import settings
 
@@ -9,26 +10,28 @@ from countersign.notifications.models import Notification, NotificationKind, Out
 from countersign.notifications.services import queue_emails, send_alerts
 
 
-def send_notice(users: Iterable[User], title: str, body: str, path: str = "/") -> None:
-    recipients = [user for user in users if user.status != AccountStatus.DISABLED]
-    send_alerts(
-        [
-            Notification(
-                user_id=user.id, kind=NotificationKind.ACCOUNT, title=title, body=body, path=path
+class Notice(NamedTuple):
+    users: Iterable[User]
+    title: str
+    body: str
+    path: str = "/"
+
+
+def send_notices(*notices: Notice) -> None:
+    alerts, emails = [], []
+    for users, title, body, path in notices:
+        for user in users:
+            if user.status == AccountStatus.DISABLED:
+                continue
+            alerts.append(
+                Notification(
+                    user=user, kind=NotificationKind.ACCOUNT, title=title, body=body, path=path
+                )
             )
-            for user in recipients
-        ]
-    )
-    queue_emails(
-        [
-            OutgoingEmail(
-                recipient=user.email,
-                subject=title,
-                body=f"Dear {user.full_name},\n\n{body}\n\n{settings.APP_URL}{path}",
-            )
-            for user in recipients
-        ]
-    )
+            text = f"Dear {user.full_name},\n\n{body}\n\n{settings.APP_URL}{path}"
+            emails.append(OutgoingEmail(recipient=user.email, subject=title, body=text))
+    send_alerts(alerts)
+    queue_emails(emails)
 
 
 def join_names(users: Sequence[User]) -> str:

@@ -5,7 +5,7 @@ from django.db import transaction
 from django.db.models import Exists, OuterRef
 
 from countersign.administration.college.selectors import get_departments_without_hod
-from countersign.administration.notices import send_notice
+from countersign.administration.notices import Notice, send_notices
 from countersign.administration.people.selectors import PeopleGroup, count_groups, filter_people
 from countersign.colleges.models import College
 from countersign.core.dates import get_today
@@ -46,4 +46,4 @@ def remind_college_admins(college: College) -> None:
     )
     admins = filter_people(college.id, PeopleGroup.ADMINS).exclude(Exists(sent_today))
     if sentences and admins:
-        send_notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview")
+        send_notices(Notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview"))

@@ -1,7 +1,7 @@
 from countersign.accounts.models import OneTimeCode, User
 from countersign.accounts.selectors import get_college_id
 from countersign.administration.admin_log import record_admin_action
-from countersign.administration.notices import send_notice
+from countersign.administration.notices import Notice, send_notices
 from countersign.administration.people.access import check_is_not_last_admin, disable_account
 from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.selectors import PeopleGroup, filter_people
@@ -48,4 +48,4 @@ def disable_own_account(user: User) -> None:
     description = ". ".join([f"{user.full_name} closed their account", *vacancies])
     record_admin_action(user, description)
     admins = filter_people(get_college_id(user), PeopleGroup.ADMINS)
-    send_notice(admins, "An account was closed", f"{description}.", f"/people/{user.id}")
+    send_notices(Notice(admins, "An account was closed", f"{description}.", f"/people/{user.id}"))

@@ -24,7 +24,7 @@ class ModuleImportPlan:
         if stored and not differences:
             self.report_item(stored, location, ImportOutcome.UNCHANGED, [])
         elif stored and stored.origin in self.protected_origins:
-            message = f"Your edit stays. Not applied: {'; '.join(differences)}"
+            message = f"Your edit stays. Replacing it would change {'; '.join(differences)}"
             self.report_item(stored, location, ImportOutcome.KEPT, [message])
         else:
             self.changed_items.append(imported)

@@ -11,7 +11,7 @@ from countersign.accounts.services.sessions import end_all_sessions
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.invitations import send_invitations
 from countersign.administration.locks import lock_college, lock_person
-from countersign.administration.notices import send_notice
+from countersign.administration.notices import Notice, send_notices
 from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.links import move_residents
 from countersign.administration.people.selectors import GROUP_FILTERS, PeopleGroup, filter_people
@@ -108,5 +108,7 @@ def enable_person(admin: User, person_id: UUID) -> None:
     person.save(update_fields=["status", "updated_at"])
     if person.approved_at and person.role == UserRole.RESIDENT:
         create_course_months([person.resident_profile])
-    send_notice([person], "Your account is enabled", "You can sign in to Countersign again.")
+    send_notices(
+        Notice([person], "Your account is enabled", "You can sign in to Countersign again.")
+    )
     record_admin_action(admin, f"Enabled {person.full_name}")

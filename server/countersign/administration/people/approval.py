@@ -6,7 +6,7 @@ from django.utils import timezone
 from countersign.accounts.models import AccountStatus, User, UserRole
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.locks import lock_person
-from countersign.administration.notices import send_notice
+from countersign.administration.notices import Notice, send_notices
 from countersign.administration.people.duties import promote_to_hod
 from countersign.administration.people.links import assign_guide
 from countersign.administration.people.selectors import (
@@ -55,20 +55,21 @@ def approve_person(
 
 def enrol_resident(admin: User, resident: User, guide_id: UUID | None) -> None:
     description = f"Approved {resident.full_name} as a resident"
-    body = "You can submit entries once your college’s admin links your guide."
     if guide_id:
         guide = get_department_faculty(get_person_department(resident), guide_id, field="guide_id")
-        assign_guide([resident], guide)
-        description += f", with {guide.full_name} as guide"
         body = f"{guide.full_name} is your guide. You can now submit entries."
+        assign_guide([resident], guide, Notice([resident], APPROVAL_TITLE, body))
+        description += f", with {guide.full_name} as guide"
+    else:
+        body = "You can submit entries once your college’s admin links your guide."
+        send_notices(Notice([resident], APPROVAL_TITLE, body))
     create_course_months([resident.resident_profile])
-    send_notice([resident], APPROVAL_TITLE, body)
     record_admin_action(admin, description)
 
 
 def enrol_faculty(admin: User, faculty: User, as_hod: bool) -> None:
     body = f"You are on the faculty of {get_person_department(faculty).name}."
-    send_notice([faculty], APPROVAL_TITLE, body)
+    send_notices(Notice([faculty], APPROVAL_TITLE, body))
     record_admin_action(admin, f"Approved {faculty.full_name} as faculty")
     if as_hod:
         promote_to_hod(admin, faculty)
@@ -80,5 +81,5 @@ def decline_person(admin: User, person_id: UUID, *, reason: str) -> None:
     applicant.decline_reason = reason
     applicant.save(update_fields=["decline_reason", "updated_at"])
     body = f"“{reason}” Correct your profile to apply again."
-    send_notice([applicant], "Your profile was not approved", body)
+    send_notices(Notice([applicant], "Your profile was not approved", body))
     record_admin_action(admin, f"Declined {applicant.full_name}: “{reason}”")

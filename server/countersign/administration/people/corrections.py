@@ -8,7 +8,7 @@ from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.services import profiles
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.locks import lock_person
-from countersign.administration.notices import send_notice
+from countersign.administration.notices import Notice, send_notices
 from countersign.administration.people.access import resend_invitation, reserve_email
 from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.selectors import get_person_department
@@ -46,7 +46,7 @@ def correct_person(admin: User, person_id: UUID, values: dict[str, Any]) -> None
         resend_invitation(admin, person.id)
     elif person != admin:
         body = f"{admin.full_name} changed your {changes}."
-        send_notice([person], "Your profile was corrected", body)
+        send_notices(Notice([person], "Your profile was corrected", body))
 
 
 def describe_profile(person: User) -> dict[str, str]:

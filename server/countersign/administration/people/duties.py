@@ -2,7 +2,7 @@
 
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.administration.admin_log import record_admin_action
-from countersign.administration.notices import join_names, send_notice
+from countersign.administration.notices import Notice, join_names, send_notices
 from countersign.administration.people.selectors import get_person_department
 
 
@@ -17,14 +17,15 @@ def promote_to_hod(admin: User, faculty: User) -> None:
         return
     department = get_person_department(faculty)
     description = f"Appointed {faculty.full_name} head of {department.name}"
+    notices = []
     if predecessor := department.users.filter(role=UserRole.HOD).first():
         set_role(predecessor, UserRole.GUIDE)
         body = f"{faculty.full_name} is now its head. You remain the guide of your own residents."
-        send_notice([predecessor], f"{department.name} has a new head", body)
+        notices.append(Notice([predecessor], f"{department.name} has a new head", body))
         description += f", replacing {predecessor.full_name}"
     set_role(faculty, UserRole.HOD)
     body = "Its residents’ monthly verifications and quarterly appraisals now come to you."
-    send_notice([faculty], f"You are now head of {department.name}", body)
+    send_notices(*notices, Notice([faculty], f"You are now head of {department.name}", body))
     record_admin_action(admin, description)
 
 
@@ -38,7 +39,7 @@ def remove_faculty_assignments(user: User) -> list[str]:
             f"{user.full_name} is no longer your guide. Your logbook is unchanged. Save new "
             "entries as drafts until your college’s admin links another guide."
         )
-        send_notice(residents, "You are waiting for a new guide", body)
+        send_notices(Notice(residents, "You are waiting for a new guide", body))
         verb = "has" if len(residents) == 1 else "have"
         vacancies.append(f"{join_names(residents)} now {verb} no guide")
     if user.role == UserRole.HOD:

@@ -6,7 +6,7 @@ from uuid import UUID
 from countersign.accounts.models import CoGuideLink, ResidentProfile, User
 from countersign.administration.admin_log import record_admin_action
 from countersign.administration.locks import lock_college, lock_person
-from countersign.administration.notices import join_names, send_notice
+from countersign.administration.notices import Notice, join_names, send_notices
 from countersign.administration.people.selectors import (
     PeopleGroup,
     filter_people,
@@ -16,18 +16,18 @@ from countersign.administration.people.selectors import (
 from countersign.core.errors import AccessDeniedError, RuleError
 
 
-def assign_guide(residents: Sequence[User], guide: User) -> None:
-    """Makes `guide` the guide of `residents`, and tells `guide`."""
+def assign_guide(residents: Sequence[User], guide: User, resident_notice: Notice) -> None:
+    """Makes `guide` the guide of `residents`, and tells both."""
     ResidentProfile.objects.filter(user__in=residents).update(guide=guide)
     CoGuideLink.objects.filter(resident__user__in=residents, faculty=guide).delete()
     title = "You have a new resident" if len(residents) == 1 else "You have new residents"
-    send_notice([guide], title, f"You are now the guide of {join_names(residents)}.")
+    body = f"You are now the guide of {join_names(residents)}."
+    send_notices(Notice([guide], title, body), resident_notice)
 
 
 def change_guide(residents: Sequence[User], guide: User) -> None:
-    assign_guide(residents, guide)
     body = f"{guide.full_name} is now your guide and will review the entries that you submit."
-    send_notice(residents, "You have a new guide", body)
+    assign_guide(residents, guide, Notice(residents, "You have a new guide", body))
 
 
 def lock_residents_and_faculty(
@@ -68,9 +68,11 @@ def link_co_guide(admin: User, *, resident_ids: list[UUID], faculty_id: UUID) ->
             CoGuideLink(resident_id=user.id, faculty=faculty) for user in changed
         )
         names = join_names(changed)
-        send_notice([faculty], "You are now a co-guide", f"You can now give feedback to {names}.")
         body = f"{faculty.full_name} can now read your logbook and give you feedback."
-        send_notice(changed, "You have a new co-guide", body)
+        send_notices(
+            Notice([faculty], "You are now a co-guide", f"You can now give feedback to {names}."),
+            Notice(changed, "You have a new co-guide", body),
+        )
         record_admin_action(admin, f"Linked {faculty.full_name} as co-guide of {names}")
 
 

@@ -49,10 +49,10 @@ def test_another_colleges_vacancy_raises_no_reminder(college, run_task):
 
 @pytest.mark.usefixtures("other_college")
 def test_error_in_one_college_does_not_stop_another(run_task, monkeypatch):
-    send_notice = Mock(side_effect=[RuntimeError, None])
-    monkeypatch.setattr("countersign.administration.tasks.send_notice", send_notice)
+    send_notices = Mock(side_effect=[RuntimeError, None])
+    monkeypatch.setattr("countersign.administration.tasks.send_notices", send_notices)
 
     with pytest.raises(ExceptionGroup):
         run_task(MONDAY)
 
-    assert send_notice.call_count == 2
+    assert send_notices.call_count == 2

@@ -26,7 +26,7 @@ def test_edit_in_the_app_is_kept(import_dataset, edit_item, get_items):
     expected = edit_item("ACAD-01", required_sessions=12, is_active=False).json()
 
     assert get_messages(import_dataset()) == [
-        "Your edit stays. Not applied: Sessions: 12 → 1; Active: No → Yes"
+        "Your edit stays. Replacing it would change Sessions: 12 → 1; Active: No → Yes"
     ]
     assert get_items()["ACAD-01"] == expected
 
