@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { AwaitingApprovalScreen } from '@/components/account/awaiting-approval-screen';
 import { SideRailLayout } from '@/components/navigation/side-rail';
+import { TabVisitsProvider } from '@/components/navigation/tab-visits';
 import { PushListener } from '@/components/notifications/push-listener';
 import { SessionGuard } from '@/components/session/session-guard';
 import { SyncProvider } from '@/components/sync/sync-provider';
@@ -21,10 +22,12 @@ function AppStack(): ReactNode {
   // A resident can save drafts before approval; faculty wait at the route that they opened.
   if (status === 'pending_link' && role !== 'resident') return <AwaitingApprovalScreen />;
   return (
-    <SideRailLayout>
-      <Stack screenOptions={SCREEN_OPTIONS} />
-      <PushListener />
-    </SideRailLayout>
+    <TabVisitsProvider>
+      <SideRailLayout>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+        <PushListener />
+      </SideRailLayout>
+    </TabVisitsProvider>
   );
 }
 

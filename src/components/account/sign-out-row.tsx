@@ -6,13 +6,18 @@ import { SettingsRow } from '@/components/ui/list-row';
 import { signOut } from '@/lib/session/session-actions';
 import { formatCount } from '@/lib/text';
 
-function getSignOutMessage(unsyncedCount: number): string {
+const UNSYNCED_WARNING =
+  'Unsynced work stays on this device, and is sent only after you sign in here again.';
+
+function getSignOutMessage(unsyncedCount: number | null): string {
+  if (unsyncedCount === null) return UNSYNCED_WARNING;
   if (unsyncedCount === 0) return 'You’ll need a connection to sign in again.';
   const count = formatCount(unsyncedCount, 'item hasn’t', 'items haven’t');
-  return `${count} synced yet. Unsynced work stays on this device, and is sent only after you sign in here again.`;
+  return `${count} synced yet. ${UNSYNCED_WARNING}`;
 }
 
-export function SignOutRow({ unsyncedCount = 0 }: { unsyncedCount?: number }): ReactNode {
+/** `unsyncedCount` is null where the queue is not available. */
+export function SignOutRow({ unsyncedCount = 0 }: { unsyncedCount?: number | null }): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>

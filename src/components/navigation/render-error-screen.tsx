@@ -46,7 +46,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         />
         {isSignedIn && (
           <ListGroup>
-            <SignOutRow />
+            <SignOutRow unsyncedCount={null} />
           </ListGroup>
         )}
       </PlainScreen>

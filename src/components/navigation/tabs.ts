@@ -46,3 +46,7 @@ export const ROLE_TABS: Record<UserRole, readonly TabItem[]> = {
     { name: 'admin-profile', title: 'Profile', icon: CircleUserRound },
   ],
 };
+
+export function findTab(role: UserRole, pathname: string): TabItem | undefined {
+  return ROLE_TABS[role].find(({ name }) => pathname === `/${name}`);
+}

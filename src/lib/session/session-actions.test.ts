@@ -1,3 +1,4 @@
+import { getFeedbackDraft, setFeedbackDraft } from '@/lib/reviews/drafts';
 import { network } from '@test/jest/network';
 import { createCollege, createTokens } from '@test/test-server';
 
@@ -11,6 +12,14 @@ it('keeps new tokens when the account request fails', async () => {
   await startSession(tokens);
 
   expect(useSessionStore.getState().session?.refreshToken).toBe(tokens.refresh);
+});
+
+it('clears the feedback drafts that an interrupted sign-out left', async () => {
+  setFeedbackDraft('entry-id', { score: 2, strengths: '', improvements: 'Knots', comment: '' });
+
+  await startSession(await createTokens((await createCollege()).hod));
+
+  expect(getFeedbackDraft('entry-id')).toBeUndefined();
 });
 
 it.each([

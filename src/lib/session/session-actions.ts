@@ -9,12 +9,18 @@ import { clearFeedbackDrafts } from '@/lib/reviews/drafts';
 import { ACCOUNT_QUERY } from './account-query';
 import { useSessionStore } from './session-store';
 
+async function clearUserData(): Promise<void> {
+  clearFeedbackDrafts();
+  await clearQueryCache();
+  clearDownloads();
+}
+
 export async function startSession({ user_id: userId, access, refresh }: TokenPair): Promise<void> {
   // The tokens may have consumed a one-time code, so a failure here must not discard them.
   const [account] = await Promise.allSettled([
     getAccount({ skipsSession: true, headers: { Authorization: `Bearer ${access}` } }),
   ]);
-  if (userId !== useSessionStore.getState().session?.userId) await clearQueryCache();
+  if (userId !== useSessionStore.getState().session?.userId) await clearUserData();
   if (account.status === 'fulfilled')
     queryClient.setQueryData(ACCOUNT_QUERY.queryKey, account.value);
   useSessionStore.setState(({ endReason, previousUserId, requestedPath }) => ({
@@ -31,9 +37,7 @@ export async function endSession(endReason: 'signed_out' | 'expired'): Promise<v
     endReason,
     previousUserId: session?.userId ?? null,
   }));
-  await clearQueryCache();
-  clearFeedbackDrafts();
-  clearDownloads();
+  await clearUserData();
   await dismissAllNotifications();
 }
 
