@@ -59,7 +59,11 @@ queryClient.setDefaultOptions({
   mutations: { ...defaultOptions.mutations, gcTime: Infinity },
 });
 
+// `restoreMocks` does not restore a function that was a mock already.
+const storeItem = jest.mocked(AsyncStorage.setItem).getMockImplementation();
+
 beforeEach(() => {
+  jest.mocked(AsyncStorage.setItem).mockImplementation(storeItem);
   // Responses of the real server arrive outside `act`, and tests wait for their visible effect.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
