@@ -35,13 +35,13 @@ export const FloatingTabBar = memo(function FloatingTabBar(): ReactNode {
   const themeName = useThemeName();
   const shadows = useThemeShadows();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
   return (
     <>
-      {!isKeyboardVisible && <TabBarScrim />}
+      <TabBarScrim />
       <View
         className="absolute rounded-full"
         style={{
-          display: isKeyboardVisible ? 'none' : 'flex',
           left: insets.left + 14,
           right: insets.right + 14,
           bottom: insets.bottom + TAB_BAR_MARGIN,
