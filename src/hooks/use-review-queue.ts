@@ -2,7 +2,7 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 
 import type { Entry, QueueSummary, ReviewItem } from '@/lib/api/generated/api.schemas';
 import { getQueueSummary, getReviewItem, listReviewQueue } from '@/lib/api/generated/reviews';
-import { getNextCursor, MAX_PAGE_SIZE } from '@/lib/api/pagination';
+import { fetchPages, MAX_PAGE_SIZE } from '@/lib/api/pagination';
 import { BADGE_POLL_INTERVAL_MS, invalidateOnIncrease } from '@/lib/polling';
 import { toQueueParams, type ReviewQueueFilters } from '@/lib/reviews/filters';
 
@@ -49,16 +49,9 @@ export async function fetchReviewQueueEntries(
   filters: ReviewQueueFilters,
   maxCount: number,
 ): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listReviewQueue({
-      ...toQueueParams(filters),
-      page_size: MAX_PAGE_SIZE,
-      cursor,
-    });
-    entries.push(...page.results.map((item) => item.entry));
-    cursor = getNextCursor(page) ?? undefined;
-  } while (cursor && entries.length < maxCount);
-  return entries;
+  const reviewItems = await fetchPages(
+    (cursor) => listReviewQueue({ ...toQueueParams(filters), page_size: MAX_PAGE_SIZE, cursor }),
+    (items) => items.length >= maxCount,
+  );
+  return reviewItems.map((item) => item.entry);
 }

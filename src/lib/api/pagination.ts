@@ -9,8 +9,23 @@ export interface Page<Item> {
 
 export type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
 
-export function getNextCursor({ next }: Page<unknown>): string | null {
+function getNextCursor({ next }: Page<unknown>): string | null {
   return next && new URL(next).searchParams.get('cursor');
+}
+
+/** Loads pages until the list ends or `isEnough` accepts the items loaded so far. */
+export async function fetchPages<Item>(
+  fetchPage: FetchPage<Item>,
+  isEnough: (items: Item[]) => boolean,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    items.push(...page.results);
+    cursor = getNextCursor(page) ?? undefined;
+  } while (cursor && !isEnough(items));
+  return items;
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

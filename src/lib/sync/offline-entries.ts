@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import type { Entry, ListEntriesParams } from '@/lib/api/generated/api.schemas';
 import { listEntries } from '@/lib/api/generated/entries';
-import { getNextCursor } from '@/lib/api/pagination';
+import { fetchPages } from '@/lib/api/pagination';
 import { OFFLINE_QUERY_OPTIONS } from '@/lib/api/query-client';
 import { countJsonBytes, takeWithinBytes } from '@/lib/storage/json-size';
 
@@ -12,15 +12,11 @@ const RECENT_ENTRY_COUNT = 100;
 const MAX_BYTE_COUNT = 1_000_000;
 const EDITABLE_ENTRIES: ListEntriesParams = { status: ['draft', 'returned'], page_size: 200 };
 
-async function fetchEditableEntries(): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listEntries({ ...EDITABLE_ENTRIES, cursor });
-    entries.push(...page.results);
-    cursor = getNextCursor(page) ?? undefined;
-  } while (cursor && countJsonBytes(entries) < MAX_BYTE_COUNT);
-  return entries;
+function fetchEditableEntries(): Promise<Entry[]> {
+  return fetchPages(
+    (cursor) => listEntries({ ...EDITABLE_ENTRIES, cursor }),
+    (entries) => countJsonBytes(entries) >= MAX_BYTE_COUNT,
+  );
 }
 
 async function fetchOfflineEntries(): Promise<Entry[]> {
