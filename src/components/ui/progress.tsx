@@ -1,6 +1,5 @@
-import * as Progress from '@rn-primitives/progress';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/use-theme';
@@ -24,6 +23,18 @@ function getPercentage(value: number, max: number): number {
   return max > 0 ? Math.max(0, Math.min(100, Math.floor((value * 100) / max))) : 0;
 }
 
+function getAccessibilityProps(label: string, percentage: number): ViewProps {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percentage,
+    'aria-valuetext': `${percentage}%`,
+  };
+}
+
 interface ProgressBarProps extends ProgressProps {
   /** An amount after `value` that is drawn in a lighter shade. */
   pending?: number;
@@ -39,13 +50,12 @@ export function ProgressBar({
   tone = 'primary',
   className,
 }: ProgressBarProps): ReactNode {
+  'use memo';
   const percentage = getPercentage(value, max);
   const fillClassName = mergeClassNames('absolute h-full rounded-full', FILL_CLASS_NAMES[tone]);
   return (
-    <Progress.Root
-      accessible
-      aria-label={label}
-      value={percentage}
+    <View
+      {...getAccessibilityProps(label, percentage)}
       className={mergeClassNames('h-[7px] overflow-hidden rounded-full bg-border/70', className)}
     >
       {pending > 0 && (
@@ -55,7 +65,7 @@ export function ProgressBar({
         />
       )}
       <View className={fillClassName} style={{ width: `${percentage}%` }} />
-    </Progress.Root>
+    </View>
   );
 }
 
@@ -78,12 +88,7 @@ export function ProgressRing({
     fill: 'none',
   };
   return (
-    <Progress.Root
-      accessible
-      aria-label={label}
-      value={percentage}
-      className="items-center justify-center"
-    >
+    <View {...getAccessibilityProps(label, percentage)} className="items-center justify-center">
       <View style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} stroke={colors.border} strokeOpacity={0.7} />
@@ -100,6 +105,6 @@ export function ProgressRing({
       <Text variant="section" allowFontScaling={false} className="absolute font-extrabold">
         {percentage}%
       </Text>
-    </Progress.Root>
+    </View>
   );
 }
