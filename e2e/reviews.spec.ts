@@ -37,7 +37,7 @@ test('a returned entry can be edited and resubmitted, and keeps the comment', as
   const page = await openApp(college.resident, `/entries/${entry.id}`);
   await getButton(page, 'Edit').tap();
   await getField(page, 'Notes').fill('Retrocaecal, not perforated.');
-  await getButton(page, 'Resubmit').tap();
+  await getButton(page.locator('#quick-close'), 'Resubmit').tap();
 
   await expect(page.getByText('You resubmitted')).toBeVisible();
   await expect(page.getByText('Add the operative findings.', { exact: true })).toBeVisible();

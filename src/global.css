@@ -11,8 +11,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
-/* The router marks a covered screen as inert. The browser then skips it, but keeps its layout. */
-[inert] {
+/*
+ * The router marks a covered screen as inert. The browser then skips it, but keeps its layout.
+ * The screen below a QuickCloseScreen stays drawn, because it is shown while still inert.
+ */
+[inert]:not(:has(+ * #quick-close)) {
   content-visibility: hidden;
 }
 

@@ -8,18 +8,21 @@ import { getQueuedFiles, loadAttachment } from '@/lib/sync/attachment-files';
 import { isConflict } from '@/lib/sync/items';
 import type { StoredFile } from '@/lib/sync/types';
 
-import { useQueueItems } from './use-sync';
+import { useQueueSelector } from './use-sync';
 
 /** A file that is still on this device, or one that the server has for `entryId`. */
 export type Attachment = StoredFile | (Omit<StoredFile, 'id'> & { entryId: string });
 
 export function useEntryAttachment(entry?: Entry): Attachment | null {
-  const items = useQueueItems();
+  const queuedFile = useQueueSelector((items) =>
+    getQueuedFiles(items.filter((item) => item.record.id === entry?.id && !isConflict(item))).at(
+      -1,
+    ),
+  );
   if (!entry) return null;
   const { attachment_name: name, attachment_content_type: type, attachment_size: size } = entry;
   if (name === null || type === null || size === null) return null;
-  const entryItems = items.filter((item) => item.record.id === entry.id && !isConflict(item));
-  return getQueuedFiles(entryItems).at(-1) ?? { entryId: entry.id, name, type, size };
+  return queuedFile ?? { entryId: entry.id, name, type, size };
 }
 
 /** Loads an image at once, for its preview. A PDF is loaded by `refetch`, to save mobile data. */

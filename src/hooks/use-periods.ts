@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listDrpPostings } from '@/lib/api/generated/drp-postings';
 import { listRotations } from '@/lib/api/generated/rotations';
@@ -26,17 +26,23 @@ async function fetchPeriods(residentId: string): Promise<Period[]> {
   return (await Promise.all([listDrpPostings(params), listRotations(params)])).flat();
 }
 
-/** Lists a resident's DRP postings, rotations and leave, latest first, with queued writes applied. */
-export function usePeriods(residentId?: string): QueryResult<LocalPeriod[]> {
+/** Loads a resident's periods as the server has them. The user's own are kept for offline use. */
+export function useServerPeriods(residentId?: string): UseQueryResult<Period[]> {
   const account = useAccount();
   const ownerId = residentId ?? account.id;
-  const isOwner = ownerId === account.id;
-  const items = useQueueItems().filter((item) => item.kind === 'period');
-  const { data, error, fetchStatus, refetch } = useQuery({
+  return useQuery({
     queryKey: [RECORDS_KEY, 'periods', ownerId],
     queryFn: () => fetchPeriods(ownerId),
-    ...(isOwner && OFFLINE_QUERY_OPTIONS),
+    ...(ownerId === account.id && OFFLINE_QUERY_OPTIONS),
   });
+}
+
+/** Lists a resident's DRP postings, rotations and leave, latest first, with queued writes applied. */
+export function usePeriods(residentId?: string): QueryResult<LocalPeriod[]> {
+  const { id: userId } = useAccount();
+  const isOwner = (residentId ?? userId) === userId;
+  const items = useQueueItems().filter((item) => item.kind === 'period');
+  const { data, error, fetchStatus, refetch } = useServerPeriods(residentId);
   const periods = applyQueuedItems(data ?? [], isOwner ? items : []).sort((first, second) =>
     second.start_date.localeCompare(first.start_date),
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { EntryType } from '@/lib/api/generated/api.schemas';
@@ -21,7 +21,7 @@ function getTab(type: EntryType): EntryType {
 }
 
 /** The fields that say what the activity was, and the resident's part in it. */
-export const ActivityFields = memo(function ActivityFields(moduleProps: ModuleProps): ReactNode {
+export function ActivityFields(moduleProps: ModuleProps): ReactNode {
   const link = useCompetencyLink(moduleProps);
   const currentTab = getTab(link.type);
   return (
@@ -35,4 +35,4 @@ export const ActivityFields = memo(function ActivityFields(moduleProps: ModulePr
       {isClinicalType(link.type) ? <ClinicalFields link={link} /> : <SessionFields link={link} />}
     </>
   );
-});
+}

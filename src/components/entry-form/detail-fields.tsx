@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { AttachmentField } from '@/components/attachments/attachment-field';
@@ -13,11 +13,7 @@ import type { LocalEntry } from '@/lib/sync/types';
 const SUPERVISION_OPTIONS = createOptions(Object.values(SupervisionLevel), SUPERVISION_LABELS);
 
 /** The optional fields below the date. */
-export const DetailFields = memo(function DetailFields({
-  entry,
-}: {
-  entry?: LocalEntry;
-}): ReactNode {
+export function DetailFields({ entry }: { entry?: LocalEntry }): ReactNode {
   const { control, setFocus, setValue } = useFormContext<EntryValues>();
   const [type, role, attachment] = useWatch({ control, name: ['type', 'role', 'attachment'] });
 
@@ -88,4 +84,4 @@ export const DetailFields = memo(function DetailFields({
       />
     </>
   );
-});
+}

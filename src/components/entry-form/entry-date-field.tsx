@@ -6,7 +6,8 @@ import { CalendarSheet } from '@/components/ui/calendar-sheet';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
 import { useResidentProfile } from '@/hooks/use-account';
-import { formatDay, formatShortDay, formatWeek, getToday, shiftDate } from '@/lib/dates';
+import { useToday } from '@/hooks/use-today';
+import { formatDay, formatShortDay, formatWeek, shiftDate } from '@/lib/dates';
 import { getLoggableDates, type EntryValues } from '@/lib/entries/form-values';
 
 /** Offers Today and Yesterday, or the days of `weekStart`, and a calendar for any other date. */
@@ -19,7 +20,7 @@ export function EntryDateField({ weekStart }: { weekStart?: string }): ReactNode
   } = useController({ control, name: 'activity_date' });
   const { admission_date } = useResidentProfile();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const today = getToday();
+  const today = useToday();
   const dates = weekStart
     ? getLoggableDates(weekStart, admission_date)
     : [today, shiftDate(today, -1)];

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { QuickCloseScreen } from '@/components/navigation/quick-close';
 import { useCompetencies } from '@/hooks/use-competencies';
 import { useEntryAutosave } from '@/hooks/use-entry-autosave';
 import { useSyncEngine } from '@/hooks/use-sync';
@@ -65,5 +66,10 @@ function EntryBatch({
 /** The screen that creates or edits entries. It resumes an autosaved form first. */
 export function EntryEditor(props: EntryEditorProps): ReactNode {
   const { data, isFetchedAfterMount } = useEntryAutosave(props.entry?.id);
-  return isFetchedAfterMount && <EntryBatch {...props} autosave={data ?? null} />;
+  if (!isFetchedAfterMount) return null;
+  return (
+    <QuickCloseScreen>
+      <EntryBatch {...props} autosave={data ?? null} />
+    </QuickCloseScreen>
+  );
 }

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { use, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { showSaveToast } from '@/components/entries/save-toast';
 import { goBack } from '@/components/navigation/go-back';
+import { QuickCloseContext } from '@/components/navigation/quick-close';
 import { StackScreen } from '@/components/navigation/stack-screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,11 +11,10 @@ import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useEntryForm, type EntryFormOptions } from '@/hooks/use-entry-form';
 import type { EntryValues } from '@/lib/entries/form-values';
 import { isReturnedEntry } from '@/lib/entries/status';
+import { runAfterNextFrame } from '@/lib/frames';
 
-import { ActivityFields } from './activity-fields';
-import { DetailFields } from './detail-fields';
 import { EditNotice } from './edit-notice';
-import { EntryDateField } from './entry-date-field';
+import { EntryFormFields } from './entry-form-fields';
 import { RestoredBanner } from './restored-banner';
 import type { ModuleProps } from './use-competency-link';
 
@@ -35,7 +34,9 @@ export function EntryForm({
   const { autosave, baseEntry, competencies } = options;
   const { form, hasInput, hasAutosaveFailed, saveError, saveForm, discardForm } =
     useEntryForm(options);
-  const { discardDialog, disableGuard } = useDiscardGuard(hasInput, discardForm);
+  // Enabling the guard renders the router, which would delay the first search results.
+  const { discardDialog, disableGuard } = useDiscardGuard(useDeferredValue(hasInput), discardForm);
+  const closeScreen = use(QuickCloseContext);
   const isReturned = baseEntry && isReturnedEntry(baseEntry);
 
   function saveAndContinue(submit: boolean, onContinue: (values: EntryValues) => void): void {
@@ -44,14 +45,16 @@ export function EntryForm({
       onSaved: (outcome, values) => {
         onContinue(values);
         // Mounting a toast is slow, so it follows the frame that shows the next screen.
-        requestAnimationFrame(() => setTimeout(() => showSaveToast(outcome)));
+        runAfterNextFrame(() => showSaveToast(outcome));
       },
     });
   }
 
   function closeForm(): void {
-    disableGuard();
-    goBack();
+    closeScreen(() => {
+      disableGuard();
+      goBack();
+    });
   }
 
   return (
@@ -93,11 +96,13 @@ export function EntryForm({
         <Banner tone="warning" message="Couldn’t autosave. Keep this screen open until you save." />
       )}
       {baseEntry && <EditNotice entry={baseEntry} />}
-      <FormProvider {...form}>
-        <ActivityFields competencies={competencies} initialCompetencies={initialCompetencies} />
-        <EntryDateField weekStart={weekStart} />
-        <DetailFields entry={baseEntry} />
-      </FormProvider>
+      <EntryFormFields
+        form={form}
+        entry={baseEntry}
+        weekStart={weekStart}
+        competencies={competencies}
+        initialCompetencies={initialCompetencies}
+      />
       {discardDialog}
     </StackScreen>
   );

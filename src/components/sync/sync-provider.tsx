@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { showSaveToast } from '@/components/entries/save-toast';
 import { useAccount } from '@/hooks/use-account';
 import { useCompetencies } from '@/hooks/use-competencies';
-import { usePeriods } from '@/hooks/use-periods';
+import { useServerPeriods } from '@/hooks/use-periods';
 import { RESIDENT_DASHBOARD_QUERY } from '@/hooks/use-resident-dashboard';
 import { SyncContext } from '@/hooks/use-sync';
 import { OFFLINE_ENTRIES_QUERY } from '@/lib/sync/offline-entries';
@@ -32,7 +32,7 @@ function OfflineDataLoader(): null {
   useQuery(OFFLINE_ENTRIES_QUERY);
   useQuery(RESIDENT_DASHBOARD_QUERY);
   useCompetencies();
-  usePeriods();
+  useServerPeriods();
   return null;
 }
 

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import { createTestEntry } from '@test/test-server';
+
+import { expect, getButton, getField, getRadio, test } from './support/fixtures';
+
+async function fillNewEntry(page: Page) {
+  await getButton(page, /^Open appendicectomy/).waitFor();
+  await getButton(page, 'New entry').tap();
+  await getField(page, 'Procedure or diagnostic task').fill('Chest drain');
+  await getRadio(page, 'Performed').tap();
+}
+
+test.beforeEach(({ college }) => createTestEntry(college));
+
+test('a saved entry is shown before the router closes its form', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/logbook');
+  await fillNewEntry(page);
+  // The router waits for an animation frame, which a paused clock withholds.
+  await page.clock.pauseAt(Date.now() + 1000);
+
+  await getButton(page, 'Submit').tap();
+
+  await expect(getButton(page, /^Chest drain.*Today/)).toBeVisible();
+  await expect(page.locator('#quick-close')).toHaveCSS('opacity', '0');
+  await expect(page).toHaveURL(/entries\/new/);
+});
+
+test('a second tap on Submit closes only the form', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/home');
+  await page.getByRole('tab', { name: 'Logbook' }).tap();
+  await fillNewEntry(page);
+  await page.clock.pauseAt(Date.now() + 1000);
+
+  await getButton(page, 'Submit').tap();
+  await getButton(page, 'Submit').tap();
+  await page.clock.resume();
+
+  await expect(getButton(page, /^Chest drain.*Submitted$/)).toHaveCount(1);
+  await expect(page).toHaveURL(/logbook$/);
+});
+
+test('the browser’s Forward button shows a closed form again', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/logbook');
+  await fillNewEntry(page);
+  await getButton(page, 'Submit').tap();
+  await expect(page).toHaveURL(/logbook$/);
+
+  await page.goForward();
+
+  await expect(getField(page, 'Procedure or diagnostic task')).toHaveValue('');
+  await expect(page.locator('#quick-close')).toHaveCSS('opacity', '1');
+});

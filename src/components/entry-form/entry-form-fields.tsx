@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
+
+import type { EntryValues } from '@/lib/entries/form-values';
+import type { LocalEntry } from '@/lib/sync/types';
+
+import { ActivityFields } from './activity-fields';
+import { DetailFields } from './detail-fields';
+import { EntryDateField } from './entry-date-field';
+import type { ModuleProps } from './use-competency-link';
+
+interface EntryFormFieldsProps extends ModuleProps {
+  form: UseFormReturn<EntryValues>;
+  entry?: LocalEntry;
+  weekStart?: string;
+}
+
+/**
+ * Does not render with the form, because a new `formState` in the context would render every field.
+ * A field reads its own state through `control`.
+ */
+export const EntryFormFields = memo(function EntryFormFields({
+  form,
+  entry,
+  weekStart,
+  ...moduleProps
+}: EntryFormFieldsProps): ReactNode {
+  return (
+    <FormProvider {...form}>
+      <ActivityFields {...moduleProps} />
+      <EntryDateField weekStart={weekStart} />
+      <DetailFields entry={entry} />
+    </FormProvider>
+  );
+});
