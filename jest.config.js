@@ -15,16 +15,21 @@ const UNTRANSPILED_PACKAGES = [
 
 // These suites have no platform-specific code, so one preset is enough.
 const PLATFORM_NEUTRAL_TESTS = String.raw`/src/lib/(?!files|push).*\.test\.ts$`;
+const SCRIPT_PATTERN = String.raw`\.[jt]sx?$`;
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform[SCRIPT_PATTERN];
+  // Tests run what the React Compiler produces, as the app does.
+  const caller = { ...babelOptions.caller, supportsReactCompiler: true };
+  const scriptTransform = [babelJest, { ...babelOptions, caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testPathIgnorePatterns: platform === 'ios' ? [PLATFORM_NEUTRAL_TESTS] : [],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: scriptTransform, '\\.mjs$': scriptTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

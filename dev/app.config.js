@@ -6,5 +6,6 @@ module.exports = {
   scheme: expo.scheme,
   icon: '../assets/icon.png',
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: ['android', 'ios', 'web'],
 };

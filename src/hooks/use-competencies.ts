@@ -21,6 +21,7 @@ export function useCompetencies(residentId?: string): UseQueryResult<ModuleProgr
 }
 
 export function useLocalCompetencies(residentId?: string): QueryResult<ModuleProgress> {
+  'use memo';
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useCompetencies(residentId);
   const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
   const progress = data && {

@@ -36,6 +36,7 @@ function useOfflineEntries(): Entry[] | undefined {
 }
 
 export function useEntries(filters: EntryFilters = {}): EntryListQuery {
+  'use memo';
   // A covered list stays enabled, because a sync drops the pages of one that is not.
   const query = useInfiniteQuery(
     createPagedQueryOptions([RECORDS_KEY, 'entries', filters], (cursor) =>

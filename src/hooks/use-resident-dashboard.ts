@@ -16,6 +16,7 @@ export const RESIDENT_DASHBOARD_QUERY = queryOptions({
 });
 
 export function useResidentDashboard(): QueryResult<ResidentDashboard> {
+  'use memo';
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(RESIDENT_DASHBOARD_QUERY);
   const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
   const dashboard = data?.resident ? applyDeltasToDashboard(data.resident, deltas) : undefined;

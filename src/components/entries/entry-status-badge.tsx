@@ -20,6 +20,7 @@ const BADGES = {
 
 /** An unsent write takes precedence over the status, which the server has not confirmed. */
 export function EntryStatusBadge({ entry }: { entry: Entry | LocalEntry }): ReactNode {
+  'use memo';
   const syncState = 'sync' in entry && entry.sync?.state;
   if (syncState && syncState !== 'conflict') return <SyncBadge state={syncState} />;
   return <Badge {...BADGES[entry.withdrawn_at ? 'withdrawn' : entry.status]} />;

@@ -23,5 +23,6 @@ const TILES: Record<EntryType, { icon: LucideIcon; tone: Tone }> = {
 };
 
 export function EntryTypeIcon({ type }: { type: EntryType }): ReactNode {
+  'use memo';
   return <IconTile {...TILES[type]} />;
 }

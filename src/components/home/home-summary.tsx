@@ -18,6 +18,7 @@ import { WeekCard } from './week-card';
 
 /** The week, the counts and the alerts that need action, or the invitation to a first entry. */
 export function HomeSummary({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
+  'use memo';
   const { status_counts: counts, next_verification_date: verificationDate } = dashboard;
   const { can_submit } = useResidentProfile();
   const missingWeeks = dashboard.weeks.filter(isMissingWeek).reverse();

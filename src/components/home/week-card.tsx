@@ -5,11 +5,19 @@ import { NEW_ENTRY_ACTION } from '@/components/entries/new-entry-action';
 import { Button } from '@/components/ui/button';
 import { GradientCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/use-today';
 import { mergeClassNames } from '@/lib/class-names';
-import { formatWeek, formatWeekday, getToday, getWeekDates, getWeekStart } from '@/lib/dates';
+import { formatWeek, formatWeekday, getWeekDates, getWeekStart } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
-function DayCell({ date, entryCount }: { date: string; entryCount: number }): ReactNode {
+interface DayCellProps {
+  date: string;
+  entryCount: number;
+  isToday: boolean;
+}
+
+function DayCell({ date, entryCount, isToday }: DayCellProps): ReactNode {
+  'use memo';
   const weekday = formatWeekday(date);
   return (
     <View
@@ -19,7 +27,7 @@ function DayCell({ date, entryCount }: { date: string; entryCount: number }): Re
       className={mergeClassNames(
         'flex-1 items-center rounded-xl border border-transparent py-1',
         entryCount > 0 ? 'bg-white/20' : 'bg-white/10',
-        date === getToday() && 'border-white',
+        isToday && 'border-white',
       )}
     >
       <Text variant="caption" tone="white" maxFontSizeMultiplier={1.3}>
@@ -33,7 +41,9 @@ function DayCell({ date, entryCount }: { date: string; entryCount: number }): Re
 }
 
 export function WeekCard({ dayCounts }: { dayCounts: Record<string, number> }): ReactNode {
-  const weekStart = getWeekStart(getToday());
+  'use memo';
+  const today = useToday();
+  const weekStart = getWeekStart(today);
   const days = getWeekDates(weekStart).map((date) => ({ date, entryCount: dayCounts[date] ?? 0 }));
   const entryCount = days.reduce((total, day) => total + day.entryCount, 0);
   return (
@@ -51,7 +61,7 @@ export function WeekCard({ dayCounts }: { dayCounts: Record<string, number> }): 
       </View>
       <View className="flex-row gap-1.5">
         {days.map((day) => (
-          <DayCell key={day.date} {...day} />
+          <DayCell key={day.date} {...day} isToday={day.date === today} />
         ))}
       </View>
     </GradientCard>

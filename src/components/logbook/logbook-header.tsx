@@ -25,6 +25,7 @@ function setStatusFilter(status: EntryStatus | null): void {
 }
 
 function WeekFilter({ weeks }: { weeks: CourseWeek[] }): ReactNode {
+  'use memo';
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -62,6 +63,7 @@ interface LogbookHeaderProps {
 }
 
 export function LogbookHeader({ filters, dashboard, showsDrafts }: LogbookHeaderProps): ReactNode {
+  'use memo';
   const { status, type, week } = filters;
   const statusOptions = STATUS_OPTIONS.filter(({ value }) => showsDrafts || value !== 'draft').map(
     (option) => ({

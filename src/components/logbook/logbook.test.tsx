@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/query-client';
@@ -31,6 +32,18 @@ it('lists an entry from another device after a pull to refresh', async () => {
   await act(() => list.props.refreshControl.props.onRefresh());
 
   expect(await screen.findByText('Chest drain')).toBeOnTheScreen();
+});
+
+it('dates an entry "Yesterday" when the app returns to the foreground a day later', async () => {
+  const college = await createCollege();
+  await createTestEntry(college);
+  await renderApp({ user: college.resident, path: '/logbook' });
+  await screen.findByText('Performed · Today');
+
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 24 * 60 * 60 * 1000);
+  await act(() => focusManager.onFocus());
+
+  expect(screen.getByText('Performed · Yesterday')).toBeOnTheScreen();
 });
 
 it('submits the checked drafts together', async () => {

@@ -15,15 +15,14 @@ import { useDetailSelection } from '@/components/navigation/use-detail-selection
 import { UnsyncedBanner } from '@/components/sync/unsynced-banner';
 import { FloatingButton } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
-import { GroupLabel } from '@/components/ui/section-header';
 import { SummarySkeleton } from '@/components/ui/skeleton';
 import { MissingWeeksBanner } from '@/components/weeks/missing-weeks-banner';
 import { useEntries } from '@/hooks/use-entries';
 import { useResidentName } from '@/hooks/use-residents';
+import { useToday } from '@/hooks/use-today';
 import { isAccessDenied } from '@/lib/api/errors';
 import type { ResidentDashboard } from '@/lib/api/generated/api.schemas';
 import { invalidateAllQueries } from '@/lib/api/query-client';
-import { getToday } from '@/lib/dates';
 import { buildLogbookItems, type LogbookItem } from '@/lib/entries/logbook-items';
 import { sumStatusCounts } from '@/lib/entries/status';
 import type { LocalEntry } from '@/lib/sync/types';
@@ -32,6 +31,7 @@ import { formatCount } from '@/lib/text';
 import { LogbookEmptyState } from './logbook-empty-state';
 import { LogbookHeader } from './logbook-header';
 import { LogbookRow } from './logbook-row';
+import { LogbookWeekLabel } from './logbook-week-label';
 import { SubmitDraftsButton } from './submit-drafts-button';
 import { TypeFilterButton } from './type-filter-button';
 import { useLogbookFilters } from './use-logbook-filters';
@@ -54,12 +54,13 @@ const NewEntryButton = memo(function NewEntryButton({ week }: { week?: string })
 });
 
 export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
+  'use memo';
   const filters = useLogbookFilters();
   const query = useEntries({ ...filters.queryParams, resident_id: residentId });
   const { selectedId, openDetail, closeDetail } = useDetailSelection('openEntry', getEntryPath);
   const residentName = useResidentName(residentId);
   const isOwn = residentId === undefined;
-  const today = getToday();
+  const today = useToday();
   const entries = query.data ?? [];
   const isLogbookEmpty = query.data?.length === 0 && !filters.isActive && !filters.search.field;
   const courseWeeks = dashboard && entries.length > 0 && !filters.isActive ? dashboard.weeks : [];
@@ -67,7 +68,12 @@ export function Logbook({ residentId, dashboard }: LogbookProps): ReactNode {
   function renderItem(item: Item, index: number): ReactNode {
     if (item.kind === 'label') {
       return (
-        <GroupLabel title={item.title} className={index === 0 ? 'pb-2.5 pt-1' : 'pb-2.5 pt-4'} />
+        <LogbookWeekLabel
+          weekStart={item.weekStart}
+          entryCount={item.entryCount}
+          today={today}
+          isFirst={index === 0}
+        />
       );
     }
     if (item.kind === 'missing') {

@@ -27,6 +27,7 @@ export function setLogbookFilters(changes: FilterParams): void {
 
 /** The filters are route parameters, so that other screens can link to a filtered list. */
 export function useLogbookFilters(): LogbookFilters {
+  'use memo';
   const { status, type, week } = paramsSchema.parse(useLocalSearchParams());
   const search = useSearchToggle('Title, diagnosis, case or notes');
   const searchText = useDebouncedValue(search.text.trim());

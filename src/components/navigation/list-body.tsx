@@ -45,12 +45,14 @@ export interface ListBodyProps<Item> {
 
 /** The button covers the cases in which scrolling loaded no page: an error, or a refetch. */
 function NextPageFooter({ pagination }: { pagination: Pagination }): ReactNode {
+  'use memo';
+  const { isFetchingNextPage, fetchNextPage } = pagination;
   return (
     <Button
       variant="ghost"
       label="Load more"
-      loading={pagination.isFetchingNextPage}
-      onPress={() => pagination.fetchNextPage()}
+      loading={isFetchingNextPage}
+      onPress={fetchNextPage}
       className="mt-2 self-center"
     />
   );
@@ -68,15 +70,17 @@ export function ListBody<Item>({
   pagination,
   onRefresh,
 }: ListBodyProps<Item>): ReactNode {
+  'use memo';
   const { paddingBottom } = use(BodyInsetsContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const lastIndex = items.length - 1;
 
   function renderCell(item: Item, index: number): ReactElement {
     const content = renderItem(item, index);
     if (layout === 'plain') return <>{content}</>;
     if (layout === 'cards') return <View className="pb-3">{content}</View>;
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+      <ListGroupItem isFirst={index === 0} isLast={index === lastIndex}>
         {content}
       </ListGroupItem>
     );

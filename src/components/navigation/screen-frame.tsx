@@ -34,6 +34,7 @@ export function ScreenFrame({
   floatingButton,
   children,
 }: ScreenFrameProps): ReactNode {
+  'use memo';
   const insets = useSafeAreaInsets();
   const paddingTop = Math.max(insets.top, MIN_TOP_PADDING[useWideLayout() ? 'wide' : 'phone']);
   const bottomInset = insets.bottom + use(TabBarClearanceContext);

@@ -18,6 +18,7 @@ interface TabHeaderProps {
 type TabFrameProps = TabHeaderProps & ScreenControls;
 
 function TabHeader({ title, eyebrow, actions }: TabHeaderProps): ReactNode {
+  'use memo';
   useDocumentTitle(title);
   return (
     <View className="z-10 w-full max-w-content flex-row gap-3 self-center px-4 pb-1.5 pt-2">
@@ -45,6 +46,7 @@ export function TabScreen({
   floatingButton,
   ...bodyProps
 }: TabFrameProps & ScrollBodyProps): ReactNode {
+  'use memo';
   return (
     <ScreenFrame
       header={<TabHeader title={title} eyebrow={eyebrow} actions={actions} />}
@@ -65,6 +67,7 @@ export function TabListScreen<Item>({
   floatingButton,
   ...listProps
 }: TabFrameProps & ListBodyProps<Item>): ReactNode {
+  'use memo';
   return (
     <ScreenFrame
       header={<TabHeader title={title} eyebrow={eyebrow} actions={actions} />}

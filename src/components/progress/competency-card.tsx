@@ -6,9 +6,14 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { RowContent } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import type { Competency } from '@/lib/api/generated/api.schemas';
+import type { Competency, ProgressCount } from '@/lib/api/generated/api.schemas';
 import { mergeClassNames } from '@/lib/class-names';
-import { COUNT_LABELS, COUNT_NAMES, COUNT_SOURCE_LABELS } from '@/lib/competencies/labels';
+import {
+  COUNT_LABELS,
+  COUNT_NAMES,
+  COUNT_SOURCE_LABELS,
+  type CountName,
+} from '@/lib/competencies/labels';
 import { countPendingEntries, describeCount, formatProgress } from '@/lib/competencies/progress';
 import { formatNumber } from '@/lib/text';
 
@@ -23,6 +28,22 @@ function CompetencyBadge({ competency }: { competency: Competency }): ReactNode 
   );
 }
 
+function RequiredCount({ name, count }: { name: CountName; count: ProgressCount }): ReactNode {
+  'use memo';
+  const minWidthClassName = name === 'performed' ? 'min-w-[100px]' : 'min-w-[86px]';
+  return (
+    <View className="grow gap-1">
+      <View className={mergeClassNames('flex-row gap-1', minWidthClassName)}>
+        <Text variant="caption">{COUNT_LABELS[name]}</Text>
+        <Text variant="caption" tone="default" className="font-bold">
+          {formatProgress(count)}
+        </Text>
+      </View>
+      <CountBar label={COUNT_LABELS[name]} count={count} />
+    </View>
+  );
+}
+
 interface CompetencyCardProps {
   competency: Competency;
   onPress?: () => void;
@@ -31,6 +52,7 @@ interface CompetencyCardProps {
 
 /** A module item with a bar for each required count, and a line for roles beyond those. */
 export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps): ReactNode {
+  'use memo';
   const { counts } = competency;
   const requiredNames = COUNT_NAMES.filter((name) => counts[name].required > 0);
   const otherCounts = COUNT_NAMES.filter(
@@ -47,20 +69,7 @@ export function CompetencyCard({ competency, ...cardProps }: CompetencyCardProps
       />
       <View className="flex-row flex-wrap gap-2.5">
         {requiredNames.map((name) => (
-          <View key={name} className="grow gap-1">
-            <View
-              className={mergeClassNames(
-                'flex-row gap-1',
-                name === 'performed' ? 'min-w-[100px]' : 'min-w-[86px]',
-              )}
-            >
-              <Text variant="caption">{COUNT_LABELS[name]}</Text>
-              <Text variant="caption" tone="default" className="font-bold">
-                {formatProgress(counts[name])}
-              </Text>
-            </View>
-            <CountBar label={COUNT_LABELS[name]} count={counts[name]} />
-          </View>
+          <RequiredCount key={name} name={name} count={counts[name]} />
         ))}
       </View>
       {otherCounts.length > 0 && <Text variant="caption">Also {otherCounts.join(', ')}</Text>}

@@ -11,7 +11,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { SummarySkeleton } from '@/components/ui/skeleton';
 import { useSearchToggle } from '@/components/ui/use-search-toggle';
 import { useLocalCompetencies } from '@/hooks/use-competencies';
-import type { Competency, ModuleProgress } from '@/lib/api/generated/api.schemas';
+import type { Competency, ModuleProgress, ProgressSummary } from '@/lib/api/generated/api.schemas';
 import {
   filterCompetencies,
   getFilterOptions,
@@ -23,6 +23,18 @@ import { CompetencyCard } from './competency-card';
 import { CompetencyDetail } from './competency-detail';
 import { ProgressSummaryCard } from './progress-summary-card';
 
+interface CompetencyFiltersProps {
+  summary: ProgressSummary;
+  value: CompetencyFilter;
+  onChange: (filter: CompetencyFilter) => void;
+}
+
+function CompetencyFilters({ summary, value, onChange }: CompetencyFiltersProps): ReactNode {
+  'use memo';
+  const options = getFilterOptions(summary);
+  return <FilterChips label="Show" options={options} value={value} onChange={onChange} />;
+}
+
 interface CompetencyListProps {
   residentId?: string;
   /** A line of the summary card. */
@@ -33,6 +45,7 @@ interface CompetencyListProps {
 
 /** A resident's module with their progress, and each item's entries beside it when wide. */
 export function CompetencyList({ residentId, note, renderScreen }: CompetencyListProps): ReactNode {
+  'use memo';
   const query = useLocalCompetencies(residentId);
   const search = useSearchToggle('Search by title or code');
   const [filter, setFilter] = useState<CompetencyFilter>('all');
@@ -77,12 +90,7 @@ export function CompetencyList({ residentId, note, renderScreen }: CompetencyLis
     header: summary && competencies.length > 0 && (
       <>
         {search.field ?? <ProgressSummaryCard summary={summary} note={note} />}
-        <FilterChips
-          label="Show"
-          options={getFilterOptions(summary)}
-          value={filter}
-          onChange={setFilter}
-        />
+        <CompetencyFilters summary={summary} value={filter} onChange={setFilter} />
       </>
     ),
     empty: (

@@ -73,6 +73,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactNode {
+  'use memo';
   const colors = useThemeColors();
   const isLink = variant === 'link';
   return (

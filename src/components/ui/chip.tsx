@@ -133,6 +133,7 @@ export function FilterChips<Value extends string | number | null>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactNode {
+  'use memo';
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [chipOffsets, setChipOffsets] = useState<ReadonlyMap<Value, number>>(new Map());
   const selectedOffset = chipOffsets.get(value) ?? 0;

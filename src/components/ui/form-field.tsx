@@ -32,6 +32,7 @@ export function FormField({
   className,
   children,
 }: PropsWithChildren<FormFieldProps>): ReactNode {
+  'use memo';
   const fieldRef = useRef<ViewInstance>(null);
   const revealField = use(RevealFieldContext);
   const hasError = Boolean(error);

@@ -30,6 +30,7 @@ export function IconButton({
   count = 0,
   disabled,
 }: IconButtonProps): ReactNode {
+  'use memo';
   const shadows = useThemeShadows();
   const isRaised = variant === 'raised';
   return (

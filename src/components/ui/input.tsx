@@ -31,6 +31,7 @@ export function Input({
   onBlur,
   ...props
 }: InputProps): ReactNode {
+  'use memo';
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   return (

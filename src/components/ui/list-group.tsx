@@ -39,6 +39,7 @@ interface ListGroupItemProps {
 
 /** One row's slice of a ListGroup, for virtualised lists. */
 export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactNode {
+  'use memo';
   return (
     <View>
       {/* The card extends past the row and is clipped, so that adjacent shadows join. */}

@@ -33,6 +33,7 @@ export function RowContent({
   trailing,
   showsFullTitle,
 }: RowContentProps): ReactNode {
+  'use memo';
   const columnStyle = useTextColumnStyle(96);
   return (
     <View className="flex-row items-center gap-2.5">
@@ -72,6 +73,7 @@ export function ListRow({
   children,
   ...contentProps
 }: ListRowProps): ReactNode {
+  'use memo';
   const content = (
     <>
       <RowContent {...contentProps} />

@@ -13,6 +13,7 @@ interface SearchFieldProps extends InputProps {
 
 /** A search box with a clear button. `placeholder` is also its accessible name. */
 export function SearchField(props: SearchFieldProps): ReactNode {
+  'use memo';
   return (
     <Input
       role="searchbox"

@@ -36,6 +36,7 @@ const SearchButton = memo(function SearchButton({
 
 /** A search field that a header button opens and closes. */
 export function useSearchToggle(placeholder: string): SearchToggle {
+  'use memo';
   const [text, setText] = useState<string | null>(null);
   const close = (): void => setText(null);
   const button = <SearchButton isOpen={text !== null} onChangeText={setText} />;

@@ -22,6 +22,7 @@ const WeekCell = memo(function WeekCell({ status }: { status: WeekStatus }): Rea
 
 /** Every week of a course so far, half a year to a row. */
 export function CourseWeeks({ weeks }: { weeks: readonly CourseWeek[] }): ReactNode {
+  'use memo';
   const legend = LEGEND.map((item) => ({
     ...item,
     weekCount: weeks.filter((week) => week.status === item.status).length,

@@ -1,6 +1,6 @@
 import type { CourseWeek, WeekStatus } from '@/lib/api/generated/api.schemas';
 
-import { buildLogbookItems } from './logbook-items';
+import { buildLogbookItems, formatWeekLabel } from './logbook-items';
 
 const ENTRIES = [
   { id: 'a', week_start: '2027-01-04' },
@@ -15,7 +15,7 @@ function createWeek(weekStart: string, status: WeekStatus): CourseWeek {
 function describeItems(weeks: CourseWeek[], hasOlderEntries = false) {
   return buildLogbookItems(ENTRIES, weeks, hasOlderEntries).map((item) => {
     if (item.kind === 'missing') return item.weeks.map((week) => week.week_start);
-    return item.kind === 'label' ? item.title : item.entry.id;
+    return item.kind === 'label' ? formatWeekLabel(item, '2027-01-08') : item.entry.id;
   });
 }
 

@@ -1,6 +1,6 @@
 /** Flattens entries into the labels, rows and missing-week alerts of the Logbook's list. */
 import type { CourseWeek } from '@/lib/api/generated/api.schemas';
-import { formatWeek, getToday, getWeekStart } from '@/lib/dates';
+import { formatWeek, getWeekStart } from '@/lib/dates';
 
 import { isMissingWeek } from './weeks';
 
@@ -9,20 +9,31 @@ interface WeekEntry {
   week_start: string;
 }
 
+export interface WeekLabel {
+  weekStart: string;
+  /** Null for a week whose older entries are not loaded. */
+  entryCount: number | null;
+}
+
 export type LogbookItem<Entry> = { key: string } & (
-  | { kind: 'label'; title: string }
+  | ({ kind: 'label' } & WeekLabel)
   | { kind: 'entry'; entry: Entry; isFirst: boolean; isLast: boolean }
   | { kind: 'missing'; weeks: CourseWeek[] }
 );
+
+/** Examples: "This week · 2", "14–20 Dec". */
+export function formatWeekLabel({ weekStart, entryCount }: WeekLabel, today: string): string {
+  const name = weekStart === getWeekStart(today) ? 'This week' : formatWeek(weekStart);
+  return entryCount === null ? name : `${name} · ${entryCount}`;
+}
 
 function buildWeekItems<Entry extends WeekEntry>(
   weekStart: string,
   entries: Entry[],
   isComplete: boolean,
 ): LogbookItem<Entry>[] {
-  const name = weekStart === getWeekStart(getToday()) ? 'This week' : formatWeek(weekStart);
   return [
-    { key: weekStart, kind: 'label', title: isComplete ? `${name} · ${entries.length}` : name },
+    { key: weekStart, kind: 'label', weekStart, entryCount: isComplete ? entries.length : null },
     ...entries.map((entry, index): LogbookItem<Entry> => ({
       key: entry.id,
       kind: 'entry',

@@ -38,6 +38,7 @@ export function applyDeltasToDashboard(
   dashboard: ResidentDashboard,
   deltas: readonly EntryDelta[],
 ): ResidentDashboard {
+  if (deltas.length === 0) return dashboard;
   const statusCounts = { ...dashboard.status_counts };
   const dayCounts = { ...dashboard.day_counts };
   const weekAmounts: Record<string, number> = {};

@@ -23,6 +23,7 @@ import { isAccessDenied } from '@/lib/api/errors';
 import { invalidateAllQueries } from '@/lib/api/query-client';
 
 export default function HomeScreen(): ReactNode {
+  'use memo';
   const account = useAccount();
   const { specialty, course_year } = useResidentProfile();
   const query = useResidentDashboard();
