@@ -13,6 +13,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
+const DAY_MS = 24 * 60 * 60 * 1000;
 const INDIA_UTC_OFFSET_MS = 5.5 * 60 * 60 * 1000;
 
 /** India's offset is fixed, so this needs no Intl time zones, which differ between phones. */
@@ -24,6 +25,10 @@ function toIndianTime(epochMs: number): { date: string; hour: number; minute: st
 
 export function getToday(): string {
   return toIndianTime(Date.now()).date;
+}
+
+export function getMsUntilMidnight(): number {
+  return DAY_MS - ((Date.now() + INDIA_UTC_OFFSET_MS) % DAY_MS);
 }
 
 export function shiftDate(date: string, dayCount: number): string {
