@@ -37,7 +37,8 @@ test('a returned entry can be edited and resubmitted, and keeps the comment', as
   const page = await openApp(college.resident, `/entries/${entry.id}`);
   await getButton(page, 'Edit').tap();
   await getField(page, 'Notes').fill('Retrocaecal, not perforated.');
-  await getButton(page.locator('#quick-close'), 'Resubmit').tap();
+  // The entry's screen, with the same button, stays drawn below the form.
+  await getButton(page, 'Resubmit').last().tap();
 
   await expect(page.getByText('You resubmitted')).toBeVisible();
   await expect(page.getByText('Add the operative findings.', { exact: true })).toBeVisible();

@@ -23,7 +23,8 @@ export function useCompetencies(residentId?: string): UseQueryResult<ModuleProgr
 export function useLocalCompetencies(residentId?: string): QueryResult<ModuleProgress> {
   'use memo';
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useCompetencies(residentId);
-  const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
+  const items = useQueueItems();
+  const deltas = getEntryDeltas(items, dataUpdatedAt);
   const progress = data && {
     ...data,
     results: data.results.map((competency) => applyDeltasToCompetency(competency, deltas)),

@@ -18,7 +18,8 @@ export const RESIDENT_DASHBOARD_QUERY = queryOptions({
 export function useResidentDashboard(): QueryResult<ResidentDashboard> {
   'use memo';
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(RESIDENT_DASHBOARD_QUERY);
-  const deltas = getEntryDeltas(useQueueItems(), dataUpdatedAt);
+  const items = useQueueItems();
+  const deltas = getEntryDeltas(items, dataUpdatedAt);
   const dashboard = data?.resident ? applyDeltasToDashboard(data.resident, deltas) : undefined;
   return { data: dashboard, error, fetchStatus, refetch };
 }

@@ -16,7 +16,7 @@ export function useSyncEngine(): SyncEngine {
 }
 
 /**
- * Returns what `select` picks from the queue's items, which must not be a new object or array.
+ * Returns what `select` picks from the queue's items. `select` must return a stable reference.
  * A change renders only the focused screen; any other renders when it is shown.
  */
 export function useQueueSelector<Value>(select: (items: QueueItem[]) => Value): Value {

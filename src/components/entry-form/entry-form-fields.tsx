@@ -16,8 +16,8 @@ interface EntryFormFieldsProps extends ModuleProps {
 }
 
 /**
- * Does not render with the form, because a new `formState` in the context would render every field.
- * A field reads its own state through `control`.
+ * Memoised, because a new `formState` in the context would render every field. The context's
+ * `formState` is therefore stale: a field reads its state through `control`.
  */
 export const EntryFormFields = memo(function EntryFormFields({
   form,

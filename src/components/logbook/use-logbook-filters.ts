@@ -26,9 +26,13 @@ export function setLogbookFilters(changes: FilterParams): void {
 }
 
 /** The filters are route parameters, so that other screens can link to a filtered list. */
+function useFilterParams(): FilterParams {
+  return paramsSchema.parse(useLocalSearchParams());
+}
+
 export function useLogbookFilters(): LogbookFilters {
   'use memo';
-  const { status, type, week } = paramsSchema.parse(useLocalSearchParams());
+  const { status, type, week } = useFilterParams();
   const search = useSearchToggle('Title, diagnosis, case or notes');
   const searchText = useDebouncedValue(search.text.trim());
 

@@ -45,6 +45,8 @@ export function QuickCloseScreen({ children }: PropsWithChildren): ReactNode {
       style={isHidden && { opacity: 0 }}
     >
       <QuickCloseContext value={closeScreen}>{children}</QuickCloseContext>
+      {/* A tap on a hidden button would navigate a second time. */}
+      {isHidden && <View className="absolute inset-0" />}
     </View>
   );
 }

@@ -13,10 +13,10 @@ function getNextCursor({ next }: Page<unknown>): string | null {
   return next && new URL(next).searchParams.get('cursor');
 }
 
-/** Loads pages until the list ends or `isEnough` accepts the items loaded so far. */
+/** Loads pages until the list ends or `shouldStop` is true for the items loaded so far. */
 export async function fetchPages<Item>(
   fetchPage: FetchPage<Item>,
-  isEnough: (items: Item[]) => boolean,
+  shouldStop: (items: Item[]) => boolean,
 ): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | undefined;
@@ -24,7 +24,7 @@ export async function fetchPages<Item>(
     const page = await fetchPage(cursor);
     items.push(...page.results);
     cursor = getNextCursor(page) ?? undefined;
-  } while (cursor && !isEnough(items));
+  } while (cursor && !shouldStop(items));
   return items;
 }
 
