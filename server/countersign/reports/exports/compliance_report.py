@@ -20,6 +20,7 @@ from countersign.reports.readiness.requirements import RequirementState
 from countersign.reports.readiness.selectors import ExamReadiness, get_exam_readiness
 from countersign.reports.selectors.faculty_dashboard import ResidentStanding, get_standings
 from countersign.reports.selectors.weeks import WeekStatus, get_course_weeks
+from countersign.reviews.selectors.queue import get_queue_entries
 
 
 @dataclass(frozen=True)
@@ -57,7 +58,7 @@ def load_rows(hod: User) -> list[ComplianceRow]:
     prefetch_related_objects(residents, "guide")
     record_counts = count_records(residents)
     readiness = get_exam_readiness(residents)
-    standings = get_standings(hod, residents, get_course_weeks(residents))
+    standings = get_standings(hod, residents, get_course_weeks(residents), get_queue_entries(hod))
     return [
         ComplianceRow(
             resident,

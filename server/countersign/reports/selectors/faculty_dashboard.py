@@ -4,12 +4,14 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from countersign.accounts.course import is_enrolled
 from countersign.accounts.models import ResidentProfile, User, UserRole
 from countersign.accounts.selectors import count_by_resident, get_supervised_residents
 from countersign.appraisals.due import get_due_quarters
 from countersign.appraisals.quarters import Quarter
-from countersign.logbook.models import MonthlyVerification
+from countersign.logbook.models import LogEntry, MonthlyVerification
 from countersign.logbook.selectors.months import get_overdue_months
 from countersign.reports.readiness.selectors import get_exam_readiness, is_in_final_year
 from countersign.reports.selectors.weeks import (
@@ -72,17 +74,19 @@ def get_faculty_dashboard(faculty: User) -> FacultyDashboard:
     # A department's former residents accumulate, so their entries are not counted.
     enrolled_residents = [resident for resident in residents if is_enrolled(resident)]
     weeks = get_recent_and_missing_weeks(enrolled_residents, RECENT_WEEK_COUNT)
-    standings = get_standings(faculty, residents, weeks)
+    standings = get_standings(faculty, residents, weeks, get_queue_entries(faculty))
     return FacultyDashboard(residents=sorted(standings, key=get_priority, reverse=True))
 
 
 def get_standings(
-    faculty: User, residents: list[ResidentProfile], weeks: dict[UUID, list[CourseWeek]]
+    faculty: User,
+    residents: list[ResidentProfile],
+    weeks: dict[UUID, list[CourseWeek]],
+    queue_entries: QuerySet[LogEntry],
 ) -> list[ResidentStanding]:
+    """`queue_entries` is the review queue of `faculty`, for at least `residents`."""
     resident_ids = [resident.pk for resident in residents]
-    # A second filter on `resident_id` would mislead the planner into reading every entry.
-    only_resident_id = resident_ids[0] if len(resident_ids) == 1 else None
-    entry_counts = count_by_resident(get_queue_entries(faculty, only_resident_id))
+    entry_counts = count_by_resident(queue_entries)
     thesis_counts = count_by_resident(get_items_awaiting_review(resident_ids))
     overdue_months = defaultdict(list)
     for month in get_overdue_months().filter(resident_id__any=resident_ids).order_by("month"):

@@ -18,6 +18,7 @@ from countersign.reports.selectors.entry_figures import (
 )
 from countersign.reports.selectors.faculty_dashboard import ResidentStanding, get_standings
 from countersign.reports.selectors.weeks import get_course_weeks
+from countersign.reviews.selectors.queue import get_queue_entries
 from countersign.thesis.models import ThesisItem
 
 MONTHLY_FIGURES = COUNTED_ENTRIES.values(month=MonthStart("activity_date")).annotate(
@@ -52,7 +53,8 @@ class ResidentOverview(EntryFigures):
 
 def get_resident_overview(faculty: User, resident_id: UUID) -> ResidentOverview:
     resident = get_visible_resident(faculty, resident_id)
-    [standing] = get_standings(faculty, [resident], get_course_weeks([resident]))
+    queue_entries = get_queue_entries(faculty, resident_id)
+    [standing] = get_standings(faculty, [resident], get_course_weeks([resident]), queue_entries)
     activity = get_monthly_activity(resident)
     return ResidentOverview(
         standing=standing,
