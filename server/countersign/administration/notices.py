@@ -1,6 +1,7 @@
 """Tells people about a change to their account or links, in the inbox and by email."""
 
 from collections.abc import Iterable, Sequence
+from datetime import date
 from typing import NamedTuple
 
 from django.conf import settings
@@ -15,17 +16,23 @@ class Notice(NamedTuple):
     title: str
     body: str
     path: str = "/"
+    reminder_date: date | None = None
 
 
 def send_notices(*notices: Notice) -> None:
     alerts, emails = [], []
-    for users, title, body, path in notices:
+    for users, title, body, path, reminder_date in notices:
         for user in users:
             if user.status == AccountStatus.DISABLED:
                 continue
             alerts.append(
                 Notification(
-                    user=user, kind=NotificationKind.ACCOUNT, title=title, body=body, path=path
+                    user=user,
+                    kind=NotificationKind.ACCOUNT,
+                    title=title,
+                    body=body,
+                    path=path,
+                    reminder_date=reminder_date,
                 )
             )
             text = f"Dear {user.full_name},\n\n{body}\n\n{settings.APP_URL}{path}"

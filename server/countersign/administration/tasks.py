@@ -11,7 +11,7 @@ from countersign.colleges.models import College
 from countersign.core.dates import get_today
 from countersign.core.locks import acquire_locks
 from countersign.core.text import format_count
-from countersign.notifications.models import Notification
+from countersign.notifications.models import Notification, NotificationKind
 from countersign.reminders.colleges import run_for_each_college
 from countersign.reminders.schedule import is_reminder_hour
 
@@ -28,8 +28,9 @@ def send_admin_reminders() -> None:
 def remind_college_admins(college: College) -> None:
     """Sends once a day while someone waits for approval, and on Mondays for a vacancy alone."""
     acquire_locks([f"admin-reminder:{college.id}"])
+    today = get_today()
     counts = count_groups(filter_people(college.id))
-    if counts[PeopleGroup.WAITING] == 0 and get_today().weekday() != MONDAY:
+    if counts[PeopleGroup.WAITING] == 0 and today.weekday() != MONDAY:
         return
     department_count = get_departments_without_hod(college.id).count()
     sentences = [
@@ -42,8 +43,10 @@ def remind_college_admins(college: College) -> None:
         if count
     ]
     sent_today = Notification.objects.filter(
-        user=OuterRef("id"), title=REMINDER_TITLE, created_at__date=get_today()
+        user=OuterRef("id"), kind=NotificationKind.ACCOUNT, reminder_date=today
     )
     admins = filter_people(college.id, PeopleGroup.ADMINS).exclude(Exists(sent_today))
     if sentences and admins:
-        send_notices(Notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview"))
+        send_notices(
+            Notice(admins, REMINDER_TITLE, " ".join(sentences), "/overview", reminder_date=today)
+        )

@@ -5,7 +5,8 @@ import pytest
 from django.utils import timezone
 
 from countersign.accounts.models import ResidentProfile
-from countersign.administration.tasks import send_admin_reminders
+from countersign.administration.notices import Notice, send_notices
+from countersign.administration.tasks import REMINDER_TITLE, send_admin_reminders
 from countersign.administration.tests.helpers import revoke_approval
 
 FRIDAY = "2027-01-08"
@@ -29,6 +30,20 @@ def test_applicant_raises_one_reminder_a_day(college, run_task):
     run_task(FRIDAY)
 
     assert run_task(FRIDAY, "15:00") == ["1 person is waiting for approval."]
+
+
+def test_applicant_raises_another_reminder_the_next_day(college, run_task):
+    revoke_approval(college.unlinked_resident)
+    run_task(FRIDAY)
+
+    assert run_task("2027-01-09") == ["1 person is waiting for approval."] * 2
+
+
+def test_alert_with_the_same_title_does_not_suppress_the_reminder(college, run_task):
+    revoke_approval(college.unlinked_resident)
+    send_notices(Notice([college.admin], REMINDER_TITLE, "An alert."))
+
+    assert "1 person is waiting for approval." in run_task(FRIDAY)
 
 
 def test_vacancy_raises_a_reminder_only_on_monday(run_task):
