@@ -5,11 +5,11 @@ from dateutil.relativedelta import relativedelta
 
 from countersign.accounts.models import AccountStatus, ResidentProfile
 from countersign.core.dates import (
-    count_whole_years,
     format_date,
     get_month_start,
     get_next_month_start,
     get_today,
+    get_training_year,
 )
 from countersign.core.errors import RuleError
 from countersign.curriculum.models import Specialty
@@ -27,7 +27,7 @@ def get_course_year(resident: ResidentProfile) -> int:
 
 def calculate_course_year(admission_date: date, course_years: int, day: date) -> int:
     """Returns the year of a course on `day`, from 1 to `course_years`."""
-    return min(count_whole_years(admission_date, day) + 1, course_years)
+    return min(get_training_year(admission_date, day), course_years)
 
 
 def iterate_begun_months(resident: ResidentProfile) -> Iterator[date]:

@@ -22,9 +22,17 @@ class Quarter(NamedTuple):
         return get_month_end(date(self.year, self.number * MONTHS_PER_QUARTER, 1))
 
     @property
+    def name(self) -> str:
+        return f"Q{self.number} {self.year}"
+
+    @property
+    def month_range(self) -> str:
+        return f"{self.start_date:%b}–{self.end_date:%b}"
+
+    @property
     def label(self) -> str:
         """The name that users see, with the first and last month."""
-        return f"Q{self.number} {self.year} · {self.start_date:%b}–{self.end_date:%b}"
+        return f"{self.name} · {self.month_range}"
 
 
 def get_quarter(day: date) -> Quarter:

@@ -26,10 +26,15 @@ def get_next_month_start(day: date) -> date:
     return get_month_start(get_month_start(day) + timedelta(days=31))
 
 
-def count_whole_years(start_date: date, end_date: date) -> int:
-    """Returns 0 if `end_date` is earlier. An anniversary of 29 February may fall on 1 March."""
-    is_before_anniversary = (end_date.month, end_date.day) < (start_date.month, start_date.day)
-    return max(end_date.year - start_date.year - is_before_anniversary, 0)
+def count_days(start_date: date, end_date: date) -> int:
+    """Counts both `start_date` and `end_date`."""
+    return (end_date - start_date).days + 1
+
+
+def get_training_year(admission_date: date, day: date) -> int:
+    """Counts from 1, also before admission. An anniversary of 29 February may fall on 1 March."""
+    is_before_anniversary = (day.month, day.day) < (admission_date.month, admission_date.day)
+    return max(day.year - admission_date.year - is_before_anniversary, 0) + 1
 
 
 def format_date(day: date) -> str:

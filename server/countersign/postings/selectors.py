@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 
 from countersign.accounts.models import User
 from countersign.accounts.selectors import get_visible_resident_ids
-from countersign.core.dates import get_today
+from countersign.core.dates import count_days, get_today
 from countersign.postings.models import DrpPosting, PeriodType
 
 DRP_MONTHS = 3
@@ -34,7 +34,7 @@ def summarize_postings(postings: list[DrpPosting]) -> DrpProgress:
         return DrpProgress(completed_days=0, required_days=DRP_DAYS)
     today = get_today()
     completed_days = sum(
-        (min(posting.end_date, today) - posting.start_date).days + 1
+        count_days(posting.start_date, min(posting.end_date, today))
         for posting in postings
         if posting.start_date <= today
     )

@@ -68,20 +68,11 @@ def build_competencies(
 ) -> list[pdf.CompetencyProgress]:
     """Counts `entries` only, so that the figures agree with the entries that the PDF lists."""
     achieved_counts = Counter((entry.competency_id, entry.role or SESSIONS) for entry in entries)
-    return [
-        pdf.CompetencyProgress(
-            code=progress.item.code,
-            title=progress.item.title,
-            count_source=progress.item.count_source,
-            **{
-                role: pdf.Count(
-                    achieved=achieved_counts[progress.item.id, role], required=count.required
-                )
-                for role, count in progress.counts.items()
-            },
-        )
-        for progress in get_competency_progress([resident])[resident.pk]
-    ]
+    module = get_competency_progress([resident])[resident.pk]
+    for progress in module:
+        for role, count in progress.counts.items():
+            count.achieved = achieved_counts[progress.item.id, role]
+    return list(map(records.convert_progress, module))
 
 
 def build_sign_offs(selection: Selection, entries: list[LogEntry]) -> list[pdf.MonthlySignOff]:

@@ -9,6 +9,7 @@ from countersign.accounts.selectors import find_hod
 from countersign.appraisals.models import SCORE_FIELDS, Appraisal
 from countersign.colleges.models import Department
 from countersign.logbook.models import LogEntry
+from countersign.logbook.selectors.progress import ItemProgress
 from countersign.postings.models import DrpPosting, Rotation
 from countersign.reports.pdf import logbook as pdf
 from countersign.thesis.models import ThesisItem
@@ -58,6 +59,19 @@ def convert_entry(entry: LogEntry) -> pdf.Entry:
         competency_code=entry.competency.code if entry.competency else "",
         competency_title=entry.competency.title if entry.competency else "",
         notes=entry.notes,
+    )
+
+
+def convert_progress(progress: ItemProgress) -> pdf.CompetencyProgress:
+    return pdf.CompetencyProgress(
+        code=progress.item.code,
+        title=progress.item.title,
+        count_source=progress.item.count_source,
+        is_complete=progress.is_complete,
+        **{
+            role: pdf.Count(achieved=count.achieved, required=count.required)
+            for role, count in progress.counts.items()
+        },
     )
 
 

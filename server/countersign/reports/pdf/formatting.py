@@ -1,13 +1,14 @@
 """Wording of dates and people."""
 
-from datetime import date, datetime, timedelta, timezone
+from datetime import date, datetime
+
+from django.utils.timezone import localtime
 
 from countersign.core.dates import format_date
 from countersign.reports.pdf.logbook import Faculty
 from countersign.reports.pdf.styles import CAPTION, CELL
 from countersign.reports.pdf.table import Cell
 
-IST = timezone(timedelta(hours=5, minutes=30), "IST")
 DASH = "\N{EN DASH}"
 
 
@@ -16,7 +17,7 @@ def format_date_range(start_date: date, end_date: date) -> str:
 
 
 def format_timestamp(value: datetime) -> str:
-    local_time = value.astimezone(IST)
+    local_time = localtime(value)
     return f"{format_date(local_time)}, {local_time:%H:%M %Z}"
 
 

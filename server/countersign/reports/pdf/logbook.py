@@ -98,6 +98,7 @@ class CompetencyProgress:
     # Only "curriculum" prints as a national requirement. "default" and "starter" print as a
     # suggestion, and any other value as set by the college.
     count_source: str
+    is_complete: bool
     observed: Count = Count()
     assisted: Count = Count()
     performed: Count = Count()

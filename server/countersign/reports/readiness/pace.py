@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db import models
 
 from countersign.accounts.models import ResidentProfile
-from countersign.core.dates import get_today
+from countersign.core.dates import count_days, get_today
 from countersign.logbook.selectors.progress import ItemProgress, summarize_progress
 
 TOLERANCE_PERCENT = 10
@@ -51,7 +51,7 @@ class Pace:
 
 
 def get_elapsed_share(resident: ResidentProfile) -> Fraction:
-    course_days = (resident.course_end_date - resident.admission_date).days + 1
+    course_days = count_days(resident.admission_date, resident.course_end_date)
     elapsed_days = (get_today() - resident.admission_date).days
     return Fraction(min(max(elapsed_days, 0), course_days), course_days)
 

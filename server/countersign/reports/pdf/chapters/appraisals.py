@@ -1,5 +1,4 @@
-from calendar import month_abbr
-
+from countersign.appraisals.quarters import Quarter
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.formatting import DASH, build_signatory_cell
 from countersign.reports.pdf.logbook import Appraisal, Logbook
@@ -28,8 +27,7 @@ def add_appraisals(chapter: Chapter, logbook: Logbook) -> None:
 
 
 def build_row(appraisal: Appraisal) -> Row:
-    last_month = appraisal.quarter * 3
-    months = f"{month_abbr[last_month - 2]}{DASH}{month_abbr[last_month]}"
+    quarter = Quarter(appraisal.year, appraisal.quarter)
     scores = {
         "Knowledge": appraisal.knowledge,
         "Skills": appraisal.skills,
@@ -38,7 +36,7 @@ def build_row(appraisal: Appraisal) -> Row:
         "AETCOM": appraisal.aetcom_score,
     }
     return (
-        [(f"Q{appraisal.quarter} {appraisal.year}", CELL_STRONG), (months, CAPTION)],
+        [(quarter.name, CELL_STRONG), (quarter.month_range, CAPTION)],
         "\n".join(scores),
         emphasize_text("\n".join(map(str, scores.values()))),
         appraisal.remarks or DASH,

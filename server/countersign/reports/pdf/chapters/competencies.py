@@ -26,8 +26,9 @@ COLLEGE_SOURCE_LABEL = "Target set by the college"
 def add_competencies(chapter: Chapter, competencies: Sequence[CompetencyProgress]) -> None:
     chapter.add_heading("Competency progress")
     if competencies:
+        complete_count = sum(competency.is_complete for competency in competencies)
         introduction = (
-            f"{sum(map(is_complete, competencies)):,} of {len(competencies):,} complete. "
+            f"{complete_count:,} of {len(competencies):,} complete. "
             "Each figure shows verified entries against the target."
         )
         if any(competency.count_source in STARTER_SOURCES for competency in competencies):
@@ -41,10 +42,6 @@ def get_counts(competency: CompetencyProgress) -> tuple[Count, ...]:
     return competency.observed, competency.assisted, competency.performed, competency.sessions
 
 
-def is_complete(competency: CompetencyProgress) -> bool:
-    return all(count.achieved >= count.required for count in get_counts(competency))
-
-
 def format_progress(count: Count) -> str:
     if count.required:
         return f"{count.achieved} / {count.required}"
@@ -56,5 +53,5 @@ def build_row(competency: CompetencyProgress) -> Row:
     return (
         [(competency.title, CELL), (join_values(competency.code, source), CAPTION)],
         *map(format_progress, get_counts(competency)),
-        emphasize_text("Complete") if is_complete(competency) else "Incomplete",
+        emphasize_text("Complete") if competency.is_complete else "Incomplete",
     )

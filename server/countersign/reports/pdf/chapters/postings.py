@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from countersign.core.dates import format_date
+from countersign.core.dates import count_days, format_date
 from countersign.reports.pdf.chapter import Chapter
 from countersign.reports.pdf.logbook import DrpPosting, Logbook, Period
 from countersign.reports.pdf.page import Alignment
@@ -46,5 +46,5 @@ def build_drp_row(posting: DrpPosting) -> Row:
 
 
 def build_date_cells(period: Period | DrpPosting) -> Row:
-    day_count = (period.end_date - period.start_date).days + 1
+    day_count = count_days(period.start_date, period.end_date)
     return format_date(period.start_date), format_date(period.end_date), str(day_count)

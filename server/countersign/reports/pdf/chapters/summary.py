@@ -1,8 +1,7 @@
 from collections import Counter
 from collections.abc import Iterable, Sequence
-from datetime import date
 
-from countersign.core.dates import count_whole_years
+from countersign.core.dates import get_training_year
 from countersign.core.text import format_count
 from countersign.reports.pdf import styles
 from countersign.reports.pdf.chapter import Chapter
@@ -27,7 +26,7 @@ def add_summary(chapter: Chapter, logbook: Logbook) -> None:
     type_counts: Counter[tuple[str, int]] = Counter()
     role_counts: Counter[tuple[str, int]] = Counter()
     for entry in logbook.entries:
-        year = get_training_year(entry.activity_date, admission_date)
+        year = get_training_year(admission_date, entry.activity_date)
         type_counts[entry.type, year] += 1
         role_counts[entry.role, year] += 1
     years = sorted({*get_years_in_range(logbook), *(year for _, year in type_counts)})
@@ -64,16 +63,11 @@ def add_key_figures(chapter: Chapter, logbook: Logbook) -> None:
     add_table(chapter, [Column("", 1, Alignment.CENTER)] * len(row), [row])
 
 
-def get_training_year(day: date, admission_date: date) -> int:
-    """Return the year of training, from 1. It changes on each anniversary of the admission."""
-    return count_whole_years(admission_date, day) + 1
-
-
 def get_years_in_range(logbook: Logbook) -> range:
     admission_date = logbook.particulars.admission_date
     end_date = min(logbook.end_date, logbook.particulars.course_end_date)
-    first_year = get_training_year(logbook.start_date, admission_date)
-    return range(first_year, get_training_year(end_date, admission_date) + 1)
+    first_year = get_training_year(admission_date, logbook.start_date)
+    return range(first_year, get_training_year(admission_date, end_date) + 1)
 
 
 def add_totals(

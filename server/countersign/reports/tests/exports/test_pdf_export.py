@@ -7,6 +7,7 @@ from pypdf import PdfReader
 
 from countersign.accounts.models import User
 from countersign.appraisals.models import SCORE_FIELDS, Appraisal
+from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 from countersign.postings.tests.factories import DrpPostingFactory, RotationFactory
@@ -69,6 +70,26 @@ def test_competency_progress_counts_the_listed_entries(college, export_text):
     EntryFactory(user=college.resident, status="verified", competency=college.competency)
 
     assert "1 / 2" in export_text(sections=["summary"])
+
+
+@pytest.mark.parametrize(
+    ("end_date", "expected_text"),
+    [("2026-06-01", "0 of 1 complete"), ("2026-06-02", "1 of 1 complete")],
+)
+def test_competency_is_complete_only_with_the_listed_entries(
+    college, export_text, end_date, expected_text
+):
+    CompetencyItem.objects.exclude(id=college.competency.id).delete()
+    CompetencyItem.objects.update(required_observed=0, required_assisted=0, required_performed=1)
+    EntryFactory(
+        user=college.resident,
+        status="verified",
+        role="performed",
+        competency=college.competency,
+        activity_date=date(2026, 6, 2),
+    )
+
+    assert expected_text in export_text(sections=["summary"], end_date=end_date)
 
 
 def test_unselected_section_is_omitted(college, export_text):

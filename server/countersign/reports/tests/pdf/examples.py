@@ -48,6 +48,7 @@ COMPETENCY = logbook.CompetencyProgress(
     code="GS-001",
     title="Appendicectomy",
     count_source="curriculum",
+    is_complete=False,
     assisted=logbook.Count(achieved=7, required=5),
     performed=logbook.Count(achieved=1, required=2),
 )

@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from countersign.reports.pdf.logbook import Count, Section
+from countersign.reports.pdf.logbook import Section
 from countersign.reports.tests.pdf.examples import COMPETENCY, ENTRY
 from countersign.reports.tests.pdf.reading import extract_text, render_section
 
@@ -52,12 +52,12 @@ def test_mean_score_excludes_entries_without_a_score():
     assert "4.5 Mean score" in read_summary(entries=entries)
 
 
-def test_surplus_in_one_role_does_not_complete_a_competency():
+def test_competency_shows_each_count_against_its_target():
     assert "7 / 5 1 / 2 \N{EN DASH} Incomplete" in read_summary(competencies=[COMPETENCY])
 
 
-def test_competency_is_complete_when_every_target_is_met():
-    complete = replace(COMPETENCY, performed=Count(achieved=2, required=2))
+def test_complete_competencies_are_counted():
+    complete = replace(COMPETENCY, is_complete=True)
     assert "1 of 2 complete" in read_summary(competencies=[COMPETENCY, complete])
 
 
