@@ -43,6 +43,7 @@ def check_type_specific_fields(entry: LogEntry) -> None:
 
 
 def check_activity_date(entry: LogEntry) -> None:
+    """A date after `course_end_date` is valid, because an admin may record an extension late."""
     if entry.activity_date > get_today():
         raise RuleError("The date can’t be in the future.", field="activity_date")
     check_not_before_admission(entry.resident, entry.activity_date, field="activity_date")

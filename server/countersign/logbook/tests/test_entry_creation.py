@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from countersign.accounts.models import ResidentProfile
 from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.models import LogEntry
 
@@ -53,6 +54,12 @@ def test_competency_of_another_college_is_rejected(create_entry, other_college):
 )
 def test_activity_date_is_between_admission_and_today(create_entry, activity_date, expected_status):
     assert create_entry(activity_date=activity_date).status_code == expected_status
+
+
+def test_entry_after_the_course_end_date_is_accepted(create_entry):
+    ResidentProfile.objects.update(course_end_date="2026-12-31")
+
+    assert create_entry(activity_date="2027-01-08").data["status"] == "submitted"
 
 
 def test_today_is_the_date_in_india(create_client, college, time_machine):
