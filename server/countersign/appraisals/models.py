@@ -20,6 +20,9 @@ class Appraisal(BaseModel):
     )
     hod = models.ForeignKey(User, models.PROTECT, related_name="+")
     hod_name = models.CharField(max_length=MAX_TITLE_LENGTH)
+    hod_designation = models.CharField(
+        max_length=MAX_TITLE_LENGTH, blank=True, default="", db_default=""
+    )
     year = models.PositiveSmallIntegerField()
     quarter = models.PositiveSmallIntegerField()
     knowledge = models.PositiveSmallIntegerField(null=True)

@@ -53,6 +53,7 @@ def save_appraisal(hod: User, appraisal: Appraisal) -> Appraisal:
     """Makes `hod` the author, so that a successor signs the draft which they inherited."""
     check_quarter(appraisal.resident, appraisal.period)
     appraisal.hod, appraisal.hod_name = hod, hod.full_name
+    appraisal.hod_designation = hod.designation
     is_submission = appraisal.status == AppraisalStatus.SUBMITTED
     if is_submission:
         check_scores(appraisal)

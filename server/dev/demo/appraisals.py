@@ -57,6 +57,7 @@ def build_appraisal(
         resident=resident,
         hod=hod,
         hod_name=hod.full_name,
+        hod_designation=hod.designation,
         year=quarter.year,
         quarter=quarter.number,
         remarks=REMARKS[min(quarter_index, len(REMARKS) - 1)],

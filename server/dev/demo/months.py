@@ -52,6 +52,7 @@ def sign_month(month: MonthlyVerification, guide: User, hod: User) -> None:
     month.guide_signed_off_at, month.guide_name = guide_signed_off_at, guide.full_name
     month.status, month.done_at = MonthStatus.DONE, done_at
     month.hod, month.hod_name = hod, hod.full_name
+    month.guide_designation, month.hod_designation = guide.designation, hod.designation
     month.save()
     MonthEvent.objects.bulk_create(
         MonthEvent(

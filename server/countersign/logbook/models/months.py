@@ -23,9 +23,15 @@ class MonthlyVerification(BaseModel):
     done_at = models.DateTimeField(null=True)
     hod = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     hod_name = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+    hod_designation = models.CharField(
+        max_length=MAX_TITLE_LENGTH, blank=True, default="", db_default=""
+    )
 
     guide_signed_off_at = models.DateTimeField(null=True)
     guide_name = models.CharField(max_length=MAX_TITLE_LENGTH, blank=True)
+    guide_designation = models.CharField(
+        max_length=MAX_TITLE_LENGTH, blank=True, default="", db_default=""
+    )
 
     class Meta:
         constraints = [

@@ -29,7 +29,7 @@ def reopen_month(entry: LogEntry, actor: User) -> None:
     verification.status = MonthStatus.PENDING
     verification.done_at = None
     verification.hod = None
-    verification.hod_name = ""
+    verification.hod_name = verification.hod_designation = ""
     verification.guide_signed_off_at = None
-    verification.guide_name = ""
+    verification.guide_name = verification.guide_designation = ""
     verification.save()

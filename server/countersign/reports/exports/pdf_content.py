@@ -81,8 +81,10 @@ def build_sign_offs(selection: Selection, entries: list[LogEntry]) -> list[pdf.M
         pdf.MonthlySignOff(
             month=month.month,
             verified_entry_count=entry_counts[month.month],
-            hod=records.convert_sign_off(month.hod_name, month.done_at),
-            guide=records.convert_sign_off(month.guide_name, month.guide_signed_off_at),
+            hod=records.convert_sign_off(month.hod_name, month.hod_designation, month.done_at),
+            guide=records.convert_sign_off(
+                month.guide_name, month.guide_designation, month.guide_signed_off_at
+            ),
         )
         for month in selection.get_months()
     ]

@@ -110,14 +110,15 @@ def convert_appraisal(appraisal: Appraisal) -> pdf.Appraisal:
     return pdf.Appraisal(
         year=appraisal.year,
         quarter=appraisal.quarter,
-        hod=pdf.Faculty(name=appraisal.hod_name),
+        hod=pdf.Faculty(name=appraisal.hod_name, designation=appraisal.hod_designation),
         submitted_on=localdate(appraisal.submitted_at),
         remarks=appraisal.remarks,
         **{name: getattr(appraisal, name) for name in SCORE_FIELDS},
     )
 
 
-def convert_sign_off(faculty_name: str, signed_at: datetime | None) -> pdf.SignOff | None:
+def convert_sign_off(name: str, designation: str, signed_at: datetime | None) -> pdf.SignOff | None:
     if signed_at is None:
         return None
-    return pdf.SignOff(faculty=pdf.Faculty(name=faculty_name), signed_on=localdate(signed_at))
+    faculty = pdf.Faculty(name=name, designation=designation)
+    return pdf.SignOff(faculty=faculty, signed_on=localdate(signed_at))

@@ -71,7 +71,11 @@ def mark_months_done(hod: User, months: list[MonthlyVerification]) -> list[Month
     """Returns those of `months` that were pending."""
     pending_months = [month for month in months if month.status == MonthStatus.PENDING]
     MonthlyVerification.objects.filter(id__any=[month.id for month in pending_months]).update(
-        status=MonthStatus.DONE, done_at=timezone.now(), hod=hod, hod_name=hod.full_name
+        status=MonthStatus.DONE,
+        done_at=timezone.now(),
+        hod=hod,
+        hod_name=hod.full_name,
+        hod_designation=hod.designation,
     )
     record_month_events(hod, pending_months, MonthAction.VERIFIED)
     return pending_months
@@ -85,7 +89,9 @@ def record_guide_sign_offs(faculty: User, months: list[MonthlyVerification]) -> 
         if month.resident.guide_id == faculty.id and month.guide_signed_off_at is None
     ]
     MonthlyVerification.objects.filter(id__any=[month.id for month in unsigned_months]).update(
-        guide_signed_off_at=timezone.now(), guide_name=faculty.full_name
+        guide_signed_off_at=timezone.now(),
+        guide_name=faculty.full_name,
+        guide_designation=faculty.designation,
     )
     record_month_events(faculty, unsigned_months, MonthAction.GUIDE_SIGNED_OFF)
 

@@ -68,6 +68,16 @@ def test_bulk_verification_completes_only_months_of_its_entries(
     assert set(MonthlyVerification.objects.filter(status="done")) == {month, other_month}
 
 
+def test_submission_clears_the_designations_of_both_signers(college, create_client, month):
+    for faculty in (college.guide, college.hod):
+        post_sign_off(create_client(faculty), month)
+
+    post_submission(create_client(college.resident), DECEMBER_DAY)
+
+    month.refresh_from_db()
+    assert (month.hod_designation, month.guide_designation) == ("", "")
+
+
 def test_hod_signs_off_months_of_several_residents(college, create_client, month):
     other_month = MonthFactory(user=college.unlinked_resident)
 

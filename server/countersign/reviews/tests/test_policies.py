@@ -76,6 +76,8 @@ def test_signer_sets_their_own_signature(college, execute_sql, month, account, s
         ("guide", MARK_DONE),
         ("guide", UPDATE_MONTH + "status = 'done'"),
         ("guide", UPDATE_MONTH + "pending_since = NULL"),
+        ("guide", UPDATE_MONTH + "hod_designation = 'Dean'"),
+        ("hod", UPDATE_MONTH + "guide_designation = 'Dean'"),
         ("resident", MARK_DONE),
         ("resident", SIGN_AS_GUIDE),
         ("hod", SIGN_AS_GUIDE),

@@ -14,6 +14,7 @@ from countersign.postings.tests.factories import DrpPostingFactory, RotationFact
 from countersign.reports.exports.pdf_content import get_printed_range
 from countersign.reports.exports.selection import Selection
 from countersign.reports.tests.pdf.reading import FRONT_MATTER_PAGE_COUNT, extract_text
+from countersign.reviews.tests.requests import post_sign_off
 from countersign.thesis.tests.factories import ThesisItemFactory
 
 
@@ -111,6 +112,26 @@ def test_record_is_printed(college, export_text, factory, values, expected_text)
     factory(user=college.resident, **values)
 
     assert expected_text in export_text()
+
+
+def test_sign_offs_keep_the_designations_at_signing(college, create_client, export_text):
+    month = MonthFactory(user=college.resident)
+    for faculty in (college.guide, college.hod):
+        post_sign_off(create_client(faculty), month)
+    User.objects.update(designation="Dean")
+
+    text = export_text(sections=["sign_offs"])
+
+    assert "Dr. Anil Rao Associate Professor · 8 Jan 2027" in text
+    assert "Dr. Kavita Shah Professor and Head · 8 Jan 2027" in text
+
+
+def test_appraisal_keeps_the_designation_at_submission(college, create_client, export_text):
+    body = {"resident_id": college.resident.id, "year": 2026, "quarter": 4, "status": "submitted"}
+    create_client(college.hod).post("/api/appraisals", body | dict.fromkeys(SCORE_FIELDS, 4))
+    User.objects.update(designation="Dean")
+
+    assert "Dr. Kavita Shah Professor and Head 8 Jan 2027" in export_text(sections=["appraisals"])
 
 
 @pytest.mark.parametrize(("status", "is_printed"), [("submitted", True), ("draft", False)])
