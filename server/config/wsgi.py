@@ -13,3 +13,7 @@ application = get_wsgi_application()
 # whose full passes would otherwise pause a request for up to 100 ms.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
+
+# At the default threshold of 700, every request triggers a collection that promotes its own live
+# objects. Their garbage then causes a full pass of 15 to 30 ms about every 150 requests.
+gc.set_threshold(10_000)
