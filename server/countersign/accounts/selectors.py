@@ -8,12 +8,14 @@ from uuid import UUID
 from django.db.models import Count, F, QuerySet
 
 from countersign.accounts.models import AccountStatus, ResidentProfile, Supervision, User, UserRole
-from countersign.accounts.models.residents import CAN_DECIDE
 from countersign.core.errors import AccessDeniedError
+from countersign.core.sql import fetch_rows
 
 RESIDENT_NAME_ANNOTATION = {"resident_name": F("resident__user__full_name")}
 ACTIVE_HODS = User.objects.filter(role=UserRole.HOD, status=AccountStatus.ACTIVE)
-DECISION_RIGHTS = Supervision.objects.values_list("resident_id", CAN_DECIDE)
+SELECT_DECISION_RIGHTS = (
+    "SELECT resident_id, is_guide OR is_hod FROM accounts_supervision WHERE faculty_id = %s"
+)
 
 
 def get_college_id(user: User) -> UUID:
@@ -26,7 +28,7 @@ def get_decision_rights(faculty: User) -> dict[UUID, bool]:
     """Maps each resident whom `faculty` may read to whether `faculty` may decide for them."""
     if faculty.cached_decision_rights is not None:
         return faculty.cached_decision_rights
-    return dict(DECISION_RIGHTS.filter(faculty_id=faculty.id))
+    return dict(fetch_rows(SELECT_DECISION_RIGHTS, [faculty.id]))
 
 
 def cache_decision_rights(faculty: User) -> User:

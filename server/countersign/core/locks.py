@@ -1,7 +1,19 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db import connection
+from countersign.core.sql import execute_statement
+
+
+def build_lock_statement(key_query: str) -> str:
+    """Returns a statement that locks each text that `key_query` selects, in sorted order."""
+    # PostgreSQL evaluates a volatile function of the select list after sorting.
+    return f"""
+        SELECT pg_advisory_xact_lock(hashtextextended(key, 0))
+        FROM ({key_query}) keys (key) ORDER BY key COLLATE "C"
+    """
+
+
+LOCK_KEYS = build_lock_statement("SELECT unnest(%s::text[])")
 
 
 def acquire_locks(keys: Iterable[UUID | str]) -> None:
@@ -11,8 +23,4 @@ def acquire_locks(keys: Iterable[UUID | str]) -> None:
     Sorting the keys prevents deadlocks. `SELECT ... FOR UPDATE` is no substitute: under row-level
     security it skips the rows that the user may not update.
     """
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(%s::text[]) key",
-            [sorted({str(key) for key in keys})],
-        )
+    execute_statement(LOCK_KEYS, [list({str(key) for key in keys})])
