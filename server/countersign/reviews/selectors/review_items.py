@@ -1,11 +1,9 @@
 """What a reviewer needs to know about an entry."""
 
 from dataclasses import dataclass
-from datetime import date
-from typing import TypedDict
+from typing import Any
 
 from django.db.models import F, OuterRef, Subquery
-from django_stubs_ext import WithAnnotations
 
 from countersign.accounts.course import calculate_course_year
 from countersign.accounts.models import User
@@ -24,25 +22,21 @@ ACHIEVEMENTS = LogEntry.objects.filter(
     status=EntryStatus.VERIFIED,
 )
 RETURNS = EntryEvent.objects.filter(entry_id=OuterRef("id")).exclude(reason="")
+# Named tuples have the attributes that the serializer reads, and are cheaper than instances.
 REVIEW_ENTRIES = NAMED_ENTRIES.annotate(
     admission_date=F("resident__admission_date"),
     course_years=F("resident__specialty__course_years"),
     achieved_count=build_row_count(ACHIEVEMENTS),
     return_comment=Subquery(RETURNS.order_by("-created_at").values("reason")[:1]),
     **{name: F(f"competency__{name}") for name in COUNT_FIELDS},
-)
-
-
-class ReviewAnnotations(TypedDict):
-    admission_date: date
-    course_years: int
-    achieved_count: int
-    return_comment: str | None
+).values_list(named=True)
 
 
 @dataclass(slots=True)
 class ReviewItem:
-    entry: LogEntry
+    """`entry` is a row of REVIEW_ENTRIES, whose type Django creates at run time."""
+
+    entry: Any
     course_year: int
     can_decide: bool
     achieved_count: int
@@ -50,9 +44,7 @@ class ReviewItem:
     return_comment: str
 
 
-def build_review_items(
-    faculty: User, entries: list[WithAnnotations[LogEntry, ReviewAnnotations]]
-) -> list[ReviewItem]:
+def build_review_items(faculty: User, entries: list[Any]) -> list[ReviewItem]:
     """`entries` are rows of REVIEW_ENTRIES."""
     rights = get_decision_rights(faculty)
     today = get_today()

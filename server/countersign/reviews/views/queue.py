@@ -30,7 +30,7 @@ from countersign.reviews.serializers.queue import (
 class ReviewQueueView(GenericAPIView[Any]):
     permission_classes = [IsFaculty]
 
-    def get_page_queryset(self) -> QuerySet[LogEntry]:
+    def get_page_queryset(self) -> QuerySet[LogEntry, Any]:
         return REVIEW_ENTRIES.all()
 
     @extend_schema(
