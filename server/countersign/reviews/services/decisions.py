@@ -3,14 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from django.utils import timezone
-
 from countersign.accounts.models import Supervision, User
-from countersign.accounts.selectors import get_supervision
 from countersign.core.errors import AccessDeniedError, ConflictError
-from countersign.core.locks import acquire_locks
-from countersign.logbook.models import EntryAction, EntryEvent, EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import NAMED_ENTRIES
+from countersign.core.sql import build_record, fetch_rows, list_columns
+from countersign.logbook.models import EntryAction, EntryStatus, LogEntry
 from countersign.logbook.services.months import reopen_month
 from countersign.notifications.models import NotificationKind
 from countersign.notifications.services import send_alerts
@@ -19,30 +15,29 @@ from countersign.reviews.services.alerts import (
     build_month_alert,
     build_verification_alert,
 )
-from countersign.reviews.services.feedback import build_feedback
 from countersign.reviews.services.months import complete_reviewed_months
-
-ENTRY_RESIDENT_IDS = LogEntry.objects.exclude(status=EntryStatus.DRAFT).values_list(
-    "resident_id", flat=True
+from countersign.reviews.services.transitions import (
+    Decision,
+    lock_residents_of_entries,
+    record_decision,
 )
-CLEARED_VERIFICATION = {
-    "score": None,
-    "verified_at": None,
-    "verified_by": None,
-    "verifier_name": "",
-    "verifier_designation": "",
-}
+
+SELECT_SUPERVISED_ENTRY = f"""
+SELECT supervision.is_guide, supervision.is_hod, resident.full_name, item.title,
+       {list_columns(LogEntry, "entry")}
+FROM logbook_logentry entry
+JOIN accounts_supervision supervision ON supervision.resident_id = entry.resident_id
+JOIN accounts_user resident ON resident.id = entry.resident_id
+LEFT JOIN curriculum_competencyitem item ON item.id = entry.competency_id
+WHERE entry.id = %s AND entry.status <> 'draft' AND supervision.faculty_id = %s
+"""
 
 
 def verify_entry(
     faculty: User, entry_id: UUID, *, revision: int, score: int, **text: str
 ) -> LogEntry:
-    entry, supervision = lock_entry(faculty, entry_id)
-    check_entry_state(entry, EntryStatus.SUBMITTED, revision)
-    save_transition(entry, **build_verification(faculty, score))
-    event = build_event(supervision, entry, EntryAction.VERIFIED)
-    event.save()
-    build_feedback(supervision, entry=entry, event=event, score=score, **text).save()
+    decision = Decision(action=EntryAction.VERIFIED, score=score, **text)
+    entry = decide_entry(faculty, entry_id, EntryStatus.SUBMITTED, revision, decision)
     done_months = complete_reviewed_months(faculty, [entry])
     send_alerts([build_verification_alert([entry], done_months, faculty)])
     return entry
@@ -51,12 +46,8 @@ def verify_entry(
 def return_entry(
     faculty: User, entry_id: UUID, *, revision: int, comment: str, **content: Any
 ) -> LogEntry:
-    entry, supervision = lock_entry(faculty, entry_id)
-    check_entry_state(entry, EntryStatus.SUBMITTED, revision)
-    save_transition(entry, status=EntryStatus.RETURNED)
-    event = build_event(supervision, entry, EntryAction.RETURNED, comment)
-    event.save()
-    build_feedback(supervision, entry=entry, event=event, comment=comment, **content).save()
+    decision = Decision(action=EntryAction.RETURNED, reason=comment, comment=comment, **content)
+    entry = decide_entry(faculty, entry_id, EntryStatus.SUBMITTED, revision, decision)
     send_return_alert(entry, faculty, verb="returned")
     if done_months := complete_reviewed_months(faculty, [entry]):
         send_alerts([build_month_alert(done_months, faculty)])
@@ -64,23 +55,34 @@ def return_entry(
 
 
 def reopen_entry(hod: User, entry_id: UUID, *, revision: int, reason: str) -> LogEntry:
-    entry, supervision = lock_entry(hod, entry_id)
-    check_entry_state(entry, EntryStatus.VERIFIED, revision)
-    save_transition(entry, status=EntryStatus.RETURNED, **CLEARED_VERIFICATION)
-    build_event(supervision, entry, EntryAction.REOPENED, reason).save()
+    decision = Decision(action=EntryAction.REOPENED, reason=reason)
+    entry = decide_entry(hod, entry_id, EntryStatus.VERIFIED, revision, decision)
     reopen_month(entry, hod)
     send_return_alert(entry, hod, verb="reopened")
     return entry
 
 
-def lock_entry(faculty: User, entry_id: UUID) -> tuple[LogEntry, Supervision]:
-    """Takes the resident's lock before reading the entry, so that the state read is current."""
-    resident_id = ENTRY_RESIDENT_IDS.get(id=entry_id)
-    acquire_locks([resident_id])
-    supervision = get_supervision(faculty, resident_id)
+def decide_entry(
+    faculty: User, entry_id: UUID, expected_status: EntryStatus, revision: int, decision: Decision
+) -> LogEntry:
+    lock_residents_of_entries([entry_id])
+    entry, supervision = get_supervised_entry(faculty, entry_id)
     if not supervision.can_decide:
         raise AccessDeniedError("Only the guide or the head of department can decide on an entry.")
-    return NAMED_ENTRIES.get(id=entry_id), supervision
+    check_entry_state(entry, expected_status, revision)
+    record_decision(faculty, supervision.role_label, [entry], decision)
+    return entry
+
+
+def get_supervised_entry(faculty: User, entry_id: UUID) -> tuple[LogEntry, Supervision]:
+    """Reads a row of NAMED_ENTRIES and the relation of `faculty` to its resident in one query."""
+    rows = fetch_rows(SELECT_SUPERVISED_ENTRY, [entry_id, faculty.id])
+    if not rows:
+        raise AccessDeniedError
+    [(is_guide, is_hod, resident_name, competency_title, *values)] = rows
+    entry = build_record(LogEntry, values)
+    entry.resident_name, entry.competency_title = resident_name, competency_title
+    return entry, Supervision(is_guide=is_guide, is_hod=is_hod)
 
 
 def check_entry_state(entry: LogEntry, expected_status: EntryStatus, revision: int) -> None:
@@ -97,38 +99,6 @@ def check_entry_state(entry: LogEntry, expected_status: EntryStatus, revision: i
         raise ConflictError("This entry has already been returned to the resident.")
     else:
         raise ConflictError("Only a verified entry can be reopened.")
-
-
-def build_verification(faculty: User, score: int | None) -> dict[str, Any]:
-    return {
-        "status": EntryStatus.VERIFIED,
-        "score": score,
-        "verified_at": timezone.now(),
-        "verified_by": faculty,
-        "verifier_name": faculty.full_name,
-        "verifier_designation": faculty.designation,
-    }
-
-
-def save_transition(entry: LogEntry, **values: Any) -> None:
-    for name, value in values.items():
-        setattr(entry, name, value)
-    entry.revision += 1
-    entry.save(update_fields=[*values, "revision", "updated_at"])
-
-
-def build_event(
-    supervision: Supervision, entry: LogEntry, action: EntryAction, reason: str = ""
-) -> EntryEvent:
-    return EntryEvent(
-        entry_id=entry.id,
-        resident_id=entry.resident_id,
-        action=action,
-        actor_id=supervision.faculty_id,
-        actor_name=supervision.faculty.full_name,
-        actor_role_label=supervision.role_label,
-        reason=reason,
-    )
 
 
 def send_return_alert(entry: LogEntry, faculty: User, *, verb: str) -> None:

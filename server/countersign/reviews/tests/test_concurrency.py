@@ -6,15 +6,21 @@ from threading import Barrier
 
 import pytest
 
-from countersign.core.errors import ConflictError
+from countersign.core.errors import AccessDeniedError, ConflictError
+from countersign.core.row_level_security import enforce_row_level_security
 from countersign.core.tests.concurrency import run_on_new_connection, run_overlapping
-from countersign.logbook.models import EntryEvent, MonthlyVerification
+from countersign.logbook.models import EntryAction, EntryEvent, MonthlyVerification
 from countersign.logbook.services.entries import create_entry
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 from countersign.reviews.services.bulk_verification import bulk_verify_entries
 from countersign.reviews.services.decisions import verify_entry
 from countersign.reviews.services.months import sign_off_months
+from countersign.reviews.services.transitions import (
+    Decision,
+    lock_residents_of_entries,
+    record_decision,
+)
 from countersign.reviews.tests.requests import DECEMBER_DAY
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -98,3 +104,18 @@ def test_bulk_and_single_verifications_do_not_deadlock(college):
         list(executor.map(run_write, writes))
 
     assert (EntryEvent.objects.count(), get_month_statuses()) == (6, ["done", "done"])
+
+
+def test_decision_is_refused_if_the_policy_skips_the_entry(college):
+    entry = EntryFactory(user=college.resident)
+    decision = Decision(action=EntryAction.VERIFIED, score=4)
+
+    with pytest.raises(AccessDeniedError), enforce_row_level_security(college.co_guide.id):
+        record_decision(college.co_guide, "Guide", [entry], decision)
+
+
+def test_entry_that_is_still_a_draft_cannot_be_locked(college):
+    entries = [EntryFactory(user=college.resident, status=name) for name in ("submitted", "draft")]
+
+    with pytest.raises(AccessDeniedError), enforce_row_level_security(college.hod.id):
+        lock_residents_of_entries([entry.id for entry in entries])

@@ -163,3 +163,13 @@ def test_alert_links_to_the_entry_without_clinical_text(
     alert = college.resident.notifications.get()
     assert (alert.title, alert.path) == (f"Entry {verb}", f"/entries/{entry.id}")
     assert alert.body == f"Dr. Kavita Shah {verb} your procedure entry of 8 Jan 2027."
+
+
+@pytest.mark.parametrize("action", ["verify", "return"])
+def test_response_equals_the_stored_entry(college, create_client, action):
+    client = create_client(college.guide)
+    entry = EntryFactory(user=college.resident, competency=college.competency)
+
+    response = post_decision(client, entry, action, score=4, comment="Add notes")
+
+    assert response.json() == client.get(f"/api/entries/{entry.id}").json()
