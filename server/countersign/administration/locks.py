@@ -21,7 +21,8 @@ def lock_person(admin: User, person_id: UUID) -> User:
     """Also takes the person's lock, which their own profile and logbook writes hold."""
     college_id = lock_college(admin)
     acquire_locks([person_id])
-    return User.objects.select_related("department").get(id=person_id, college_id=college_id)
+    people = User.objects.select_related("department", "resident_profile")
+    return people.get(id=person_id, college_id=college_id)
 
 
 def lock_department(admin: User, department_id: UUID) -> Department:

@@ -104,6 +104,7 @@ def unlink_guides(resident: ResidentProfile) -> list[str]:
 def correct_course(person: User, values: dict[str, Any], is_moved: bool) -> None:
     """Unless given, `course_end_date` moves with its default, so an extension keeps its length."""
     resident = person.resident_profile
+    previous_dates = (resident.admission_date, resident.course_end_date)
     previous_default = get_default_course_end_date(resident.admission_date, resident.specialty)
     specialty_id = values.get("specialty_id", resident.specialty_id)
     if is_moved or specialty_id != resident.specialty_id:
@@ -119,5 +120,5 @@ def correct_course(person: User, values: dict[str, Any], is_moved: bool) -> None
     if resident.course_end_date <= resident.admission_date:
         raise RuleError("The course must end after the admission date.", field="course_end_date")
     resident.save()
-    if person.approved_at:
+    if person.approved_at and (resident.admission_date, resident.course_end_date) != previous_dates:
         create_course_months([resident])
