@@ -14,6 +14,7 @@ application = get_wsgi_application()
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
 
-# At the default threshold of 700, every request triggers a collection that promotes its own live
-# objects. Their garbage then causes a full pass of 15 to 30 ms about every 150 requests.
-gc.set_threshold(10_000)
+# At the default threshold of 700, most requests trigger a collection that promotes their own live
+# objects. That garbage causes a full pass of 15 to 30 ms about every 150 requests. A much higher
+# threshold would make each young collection that long instead.
+gc.set_threshold(3000)
