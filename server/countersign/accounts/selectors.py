@@ -9,10 +9,18 @@ from django.db.models import Count, F, QuerySet
 
 from countersign.accounts.models import AccountStatus, ResidentProfile, Supervision, User, UserRole
 from countersign.core.errors import AccessDeniedError
-from countersign.core.sql import fetch_rows
+from countersign.core.sql import fetch_records, fetch_rows, list_columns
 
 RESIDENT_NAME_ANNOTATION = {"resident_name": F("resident__user__full_name")}
-ACTIVE_HODS = User.objects.filter(role=UserRole.HOD, status=AccountStatus.ACTIVE)
+SELECT_ACTIVE_HOD = f"""
+SELECT {list_columns(User)} FROM accounts_user
+WHERE department_id = %s AND role = 'hod' AND status = 'active'
+"""
+SELECT_CO_GUIDES = f"""
+SELECT {list_columns(User, "faculty")}
+FROM accounts_user faculty JOIN accounts_coguidelink link ON link.faculty_id = faculty.id
+WHERE link.resident_id = %s ORDER BY faculty.full_name
+"""
 SELECT_DECISION_RIGHTS = (
     "SELECT resident_id, is_guide OR is_hod FROM accounts_supervision WHERE faculty_id = %s"
 )
@@ -87,7 +95,12 @@ def get_supervision(faculty: User, resident_id: UUID) -> Supervision:
 
 
 def find_hod(department_id: UUID | None) -> User | None:
-    return ACTIVE_HODS.filter(department_id=department_id).first() if department_id else None
+    return next(iter(fetch_records(User, SELECT_ACTIVE_HOD, [department_id])), None)
+
+
+def list_co_guides(resident: ResidentProfile) -> list[User]:
+    """Returns them by name."""
+    return fetch_records(User, SELECT_CO_GUIDES, [resident.pk])
 
 
 def can_submit(resident: ResidentProfile) -> bool:

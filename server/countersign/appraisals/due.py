@@ -14,6 +14,10 @@ from countersign.core.dates import get_today
 # An appraisal falls due this long before the last day of its quarter.
 NOTICE_PERIOD = timedelta(days=14)
 
+SUBMITTED_QUARTERS = Appraisal.objects.filter(status=AppraisalStatus.SUBMITTED).values_list(
+    "resident_id", "year", "quarter"
+)
+
 
 def get_latest_due_quarter() -> Quarter:
     today = get_today()
@@ -24,10 +28,7 @@ def get_latest_due_quarter() -> Quarter:
 def get_submitted_quarters(residents: Collection[ResidentProfile]) -> dict[UUID, set[Quarter]]:
     """Returns each resident's quarters with a submitted appraisal."""
     quarters: dict[UUID, set[Quarter]] = {resident.pk: set() for resident in residents}
-    appraisals = Appraisal.objects.filter(
-        resident_id__any=quarters, status=AppraisalStatus.SUBMITTED
-    )
-    for resident_id, year, number in appraisals.values_list("resident_id", "year", "quarter"):
+    for resident_id, year, number in SUBMITTED_QUARTERS.filter(resident_id__any=quarters):
         quarters[resident_id].add(Quarter(year, number))
     return quarters
 

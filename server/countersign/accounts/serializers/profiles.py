@@ -66,8 +66,7 @@ class ResidentProfileSerializer(ModelSerializer[ResidentProfile]):
 
     @extend_schema_field(FacultyMemberSerializer(many=True))
     def get_co_guides(self, resident: ResidentProfile) -> Any:
-        co_guides = User.objects.filter(co_guide_links__resident=resident).order_by("full_name")
-        return FacultyMemberSerializer(co_guides, many=True).data
+        return FacultyMemberSerializer(selectors.list_co_guides(resident), many=True).data
 
     @extend_schema_field(FacultyMemberSerializer(allow_null=True))
     def get_hod(self, resident: ResidentProfile) -> Any:

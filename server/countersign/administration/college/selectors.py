@@ -7,9 +7,9 @@ from django.db.models.functions import Lower
 from countersign.accounts.models import AccountStatus, User, UserRole
 from countersign.administration.models import AdminLogEntry
 from countersign.administration.people.selectors import (
+    ACTIVE_FACULTY,
     ACTIVE_RESIDENT_COUNT,
     DETAILED_PEOPLE,
-    GROUP_FILTERS,
     PeopleGroup,
     count_groups,
     filter_people,
@@ -22,7 +22,7 @@ from countersign.curriculum.models import DepartmentSpecialty
 
 OVERVIEW_ROW_COUNT = 3
 IS_ACTIVE_RESIDENT = Q(users__role=UserRole.RESIDENT, users__status=AccountStatus.ACTIVE)
-FACULTY = sort_people(User.objects.filter(GROUP_FILTERS[PeopleGroup.FACULTY]))
+FACULTY = sort_people(ACTIVE_FACULTY)
 OFFERINGS = DepartmentSpecialty.objects.select_related("specialty")
 DETAILED_DEPARTMENTS = (
     Department.objects.annotate(

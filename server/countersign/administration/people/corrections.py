@@ -14,7 +14,7 @@ from countersign.administration.people.duties import remove_faculty_assignments
 from countersign.administration.people.selectors import get_person_department
 from countersign.core.dates import format_date
 from countersign.core.errors import RuleError
-from countersign.logbook.services.month_creation import create_course_months
+from countersign.logbook.services.month_creation import update_course_months
 
 PLAIN_COURSE_FIELDS = ("batch_year", "admission_date", "course_end_date", "registration_no")
 
@@ -121,4 +121,4 @@ def correct_course(person: User, values: dict[str, Any], is_moved: bool) -> None
         raise RuleError("The course must end after the admission date.", field="course_end_date")
     resident.save()
     if person.approved_at and (resident.admission_date, resident.course_end_date) != previous_dates:
-        create_course_months([resident])
+        update_course_months(resident)

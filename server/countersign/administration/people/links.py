@@ -18,8 +18,9 @@ from countersign.core.errors import AccessDeniedError, RuleError
 
 def assign_guide(residents: Sequence[User], guide: User, resident_notice: Notice) -> None:
     """Makes `guide` the guide of `residents`, and tells both."""
-    ResidentProfile.objects.filter(user__in=residents).update(guide=guide)
-    CoGuideLink.objects.filter(resident__user__in=residents, faculty=guide).delete()
+    resident_ids = [resident.id for resident in residents]
+    ResidentProfile.objects.filter(pk__any=resident_ids).update(guide=guide)
+    CoGuideLink.objects.filter(resident_id__any=resident_ids, faculty=guide).delete()
     title = "You have a new resident" if len(residents) == 1 else "You have new residents"
     body = f"You are now the guide of {join_names(residents)}."
     send_notices(Notice([guide], title, body), resident_notice)

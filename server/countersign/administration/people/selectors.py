@@ -2,9 +2,10 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
-from django.db.models import Count, Func, OuterRef, Prefetch, Q, QuerySet, Value
-from django.db.models.functions import Lower
+from django.db.models import Count, Func, OuterRef, Q, QuerySet, Value
+from django.db.models.functions import JSONObject, Lower
 
 from countersign.accounts.models import (
     FACULTY_ROLES,
@@ -42,6 +43,7 @@ GROUP_FILTERS: dict[str, Q] = {
     PeopleGroup.DECLINED: IS_PENDING & ~Q(decline_reason=""),
     PeopleGroup.DISABLED: Q(status=AccountStatus.DISABLED),
 }
+ACTIVE_FACULTY = User.objects.filter(GROUP_FILTERS[PeopleGroup.FACULTY])
 SEARCHED_FIELDS = ("full_name", "email", "mobile", "resident_profile__registration_no")
 
 NAME_WITHOUT_TITLE = Func(
@@ -53,6 +55,15 @@ NAME_WITHOUT_TITLE = Func(
 )
 ACTIVE_RESIDENT_COUNT = build_row_count(
     ResidentProfile.objects.filter(guide_id=OuterRef("id"), user__status=AccountStatus.ACTIVE)
+)
+CO_GUIDES = ArraySubquery(
+    CoGuideLink.objects.filter(resident_id=OuterRef("id"))
+    .order_by("faculty__full_name")
+    .values(
+        json=JSONObject(
+            id="faculty_id", full_name="faculty__full_name", designation="faculty__designation"
+        )
+    )
 )
 
 
@@ -89,14 +100,8 @@ def sort_people(people: QuerySet[User]) -> QuerySet[User]:
 # People with everything that PersonSerializer reads.
 DETAILED_PEOPLE = (
     sort_people(User.objects.all())
-    .annotate(resident_count=ACTIVE_RESIDENT_COUNT)
+    .annotate(resident_count=ACTIVE_RESIDENT_COUNT, co_guides=CO_GUIDES)
     .select_related("department", "resident_profile__specialty", "resident_profile__guide")
-    .prefetch_related(
-        Prefetch(
-            "resident_profile__co_guide_links",
-            CoGuideLink.objects.select_related("faculty").order_by("faculty__full_name"),
-        )
-    )
 )
 
 
@@ -118,8 +123,8 @@ def get_person_department(person: User) -> Department:
 
 def get_department_faculty(department: Department, faculty_id: UUID, *, field: str) -> User:
     """Returns an active faculty member of `department`, or raises a RuleError for `field`."""
-    faculty = filter_people(department.college_id, PeopleGroup.FACULTY, department_id=department.id)
-    member = faculty.filter(id=faculty_id).first()
-    if member is None:
-        raise RuleError(f"Choose an approved faculty member of {department.name}.", field=field)
-    return member
+    try:
+        return ACTIVE_FACULTY.get(id=faculty_id, department_id=department.id)
+    except User.DoesNotExist as error:
+        message = f"Choose an approved faculty member of {department.name}."
+        raise RuleError(message, field=field) from error

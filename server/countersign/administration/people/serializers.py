@@ -1,6 +1,5 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from countersign.accounts.models import ResidentProfile, User
@@ -8,7 +7,6 @@ from countersign.accounts.serializers.fields import BatchYearField, EmailField, 
 from countersign.accounts.serializers.profiles import FacultyMemberSerializer
 from countersign.administration.people.selectors import PeopleGroup
 from countersign.colleges.serializers import DepartmentSerializer
-from countersign.core.representation import get_shared_serializer
 from countersign.core.serializers import (
     BoundedListField,
     CalendarDateField,
@@ -26,7 +24,7 @@ MAX_LINKED_RESIDENTS = 500
 class PersonCourseSerializer(ModelSerializer[ResidentProfile]):
     specialty = SpecialtySerializer()
     guide = FacultyMemberSerializer(allow_null=True)
-    co_guides = serializers.SerializerMethodField()
+    co_guides = FacultyMemberSerializer(source="user.co_guides", many=True, read_only=True)
 
     class Meta:
         model = ResidentProfile
@@ -38,13 +36,6 @@ class PersonCourseSerializer(ModelSerializer[ResidentProfile]):
             "registration_no",
             "guide",
             "co_guides",
-        ]
-
-    @extend_schema_field(FacultyMemberSerializer(many=True))
-    def get_co_guides(self, resident: ResidentProfile) -> Any:
-        serializer = get_shared_serializer(FacultyMemberSerializer)
-        return [
-            serializer.to_representation(link.faculty) for link in resident.co_guide_links.all()
         ]
 
 

@@ -21,6 +21,8 @@ SEARCHED_FIELDS = ("title", "diagnosis", "patient_ref", "notes")
 # The values that EntrySerializer reads from other tables.
 NAME_ANNOTATIONS = {**RESIDENT_NAME_ANNOTATION, "competency_title": F("competency__title")}
 NAMED_ENTRIES = LogEntry.objects.annotate(**NAME_ANNOTATIONS)
+# Named tuples have the attributes that a serializer reads, and are cheaper than instances.
+ENTRY_ROWS = NAMED_ENTRIES.values_list(named=True)
 
 
 def build_readable_filter(user: User, resident_id: UUID | None = None) -> Q:

@@ -4,7 +4,6 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.conf import settings
-from django.db import connection
 from django.db.models import F, Q
 from django.utils import timezone
 
@@ -12,6 +11,7 @@ from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_month_start, get_today
 from countersign.core.expressions import MonthStart
 from countersign.core.row_level_security import bypass_row_level_security
+from countersign.core.sql import execute_statement
 from countersign.logbook.models import MonthlyVerification
 
 # One statement, because 10,000 residents have up to 360,000 months to check. ORDER BY makes
@@ -65,15 +65,20 @@ UNUSED_MONTHS_OUTSIDE_COURSE = MonthlyVerification.objects.filter(
 
 def create_course_months(residents: Iterable[ResidentProfile]) -> None:
     """
-    Creates the finished months of `residents`, after an approval or a change of course dates.
+    Creates the finished months of `residents` that are missing.
 
-    A new month has a `pending_since` only if it already has a submitted entry. Months outside the
-    course are deleted, unless they have a history.
+    A new month has a `pending_since` only if it already has a submitted entry.
     """
     resident_ids = [resident.pk for resident in residents]
     with bypass_row_level_security():
         insert_months(INSERT_COURSE_MONTHS, resident_ids=resident_ids, today=get_today())
-        UNUSED_MONTHS_OUTSIDE_COURSE.filter(resident_id__any=resident_ids).delete()
+
+
+def update_course_months(resident: ResidentProfile) -> None:
+    """Follows a change of course dates. A month outside the course stays if it has a history."""
+    create_course_months([resident])
+    with bypass_row_level_security():
+        UNUSED_MONTHS_OUTSIDE_COURSE.filter(resident_id=resident.pk).delete()
 
 
 def create_due_months() -> int:
@@ -87,6 +92,4 @@ def create_due_months() -> int:
 
 def insert_months(statement: str, **parameters: Any) -> int:
     clock = {"now": timezone.now(), "current_month": get_month_start(get_today())}
-    with connection.cursor() as cursor:
-        cursor.execute(statement, {**clock, **parameters})
-        return int(cursor.rowcount)
+    return execute_statement(statement, {**clock, **parameters})

@@ -6,7 +6,11 @@ from countersign.accounts.models import ResidentProfile, User
 from countersign.core.row_level_security import enforce_row_level_security
 from countersign.logbook.models import MonthEvent, MonthlyVerification
 from countersign.logbook.selectors.months import get_next_verification_date, get_overdue_months
-from countersign.logbook.services.month_creation import create_course_months, create_due_months
+from countersign.logbook.services.month_creation import (
+    create_course_months,
+    create_due_months,
+    update_course_months,
+)
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 
@@ -54,7 +58,7 @@ def test_shortened_course_loses_only_months_without_history(college):
         college.resident, admission_date=date(2026, 10, 5), course_end_date=date(2026, 10, 20)
     )
 
-    create_course_months([resident])
+    update_course_months(resident)
 
     assert set(get_pending_dates(college.resident)) == {date(2026, 10, 1), date(2026, 12, 1)}
 

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -14,7 +15,7 @@ from countersign.core.idempotency import RecordMutationSerializer, apply_once
 from countersign.core.serializers import validate_input
 from countersign.core.views import ListView
 from countersign.logbook.models import EntryStatus, LogEntry
-from countersign.logbook.selectors.entries import NAMED_ENTRIES, get_entry, search_entries
+from countersign.logbook.selectors.entries import ENTRY_ROWS, get_entry, search_entries
 from countersign.logbook.serializers.entries import (
     EntrySerializer,
     EntryUpdateSerializer,
@@ -36,8 +37,8 @@ class EntryListView(ListView[LogEntry]):
         query = validate_input(EntryQuerySerializer, self.request.query_params)
         return search_entries(get_user(self.request), query)
 
-    def get_page_queryset(self) -> QuerySet[LogEntry]:
-        return NAMED_ENTRIES.all()
+    def get_page_queryset(self) -> QuerySet[LogEntry, Any]:
+        return ENTRY_ROWS.all()
 
     @extend_schema(
         operation_id="createEntry", request=NewEntrySerializer, responses={201: EntrySerializer}

@@ -5,7 +5,7 @@ from datetime import datetime
 from django.utils.timezone import localdate
 
 from countersign.accounts.models import ResidentProfile, User
-from countersign.accounts.selectors import find_hod
+from countersign.accounts.selectors import find_hod, list_co_guides
 from countersign.appraisals.models import SCORE_FIELDS, Appraisal
 from countersign.colleges.models import Department
 from countersign.logbook.models import LogEntry
@@ -21,7 +21,6 @@ def convert_faculty(user: User) -> pdf.Faculty:
 
 def load_particulars(resident: ResidentProfile) -> pdf.Particulars:
     department = Department.objects.select_related("college").get(users=resident.user)
-    co_guides = User.objects.filter(co_guide_links__resident=resident).order_by("full_name")
     hod = find_hod(department.id)
     return pdf.Particulars(
         full_name=resident.user.full_name,
@@ -36,7 +35,7 @@ def load_particulars(resident: ResidentProfile) -> pdf.Particulars:
         admission_date=resident.admission_date,
         course_end_date=resident.course_end_date,
         guide=convert_faculty(resident.guide) if resident.guide else None,
-        co_guides=[convert_faculty(co_guide) for co_guide in co_guides],
+        co_guides=[convert_faculty(co_guide) for co_guide in list_co_guides(resident)],
         hod=convert_faculty(hod) if hod else None,
     )
 

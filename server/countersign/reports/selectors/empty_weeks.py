@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from django.db import connection
+from countersign.core.sql import fetch_rows
 
 # The conditions on `entry` are those of COUNTED_ENTRIES. The planner would turn NOT EXISTS into a
 # join that reads every entry of the resident.
@@ -32,6 +32,5 @@ WHERE profile.user_id = ANY(%(resident_ids)s::uuid[])
 
 def find_empty_weeks(resident_ids: list[UUID], end_date: date) -> dict[UUID, list[date]]:
     """Returns the Monday of each week of a resident's course, up to `end_date`, with no entry."""
-    with connection.cursor() as cursor:
-        cursor.execute(SELECT_EMPTY_WEEKS, {"resident_ids": resident_ids, "end_date": end_date})
-        return dict(cursor.fetchall())
+    parameters = {"resident_ids": resident_ids, "end_date": end_date}
+    return dict(fetch_rows(SELECT_EMPTY_WEEKS, parameters))

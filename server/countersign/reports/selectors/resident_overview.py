@@ -6,7 +6,7 @@ from django.db.models import OuterRef, Q
 
 from countersign.accounts.course import iterate_begun_months
 from countersign.accounts.models import ResidentProfile, User
-from countersign.accounts.selectors import get_visible_resident
+from countersign.accounts.selectors import get_visible_resident_ids
 from countersign.appraisals.models import Appraisal, AppraisalStatus
 from countersign.core.expressions import MonthStart, build_row_count
 from countersign.logbook.models import MonthlyVerification, MonthStatus
@@ -25,7 +25,7 @@ MONTHLY_FIGURES = COUNTED_ENTRIES.values(month=MonthStart("activity_date")).anno
     **FIGURE_AGGREGATES
 )
 IS_OUTER_RESIDENT = Q(resident_id=OuterRef("pk"))
-RECORD_COUNTS = ResidentProfile.objects.values(
+COUNTED_RESIDENTS = ResidentProfile.objects.select_related("user", "specialty", "guide").annotate(
     verified_month_count=build_row_count(
         MonthlyVerification.objects.filter(IS_OUTER_RESIDENT, status=MonthStatus.DONE)
     ),
@@ -52,14 +52,16 @@ class ResidentOverview(EntryFigures):
 
 
 def get_resident_overview(faculty: User, resident_id: UUID) -> ResidentOverview:
-    resident = get_visible_resident(faculty, resident_id)
+    resident = COUNTED_RESIDENTS.get(pk__any=get_visible_resident_ids(faculty, resident_id))
     queue_entries = get_queue_entries(faculty, resident_id)
     [standing] = get_standings(faculty, [resident], get_course_weeks([resident]), queue_entries)
     activity = get_monthly_activity(resident)
     return ResidentOverview(
         standing=standing,
         activity=activity,
-        **RECORD_COUNTS.get(pk=resident.pk),
+        verified_month_count=resident.verified_month_count,
+        submitted_appraisal_count=resident.submitted_appraisal_count,
+        thesis_item_count=resident.thesis_item_count,
         drp_day_count=get_drp_progress([resident_id])[resident_id].completed_days,
         **{name: sum(getattr(month, name) for month in activity) for name in FIGURE_AGGREGATES},
     )

@@ -13,9 +13,13 @@ from countersign.accounts.models import ResidentProfile
 from countersign.core.dates import get_today, get_week_start
 from countersign.postings.models import Rotation, RotationKind
 from countersign.reports.selectors.empty_weeks import find_empty_weeks
-from countersign.reports.selectors.entry_figures import get_counted_entries
+from countersign.reports.selectors.entry_figures import COUNTED_ENTRIES
 
 WEEK = timedelta(weeks=1)
+LEAVES = Rotation.objects.filter(kind=RotationKind.LEAVE)
+WEEK_COUNTS = COUNTED_ENTRIES.values_list("resident_id", "week_start").annotate(
+    entry_count=Count("*")
+)
 
 
 class WeekStatus(TextChoices):
@@ -86,7 +90,7 @@ def get_recent_and_missing_weeks(
 
 def load_leaves(resident_ids: list[UUID]) -> defaultdict[UUID, list[Rotation]]:
     leaves = defaultdict(list)
-    for leave in Rotation.objects.filter(resident_id__any=resident_ids, kind=RotationKind.LEAVE):
+    for leave in LEAVES.filter(resident_id__any=resident_ids):
         leaves[leave.resident_id].append(leave)
     return leaves
 
@@ -107,10 +111,9 @@ def get_missing_weeks_between(
 def count_entries_by_week(
     resident_ids: list[UUID], start_date: date, end_date: date
 ) -> defaultdict[UUID, dict[date, int]]:
-    entries = get_counted_entries(resident_ids)
+    rows = WEEK_COUNTS.filter(resident_id__any=resident_ids)
     if (start_date, end_date) != (date.min, date.max):
-        entries = entries.filter(week_start__range=(get_week_start(start_date), end_date))
-    rows = entries.values_list("resident_id", "week_start").annotate(entry_count=Count("*"))
+        rows = rows.filter(week_start__range=(get_week_start(start_date), end_date))
     counts: defaultdict[UUID, dict[date, int]] = defaultdict(dict)
     for resident_id, week_start, entry_count in rows:
         counts[resident_id][week_start] = entry_count

@@ -22,7 +22,7 @@ ACHIEVEMENTS = LogEntry.objects.filter(
     status=EntryStatus.VERIFIED,
 )
 RETURNS = EntryEvent.objects.filter(entry_id=OuterRef("id")).exclude(reason="")
-# Named tuples have the attributes that the serializer reads, and are cheaper than instances.
+# Named tuples, like ENTRY_ROWS.
 REVIEW_ENTRIES = NAMED_ENTRIES.annotate(
     admission_date=F("resident__admission_date"),
     course_years=F("resident__specialty__course_years"),

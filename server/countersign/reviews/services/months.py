@@ -1,6 +1,6 @@
 """The HOD's verification and the guide's sign-off of months."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -33,7 +33,7 @@ MONTHS = MonthlyVerification.objects.select_related("resident").annotate(
 @dataclass(frozen=True)
 class SignOffResult:
     signed_off_count: int
-    unreviewed_months: list[MonthlyVerification]
+    unreviewed_months: Sequence[MonthlyVerification]
 
 
 def sign_off_months(faculty: User, month_ids: Collection[UUID]) -> SignOffResult:
@@ -79,7 +79,7 @@ def complete_reviewed_months(faculty: User, entries: list[LogEntry]) -> list[Mon
     return mark_months_done(faculty, months)
 
 
-def mark_months_done(hod: User, months: list[MonthlyVerification]) -> list[MonthlyVerification]:
+def mark_months_done(hod: User, months: Sequence[MonthlyVerification]) -> list[MonthlyVerification]:
     """Returns those of `months` that were pending."""
     pending_months = [month for month in months if month.status == MonthStatus.PENDING]
     if not pending_months:
@@ -95,7 +95,7 @@ def mark_months_done(hod: User, months: list[MonthlyVerification]) -> list[Month
     return pending_months
 
 
-def record_guide_sign_offs(faculty: User, months: list[MonthlyVerification]) -> None:
+def record_guide_sign_offs(faculty: User, months: Sequence[MonthlyVerification]) -> None:
     """Signs the unsigned `months` of the residents whose guide is `faculty`, who may be the HOD."""
     unsigned_months = [
         month
@@ -113,7 +113,7 @@ def record_guide_sign_offs(faculty: User, months: list[MonthlyVerification]) -> 
 
 
 def record_month_events(
-    faculty: User, months: list[MonthlyVerification], action: MonthAction
+    faculty: User, months: Sequence[MonthlyVerification], action: MonthAction
 ) -> None:
     events = [
         MonthEvent(

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.request import Request
@@ -35,8 +37,8 @@ class MonthListView(ListView[MonthlyVerification]):
         query = validate_input(MonthQuerySerializer, self.request.query_params)
         return search_months(get_user(self.request), **query)
 
-    def get_page_queryset(self) -> QuerySet[MonthlyVerification]:
-        return get_annotated_months(get_user(self.request))
+    def get_page_queryset(self) -> QuerySet[MonthlyVerification, Any]:
+        return get_annotated_months(get_user(self.request)).values_list(named=True)
 
 
 class MonthSummaryView(APIView):
