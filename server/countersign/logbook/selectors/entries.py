@@ -1,9 +1,9 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
-from django.db.models.functions import Collate, Upper
-from django.db.models.lookups import Contains
+from django.db.models import F, Func, Lookup, Q, QuerySet, TextField, Value
+from django.db.models.functions import Collate, StrIndex, Upper
+from django.db.models.lookups import GreaterThan, IContains
 
 from countersign.accounts.models import User
 from countersign.accounts.selectors import RESIDENT_NAME_ANNOTATION, get_visible_resident_ids
@@ -17,7 +17,16 @@ LOOKUPS_BY_PARAMETER = {
     "start_date": "activity_date__gte",
     "end_date": "activity_date__lte",
 }
-SEARCHED_FIELDS = ("title", "diagnosis", "patient_ref", "notes")
+# A searched word has no space, so it cannot match across two of these columns.
+SEARCHED_TEXT = Func(
+    "title",
+    "diagnosis",
+    "patient_ref",
+    "notes",
+    template="(%(expressions)s)",
+    arg_joiner=" || ' ' || ",
+    output_field=TextField(),
+)
 # The values that EntrySerializer reads from other tables.
 NAME_ANNOTATIONS = {**RESIDENT_NAME_ANNOTATION, "competency_title": F("competency__title")}
 NAMED_ENTRIES = LogEntry.objects.annotate(**NAME_ANNOTATIONS)
@@ -58,9 +67,9 @@ def search_entries(user: User, query: dict[str, Any]) -> QuerySet[LogEntry]:
     return entries.order_by("-activity_date", "-created_at", "-id")
 
 
-def build_word_filter(word: str) -> Q:
+def build_word_filter(word: str) -> Lookup[Any]:
     if not word.isascii():
-        return Q(*[(f"{field}__icontains", word) for field in SEARCHED_FIELDS], _connector=Q.OR)
-    # The C collation converts only ASCII letters, which is several times faster.
-    texts = [Upper(Collate(field, "C")) for field in SEARCHED_FIELDS]
-    return Q(*[Contains(text, word.upper()) for text in texts], _connector=Q.OR)
+        return IContains(SEARCHED_TEXT, word)
+    # The C collation converts only ASCII letters, which is several times faster. With LIKE, the
+    # planner expects almost no match, and sorts every entry instead of stopping after one page.
+    return GreaterThan(StrIndex(Upper(Collate(SEARCHED_TEXT, "C")), Value(word.upper())), 0)

@@ -155,3 +155,11 @@ def test_search_matches_a_wildcard_character_literally(college, create_client, s
     page = create_client(college.resident).get("/api/entries", {"search": search})
 
     assert get_titles(page) == [f"Burns {search}"]
+
+
+def test_search_word_does_not_span_two_fields(college, create_client):
+    EntryFactory(user=college.resident, title="Chest drain", diagnosis="Empyema")
+
+    page = create_client(college.resident).get("/api/entries", {"search": "drainempyema"})
+
+    assert get_titles(page) == []
