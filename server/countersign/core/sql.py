@@ -1,7 +1,7 @@
 """
-Runs the few statements that are written in SQL because most requests need them.
+Runs the statements that are written in SQL.
 
-The ORM takes longer to compile such a statement than PostgreSQL takes to run it.
+The ORM either cannot express them, or takes longer to compile them than PostgreSQL to run them.
 """
 
 from collections.abc import Mapping, Sequence
