@@ -1,31 +1,27 @@
 from typing import Any
 
+from django.db.models import F
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import Token
 
-from countersign.accounts.models import User
+from countersign.accounts.models import AccountStatus, User
 from countersign.core.row_level_security import set_current_user
-from countersign.core.sql import fetch_records, list_columns
 
 SESSION_ID_CLAIM = "session_id"
-SELECT_SESSION_USER = f"""
-SELECT {list_columns(User, "account")}
-FROM accounts_user account JOIN accounts_session session ON session.user_id = account.id
-WHERE account.id = %s AND session.id = %s AND account.status <> 'disabled'
-"""
+ENABLED_USERS = User.objects.exclude(status=AccountStatus.DISABLED).alias(session_id=F("sessions"))
 
 
 def authenticate_token(token: Token) -> User:
     """Returns the user of a validated `token`, and sets them as the database identity."""
     # The identity comes first, because the policy would otherwise hide the user's own row.
     set_current_user(token["user_id"])
-    users = fetch_records(User, SELECT_SESSION_USER, [token["user_id"], token[SESSION_ID_CLAIM]])
-    if not users:
-        raise AuthenticationFailed
-    return users[0]
+    try:
+        return ENABLED_USERS.get(id=token["user_id"], session_id=token[SESSION_ID_CLAIM])
+    except User.DoesNotExist as error:
+        raise AuthenticationFailed from error
 
 
 class SessionTokenAuthentication(JWTAuthentication):

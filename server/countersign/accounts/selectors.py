@@ -8,22 +8,12 @@ from uuid import UUID
 from django.db.models import Count, F, QuerySet
 
 from countersign.accounts.models import AccountStatus, ResidentProfile, Supervision, User, UserRole
+from countersign.accounts.models.residents import CAN_DECIDE
 from countersign.core.errors import AccessDeniedError
-from countersign.core.sql import fetch_records, fetch_rows, list_columns
 
 RESIDENT_NAME_ANNOTATION = {"resident_name": F("resident__user__full_name")}
-SELECT_ACTIVE_HOD = f"""
-SELECT {list_columns(User)} FROM accounts_user
-WHERE department_id = %s AND role = 'hod' AND status = 'active'
-"""
-SELECT_CO_GUIDES = f"""
-SELECT {list_columns(User, "faculty")}
-FROM accounts_user faculty JOIN accounts_coguidelink link ON link.faculty_id = faculty.id
-WHERE link.resident_id = %s ORDER BY faculty.full_name
-"""
-SELECT_DECISION_RIGHTS = (
-    "SELECT resident_id, is_guide OR is_hod FROM accounts_supervision WHERE faculty_id = %s"
-)
+ACTIVE_HODS = User.objects.filter(role=UserRole.HOD, status=AccountStatus.ACTIVE)
+DECISION_RIGHTS = Supervision.objects.values_list("resident_id", CAN_DECIDE)
 
 
 def get_college_id(user: User) -> UUID:
@@ -36,7 +26,7 @@ def get_decision_rights(faculty: User) -> dict[UUID, bool]:
     """Maps each resident whom `faculty` may read to whether `faculty` may decide for them."""
     if faculty.cached_decision_rights is not None:
         return faculty.cached_decision_rights
-    return dict(fetch_rows(SELECT_DECISION_RIGHTS, [faculty.id]))
+    return dict(DECISION_RIGHTS.filter(faculty_id=faculty.id))
 
 
 def cache_decision_rights(faculty: User) -> User:
@@ -95,12 +85,11 @@ def get_supervision(faculty: User, resident_id: UUID) -> Supervision:
 
 
 def find_hod(department_id: UUID | None) -> User | None:
-    return next(iter(fetch_records(User, SELECT_ACTIVE_HOD, [department_id])), None)
+    return ACTIVE_HODS.filter(department_id=department_id).first() if department_id else None
 
 
 def list_co_guides(resident: ResidentProfile) -> list[User]:
-    """Returns them by name."""
-    return fetch_records(User, SELECT_CO_GUIDES, [resident.pk])
+    return list(User.objects.filter(co_guide_links__resident=resident).order_by("full_name"))
 
 
 def can_submit(resident: ResidentProfile) -> bool:

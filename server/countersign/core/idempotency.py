@@ -1,6 +1,5 @@
 """Makes a write safe to retry after its response was lost."""
 
-import json
 from collections.abc import Callable
 from functools import wraps
 from typing import Any
@@ -14,12 +13,8 @@ from countersign.core.locks import acquire_locks
 from countersign.core.models import AppliedMutation
 from countersign.core.representation import get_shared_serializer
 from countersign.core.serializers import RevisionField, Serializer
-from countersign.core.sql import fetch_rows, insert_records
 
-SELECT_STORED_RESPONSE = """
-SELECT response_body::text, response_status FROM core_appliedmutation
-WHERE user_id = %(user_id)s AND mutation_id = %(mutation_id)s
-"""
+STORED_RESPONSES = AppliedMutation.objects.values_list("response_body", "response_status")
 
 
 class MutationSerializer(Serializer):
@@ -54,15 +49,13 @@ def apply_once(handler: Callable[..., Response]) -> Callable[..., Response]:
 
         key = {"user_id": request.user.pk, "mutation_id": mutation_id}
         acquire_locks([f"{request.user.pk}:{mutation_id}"])
-        if stored_responses := fetch_rows(SELECT_STORED_RESPONSE, key):
-            [(body, status)] = stored_responses
-            return Response(body and json.loads(body), status)
+        if stored_responses := STORED_RESPONSES.filter(**key):
+            return Response(*stored_responses[0])
 
         response = handler(view, request, **path_parameters)
-        mutation = AppliedMutation(
+        AppliedMutation.objects.create(
             **key, response_status=response.status_code, response_body=response.data
         )
-        insert_records([mutation])
         return response
 
     return handle_request

@@ -8,12 +8,7 @@ from typing import Protocol
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-from countersign.core.sql import fetch_records, insert_records, list_columns
 from countersign.notifications.models import DeviceToken, Notification, StoredPushMessage
-
-SELECT_DEVICES = (
-    f"SELECT {list_columns(DeviceToken)} FROM notifications_devicetoken WHERE user_id = ANY(%s)"
-)
 
 
 @dataclass(frozen=True)
@@ -31,18 +26,17 @@ class StoredPushSender:
     """Stores each message until its device fetches it, which needs no push vendor."""
 
     def send(self, messages: Sequence[PushMessage]) -> None:
-        records = [
-            StoredPushMessage(device_id=message.device.id, notification_id=message.notification.id)
+        StoredPushMessage.objects.bulk_create(
+            StoredPushMessage(device=message.device, notification=message.notification)
             for message in messages
-        ]
-        insert_records(records)
+        )
 
 
 def push_notifications(notifications: Sequence[Notification]) -> None:
     """Sends each of the saved `notifications` to every device of its user."""
     user_ids = {notification.user_id for notification in notifications}
     devices_by_user = defaultdict(list)
-    for device in fetch_records(DeviceToken, SELECT_DEVICES, [list(user_ids)]):
+    for device in DeviceToken.objects.filter(user_id__any=user_ids):
         devices_by_user[device.user_id].append(device)
     messages = [
         PushMessage(device, notification)

@@ -5,7 +5,6 @@ from collections.abc import Iterable
 from django.db import transaction
 
 from countersign.core.row_level_security import bypass_row_level_security
-from countersign.core.sql import insert_records
 from countersign.notifications import tasks
 from countersign.notifications.broker import publish_after_commit
 from countersign.notifications.models import Notification, OutgoingEmail
@@ -14,17 +13,16 @@ from countersign.notifications.push import push_notifications
 
 def send_alerts(notifications: Iterable[Notification]) -> None:
     """Stores unsaved `notifications` in this transaction, and pushes them after it commits."""
-    if records := list(notifications):
-        with bypass_row_level_security():
-            insert_records(records)
-        transaction.on_commit(lambda: push_notifications(records), robust=True)
+    with bypass_row_level_security():
+        saved_notifications = Notification.objects.bulk_create(notifications)
+    transaction.on_commit(lambda: push_notifications(saved_notifications), robust=True)
 
 
 def queue_emails(emails: Iterable[OutgoingEmail]) -> None:
     """Stores unsaved `emails` in this transaction; they are sent after it commits."""
-    if records := list(emails):
-        with bypass_row_level_security():
-            insert_records(records)
+    with bypass_row_level_security():
+        saved_emails = OutgoingEmail.objects.bulk_create(emails)
+    if saved_emails:
         publish_after_commit(tasks.send_queued_emails)
 
 

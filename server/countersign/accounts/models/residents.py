@@ -45,6 +45,12 @@ class CoGuideLink(BaseModel):
         ]
 
 
+# `Supervision.can_decide` as a query expression.
+CAN_DECIDE = models.ExpressionWrapper(
+    models.Q(is_guide=True) | models.Q(is_hod=True), models.BooleanField()
+)
+
+
 class Supervision(models.Model):
     """
     A database view with one row per active faculty member and resident whom they may read.

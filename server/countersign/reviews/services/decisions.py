@@ -3,10 +3,12 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import F
+
 from countersign.accounts.models import Supervision, User
 from countersign.core.errors import AccessDeniedError, ConflictError
-from countersign.core.sql import build_record, fetch_rows, list_columns
 from countersign.logbook.models import EntryAction, EntryStatus, LogEntry
+from countersign.logbook.selectors.entries import NAMED_ENTRIES
 from countersign.logbook.services.months import reopen_month
 from countersign.notifications.models import NotificationKind
 from countersign.notifications.services import send_alerts
@@ -22,15 +24,12 @@ from countersign.reviews.services.transitions import (
     record_decision,
 )
 
-SELECT_SUPERVISED_ENTRY = f"""
-SELECT supervision.is_guide, supervision.is_hod, resident.full_name, item.title,
-       {list_columns(LogEntry, "entry")}
-FROM logbook_logentry entry
-JOIN accounts_supervision supervision ON supervision.resident_id = entry.resident_id
-JOIN accounts_user resident ON resident.id = entry.resident_id
-LEFT JOIN curriculum_competencyitem item ON item.id = entry.competency_id
-WHERE entry.id = %s AND entry.status <> 'draft' AND supervision.faculty_id = %s
-"""
+# An entry once for each faculty member who supervises its resident.
+SUPERVISED_ENTRIES = NAMED_ENTRIES.exclude(status=EntryStatus.DRAFT).annotate(
+    faculty_id=F("resident__supervisions__faculty_id"),
+    is_guide=F("resident__supervisions__is_guide"),
+    is_hod=F("resident__supervisions__is_hod"),
+)
 
 
 def verify_entry(
@@ -66,23 +65,13 @@ def decide_entry(
     faculty: User, entry_id: UUID, expected_status: EntryStatus, revision: int, decision: Decision
 ) -> LogEntry:
     lock_residents_of_entries([entry_id])
-    entry, supervision = get_supervised_entry(faculty, entry_id)
+    entry = SUPERVISED_ENTRIES.get(id=entry_id, faculty_id=faculty.id)
+    supervision = Supervision(is_guide=entry.is_guide, is_hod=entry.is_hod)
     if not supervision.can_decide:
         raise AccessDeniedError("Only the guide or the head of department can decide on an entry.")
     check_entry_state(entry, expected_status, revision)
     record_decision(faculty, supervision.role_label, [entry], decision)
     return entry
-
-
-def get_supervised_entry(faculty: User, entry_id: UUID) -> tuple[LogEntry, Supervision]:
-    """Reads a row of NAMED_ENTRIES and the relation of `faculty` to its resident in one query."""
-    rows = fetch_rows(SELECT_SUPERVISED_ENTRY, [entry_id, faculty.id])
-    if not rows:
-        raise AccessDeniedError
-    [(is_guide, is_hod, resident_name, competency_title, *values)] = rows
-    entry = build_record(LogEntry, values)
-    entry.resident_name, entry.competency_title = resident_name, competency_title
-    return entry, Supervision(is_guide=is_guide, is_hod=is_hod)
 
 
 def check_entry_state(entry: LogEntry, expected_status: EntryStatus, revision: int) -> None:

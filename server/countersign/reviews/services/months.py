@@ -11,7 +11,6 @@ from countersign.accounts.models import User, UserRole
 from countersign.core.dates import get_month_start
 from countersign.core.errors import AccessDeniedError
 from countersign.core.locks import acquire_locks
-from countersign.core.sql import insert_records
 from countersign.logbook.models import (
     LogEntry,
     MonthAction,
@@ -115,7 +114,7 @@ def record_guide_sign_offs(faculty: User, months: Sequence[MonthlyVerification])
 def record_month_events(
     faculty: User, months: Sequence[MonthlyVerification], action: MonthAction
 ) -> None:
-    events = [
+    MonthEvent.objects.bulk_create(
         MonthEvent(
             verification_id=month.id,
             resident_id=month.resident_id,
@@ -124,5 +123,4 @@ def record_month_events(
             actor_name=faculty.full_name,
         )
         for month in months
-    ]
-    insert_records(events)
+    )
