@@ -88,5 +88,9 @@ def find_hod(department_id: UUID | None) -> User | None:
     return ACTIVE_HODS.filter(department_id=department_id).first() if department_id else None
 
 
+def list_co_guides(resident: ResidentProfile) -> list[User]:
+    return list(User.objects.filter(co_guide_links__resident=resident).order_by("full_name"))
+
+
 def can_submit(resident: ResidentProfile) -> bool:
     return resident.user.status == AccountStatus.ACTIVE and resident.guide_id is not None

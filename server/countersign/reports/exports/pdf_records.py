@@ -5,10 +5,11 @@ from datetime import datetime
 from django.utils.timezone import localdate
 
 from countersign.accounts.models import ResidentProfile, User
-from countersign.accounts.selectors import find_hod
+from countersign.accounts.selectors import find_hod, list_co_guides
 from countersign.appraisals.models import SCORE_FIELDS, Appraisal
 from countersign.colleges.models import Department
 from countersign.logbook.models import LogEntry
+from countersign.logbook.selectors.progress import ItemProgress
 from countersign.postings.models import DrpPosting, Rotation
 from countersign.reports.pdf import logbook as pdf
 from countersign.thesis.models import ThesisItem
@@ -20,7 +21,6 @@ def convert_faculty(user: User) -> pdf.Faculty:
 
 def load_particulars(resident: ResidentProfile) -> pdf.Particulars:
     department = Department.objects.select_related("college").get(users=resident.user)
-    co_guides = User.objects.filter(co_guide_links__resident=resident).order_by("full_name")
     hod = find_hod(department.id)
     return pdf.Particulars(
         full_name=resident.user.full_name,
@@ -35,7 +35,7 @@ def load_particulars(resident: ResidentProfile) -> pdf.Particulars:
         admission_date=resident.admission_date,
         course_end_date=resident.course_end_date,
         guide=convert_faculty(resident.guide) if resident.guide else None,
-        co_guides=[convert_faculty(co_guide) for co_guide in co_guides],
+        co_guides=[convert_faculty(co_guide) for co_guide in list_co_guides(resident)],
         hod=convert_faculty(hod) if hod else None,
     )
 
@@ -58,6 +58,19 @@ def convert_entry(entry: LogEntry) -> pdf.Entry:
         competency_code=entry.competency.code if entry.competency else "",
         competency_title=entry.competency.title if entry.competency else "",
         notes=entry.notes,
+    )
+
+
+def convert_progress(progress: ItemProgress) -> pdf.CompetencyProgress:
+    return pdf.CompetencyProgress(
+        code=progress.item.code,
+        title=progress.item.title,
+        count_source=progress.item.count_source,
+        is_complete=progress.is_complete,
+        **{
+            role: pdf.Count(achieved=count.achieved, required=count.required)
+            for role, count in progress.counts.items()
+        },
     )
 
 
@@ -96,14 +109,15 @@ def convert_appraisal(appraisal: Appraisal) -> pdf.Appraisal:
     return pdf.Appraisal(
         year=appraisal.year,
         quarter=appraisal.quarter,
-        hod=pdf.Faculty(name=appraisal.hod_name),
+        hod=pdf.Faculty(name=appraisal.hod_name, designation=appraisal.hod_designation),
         submitted_on=localdate(appraisal.submitted_at),
         remarks=appraisal.remarks,
         **{name: getattr(appraisal, name) for name in SCORE_FIELDS},
     )
 
 
-def convert_sign_off(faculty_name: str, signed_at: datetime | None) -> pdf.SignOff | None:
+def convert_sign_off(name: str, designation: str, signed_at: datetime | None) -> pdf.SignOff | None:
     if signed_at is None:
         return None
-    return pdf.SignOff(faculty=pdf.Faculty(name=faculty_name), signed_on=localdate(signed_at))
+    faculty = pdf.Faculty(name=name, designation=designation)
+    return pdf.SignOff(faculty=faculty, signed_on=localdate(signed_at))

@@ -7,12 +7,14 @@ from pypdf import PdfReader
 
 from countersign.accounts.models import User
 from countersign.appraisals.models import SCORE_FIELDS, Appraisal
+from countersign.curriculum.models import CompetencyItem
 from countersign.logbook.tests.factories import EntryFactory
 from countersign.logbook.tests.month_factories import MonthFactory
 from countersign.postings.tests.factories import DrpPostingFactory, RotationFactory
 from countersign.reports.exports.pdf_content import get_printed_range
 from countersign.reports.exports.selection import Selection
 from countersign.reports.tests.pdf.reading import FRONT_MATTER_PAGE_COUNT, extract_text
+from countersign.reviews.tests.requests import post_sign_off
 from countersign.thesis.tests.factories import ThesisItemFactory
 
 
@@ -71,6 +73,26 @@ def test_competency_progress_counts_the_listed_entries(college, export_text):
     assert "1 / 2" in export_text(sections=["summary"])
 
 
+@pytest.mark.parametrize(
+    ("end_date", "expected_text"),
+    [("2026-06-01", "0 of 1 complete"), ("2026-06-02", "1 of 1 complete")],
+)
+def test_competency_is_complete_only_with_the_listed_entries(
+    college, export_text, end_date, expected_text
+):
+    CompetencyItem.objects.exclude(id=college.competency.id).delete()
+    CompetencyItem.objects.update(required_observed=0, required_assisted=0, required_performed=1)
+    EntryFactory(
+        user=college.resident,
+        status="verified",
+        role="performed",
+        competency=college.competency,
+        activity_date=date(2026, 6, 2),
+    )
+
+    assert expected_text in export_text(sections=["summary"], end_date=end_date)
+
+
 def test_unselected_section_is_omitted(college, export_text):
     EntryFactory(user=college.resident, status="verified", type="teaching", title="Suturing")
 
@@ -90,6 +112,26 @@ def test_record_is_printed(college, export_text, factory, values, expected_text)
     factory(user=college.resident, **values)
 
     assert expected_text in export_text()
+
+
+def test_sign_offs_keep_the_designations_at_signing(college, create_client, export_text):
+    month = MonthFactory(user=college.resident)
+    for faculty in (college.guide, college.hod):
+        post_sign_off(create_client(faculty), month)
+    User.objects.update(designation="Dean")
+
+    text = export_text(sections=["sign_offs"])
+
+    assert "Dr. Anil Rao Associate Professor · 8 Jan 2027" in text
+    assert "Dr. Kavita Shah Professor and Head · 8 Jan 2027" in text
+
+
+def test_appraisal_keeps_the_designation_at_submission(college, create_client, export_text):
+    body = {"resident_id": college.resident.id, "year": 2026, "quarter": 4, "status": "submitted"}
+    create_client(college.hod).post("/api/appraisals", body | dict.fromkeys(SCORE_FIELDS, 4))
+    User.objects.update(designation="Dean")
+
+    assert "Dr. Kavita Shah Professor and Head 8 Jan 2027" in export_text(sections=["appraisals"])
 
 
 @pytest.mark.parametrize(("status", "is_printed"), [("submitted", True), ("draft", False)])
