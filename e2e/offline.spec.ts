@@ -91,3 +91,16 @@ test('two tabs share one queue and send each entry once', async ({ context, coll
   expect(data.resident.status_counts.submitted).toBe(QUEUE_SIZE);
   expect(writeCount).toBe(QUEUE_SIZE);
 });
+
+test('a new entry is stored without the Web Lock that tabs share', async ({ openApp, college }) => {
+  const page = await openApp(college.resident, '/logbook');
+  await fillProcedure(page, 'Chest drain');
+  await page.evaluate(
+    (name) => void navigator.locks.request(name, () => new Promise(() => {})),
+    `countersign.queue.v1.${college.resident.id}.`,
+  );
+
+  await getButton(page, 'Submit').tap();
+
+  await expect(page.getByText('1 unsynced')).toBeVisible();
+});

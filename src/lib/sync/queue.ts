@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { getQueuedFiles, releaseFiles } from './attachment-files';
 import { QueueError } from './errors';
 import { confirmFirstWrite, isConflict, isUnsynced } from './items';
+import { runWithProcessLock } from './process-lock';
 import { deleteItems, getKeyPrefix, readItem, readItems, writeItem } from './queue-storage';
 import { runWithLock } from './tabs';
 import type { QueuedRecord, QueueItem, Rejection } from './types';
@@ -56,7 +57,7 @@ export class Queue {
    * never the current one: it keeps the user's text while the server's version is edited.
    */
   enqueue(recordId: string, buildItem: (current?: QueueItem) => QueueItem): Promise<void> {
-    return this.runExclusively(async () => {
+    const storeItem = async (): Promise<void> => {
       const known = this.items.find((item) => item.record.id === recordId && !isConflict(item));
       const stored = known && (await readItem(this.userId, known.id));
       const current = stored && !isConflict(stored) ? stored : undefined;
@@ -66,7 +67,13 @@ export class Queue {
       }
       await this.saveItem(buildItem(current));
       this.publishItems();
-    });
+    };
+    // A first write gets a new storage key, so it need not wait for a lock on other tabs.
+    const isFirstWrite =
+      this.store.getState().isLoaded && !this.items.some(({ record }) => record.id === recordId);
+    return isFirstWrite
+      ? runWithProcessLock(getKeyPrefix(this.userId), storeItem)
+      : this.runExclusively(storeItem);
   }
 
   /**

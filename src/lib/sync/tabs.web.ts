@@ -3,12 +3,12 @@ import { runWithProcessLock } from './process-lock';
 
 const CHANGE_THROTTLE_MS = 1000;
 
-/** Runs `task` while no tab runs another task that has the same `name`. */
+/** Takes the process lock `name`, and then runs `task` while no other tab holds that lock. */
 export function runWithLock<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
   // Browsers offer Web Locks only over HTTPS and on localhost.
-  return window.isSecureContext
-    ? navigator.locks.request(name, task)
-    : runWithProcessLock(name, task);
+  return runWithProcessLock(name, () =>
+    window.isSecureContext ? navigator.locks.request(name, task) : task(),
+  );
 }
 
 /** Calls `onChange`, throttled, when another tab changes a key that starts with `keyPrefix`. */
