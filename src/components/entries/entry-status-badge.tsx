@@ -7,7 +7,6 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { Badge } from '@/components/ui/badge';
-import type { Entry } from '@/lib/api/generated/api.schemas';
 import type { LocalEntry } from '@/lib/sync/types';
 
 const BADGES = {
@@ -19,9 +18,9 @@ const BADGES = {
 } satisfies Record<string, ComponentProps<typeof Badge>>;
 
 /** An unsent write takes precedence over the status, which the server has not confirmed. */
-export function EntryStatusBadge({ entry }: { entry: Entry | LocalEntry }): ReactNode {
+export function EntryStatusBadge({ entry }: { entry: LocalEntry }): ReactNode {
   'use memo';
-  const syncState = 'sync' in entry && entry.sync?.state;
+  const syncState = entry.sync?.state;
   if (syncState && syncState !== 'conflict') return <SyncBadge state={syncState} />;
   return <Badge {...BADGES[entry.withdrawn_at ? 'withdrawn' : entry.status]} />;
 }

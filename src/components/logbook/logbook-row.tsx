@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { EntryRow } from '@/components/entries/entry-row';
 import { ListGroupItem } from '@/components/ui/list-group';
@@ -15,24 +14,18 @@ interface LogbookRowProps {
   onOpen: (entryId: string) => void;
 }
 
-/** `entry` is a new copy after every change to the queue, so its fields are compared. */
-function arePropsEqual(
-  { entry: previousEntry, ...previousProps }: LogbookRowProps,
-  { entry: nextEntry, ...nextProps }: LogbookRowProps,
-): boolean {
-  return shallow(previousEntry, nextEntry) && shallow(previousProps, nextProps);
-}
-
 export const LogbookRow = memo(function LogbookRow({
   entry,
+  today,
   isFirst,
   isLast,
   selected,
   onOpen,
 }: LogbookRowProps): ReactNode {
+  'use memo';
   return (
     <ListGroupItem isFirst={isFirst} isLast={isLast}>
-      <EntryRow entry={entry} selected={selected} onPress={() => onOpen(entry.id)} />
+      <EntryRow key={today} entry={entry} selected={selected} onPress={() => onOpen(entry.id)} />
     </ListGroupItem>
   );
-}, arePropsEqual);
+});

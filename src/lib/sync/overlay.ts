@@ -7,7 +7,7 @@ export function applyQueuedItems<ApiRecord extends QueuedRecord>(
   items: readonly (QueueItem & { record: ApiRecord })[],
 ): LocalRecord<ApiRecord>[] {
   const records = new Map<string, LocalRecord<ApiRecord>>(
-    serverRecords.map((record) => [record.id, { ...record, sync: null }]),
+    serverRecords.map((record) => [record.id, record]),
   );
   for (const item of items) {
     const record: ApiRecord = item.record;

@@ -99,6 +99,6 @@ export type QueuedRecord = QueueItem['record'];
 export type SyncStatus = { state: 'unsynced' } | { state: 'rejected' | 'conflict'; reason: string };
 
 /** A record as this device knows it. `sync` is null if it has no unsent write. */
-export type LocalRecord<ApiRecord> = ApiRecord & { sync: SyncStatus | null };
+export type LocalRecord<ApiRecord> = ApiRecord & { sync?: SyncStatus | null };
 export type LocalEntry = LocalRecord<Entry>;
 export type LocalPeriod = LocalRecord<Period>;
