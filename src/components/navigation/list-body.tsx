@@ -7,6 +7,7 @@ import { ListGroupItem } from '@/components/ui/list-group';
 import { mergeClassNames } from '@/lib/class-names';
 import { MAX_CONTENT_WIDTH } from '@/lib/theme/tokens';
 
+import { ListCell } from './list-cell';
 import { BodyInsetsContext } from './screen-frame';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
@@ -91,6 +92,7 @@ export function ListBody<Item>({
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
+      CellRendererComponent={Platform.OS === 'web' ? ListCell : undefined}
       renderItem={({ item, index }) => renderCell(item, index)}
       ListHeaderComponent={
         <View className={mergeClassNames('gap-3 pt-1.5', Boolean(header) && 'pb-3')}>{header}</View>
