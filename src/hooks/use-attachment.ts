@@ -14,11 +14,10 @@ import { useQueueSelector } from './use-sync';
 export type Attachment = StoredFile | (Omit<StoredFile, 'id'> & { entryId: string });
 
 export function useEntryAttachment(entry?: Entry): Attachment | null {
-  const queuedFile = useQueueSelector((items) =>
-    getQueuedFiles(items.filter((item) => item.record.id === entry?.id && !isConflict(item))).at(
-      -1,
-    ),
-  );
+  const queuedFile = useQueueSelector((items) => {
+    const entryItems = items.filter((item) => item.record.id === entry?.id && !isConflict(item));
+    return getQueuedFiles(entryItems).at(-1);
+  });
   if (!entry) return null;
   const { attachment_name: name, attachment_content_type: type, attachment_size: size } = entry;
   if (name === null || type === null || size === null) return null;
