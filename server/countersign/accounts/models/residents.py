@@ -1,6 +1,6 @@
 from django.db import models
 
-from countersign.accounts.models.users import User
+from countersign.accounts.models.users import User, UserRole
 from countersign.core.limits import MAX_TITLE_LENGTH
 from countersign.core.models import BaseModel, TimestampedModel
 from countersign.curriculum.models import Specialty
@@ -74,5 +74,5 @@ class Supervision(models.Model):
     @property
     def role_label(self) -> str:
         if self.is_hod:
-            return "Head of department"
+            return UserRole.HOD.label
         return "Guide" if self.is_guide else "Co-guide"
