@@ -26,8 +26,8 @@ export function isCurrentItem(item: QueueItem, record: QueuedRecord): boolean {
   return isUnsynced(item) || item.record.revision >= record.revision;
 }
 
-export function getSyncStatus(item: QueueItem): SyncStatus | null {
-  if (!item.rejection) return isUnsynced(item) ? { state: 'unsynced' } : null;
+export function getSyncStatus(item: QueueItem): SyncStatus | undefined {
+  if (!item.rejection) return isUnsynced(item) ? { state: 'unsynced' } : undefined;
   return { state: isConflict(item) ? 'conflict' : 'rejected', reason: item.rejection.reason };
 }
 

@@ -98,7 +98,7 @@ export type QueuedRecord = QueueItem['record'];
 /** After a `conflict` the record is the server's version, and otherwise this device's. */
 export type SyncStatus = { state: 'unsynced' } | { state: 'rejected' | 'conflict'; reason: string };
 
-/** A record as this device knows it. `sync` is null if it has no unsent write. */
-export type LocalRecord<ApiRecord> = ApiRecord & { sync?: SyncStatus | null };
+/** A record as this device knows it. `sync` is undefined if it has no unsent write. */
+export type LocalRecord<ApiRecord> = ApiRecord & { sync?: SyncStatus };
 export type LocalEntry = LocalRecord<Entry>;
 export type LocalPeriod = LocalRecord<Period>;
