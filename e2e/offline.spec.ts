@@ -1,17 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createApiClient } from '@test/test-server';
 
-import { expect, getButton, getField, signIn, test } from './support/fixtures';
+import { fillProcedure } from './support/entries';
+import { expect, getButton, signIn, test } from './support/fixtures';
 import { API_PATTERN, disconnectApi, fillQueue } from './support/queue';
 
 const QUEUE_SIZE = 20;
-
-async function fillProcedure(page: Page, title: string) {
-  await getButton(page, 'New entry').first().click();
-  await getField(page, 'Procedure or diagnostic task').fill(title);
-  await page.getByRole('radio', { name: 'Performed' }).click();
-}
 
 test('two entries added offline show as unsynced, then reach the guide’s queue', async ({
   openApp,

@@ -2,13 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { createTestEntry } from '@test/test-server';
 
-import { expect, getButton, getField, getRadio, test } from './support/fixtures';
+import { fillProcedure } from './support/entries';
+import { expect, getButton, getField, test } from './support/fixtures';
 
 async function fillNewEntry(page: Page) {
   await getButton(page, /^Open appendicectomy/).waitFor();
-  await getButton(page, 'New entry').tap();
-  await getField(page, 'Procedure or diagnostic task').fill('Chest drain');
-  await getRadio(page, 'Performed').tap();
+  await fillProcedure(page, 'Chest drain');
 }
 
 test.beforeEach(({ college }) => createTestEntry(college));
